@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.daystrand';
+const LIGHT_BACKGROUND = '#E4DFFF';
+const DARK_BACKGROUND = '#05040F';
+
+const config: ExpoConfig = {
+  name: 'Daystrand',
+  slug: 'daystrand',
+  version,
+  scheme: 'daystrand',
+  icon: './assets/images/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+  },
+  android: {
+    package: APP_ID,
+    // The journal must not reach the system's cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#14085C',
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png' },
+  experiments: { reactCompiler: true },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/images/splash-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    'expo-localization',
+    'expo-sqlite',
+  ],
+};
+
+export default config;

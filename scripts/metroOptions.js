@@ -1,0 +1,19 @@
+/**
+ * The options that the app and the demo share.
+ *
+ * @param {import('expo/metro-config').MetroConfig} config
+ * @returns {import('expo/metro-config').MetroConfig}
+ */
+function applyMetroOptions(config) {
+  return {
+    ...config,
+    transformer: {
+      ...config.transformer,
+      // With inline requires, a module is evaluated on first use and not at startup.
+      getTransformOptions: () =>
+        Promise.resolve({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+    },
+  };
+}
+
+module.exports = { applyMetroOptions };
