@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Utensils from 'lucide-react-native/icons/utensils';
+
+import { getEntryKind, type Entry, type EntryKind } from '@/core/entries/entry';
+
+type KindPresentation = { label: string; pluralLabel: string; icon: LucideIcon };
+
+export const ENTRY_KINDS: Record<EntryKind, KindPresentation> = {
+  note: { label: 'Note', pluralLabel: 'Notes', icon: StickyNote },
+  journal: { label: 'Journal', pluralLabel: 'Journal entries', icon: NotebookPen },
+  checklist: { label: 'Checklist', pluralLabel: 'Checklists', icon: ListChecks },
+  block: { label: 'Time block', pluralLabel: 'Time blocks', icon: Clock },
+  meal: { label: 'Meal', pluralLabel: 'Meals', icon: Utensils },
+};
+
+export const ENTRY_KIND_NAMES = Object.keys(ENTRY_KINDS) as EntryKind[];
+
+/** What to call `entry` in a list or sentence. It is never empty. */
+export function getEntryName(
+  entry: Pick<Entry, 'access' | 'title' | 'contentKind' | 'startAt'>,
+): string {
+  if (entry.access === 'private') return 'Private';
+  if (entry.access === 'blurred') return 'Blurred entry';
+  return entry.title.trim() || ENTRY_KINDS[getEntryKind(entry)].label;
+}

@@ -1,0 +1,13 @@
+export const SPACING = { none: 0, small: 5, medium: 10, large: 15, section: 25 } as const;
+
+export type Spacing = keyof typeof SPACING;
+
+export const RADIUS = 5;
+export const CONTROL_HEIGHT = 48;
+export const MIN_TOUCH_SIZE = 44;
+
+/** Forms and prose stay within this width. */
+export const MAX_CONTENT_WIDTH = 720;
+
+/** The window widths from which each part of the wide layout appears. */
+export const BREAKPOINTS = { sidebar: 700, listPane: 1000, todayPane: 1200 } as const;

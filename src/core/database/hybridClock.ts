@@ -1,0 +1,41 @@
+import type { Kysely } from 'kysely';
+
+import type { Schema } from './schema/tables';
+
+/** A hybrid logical clock: hex milliseconds, hex counter, device id. It sorts as text. */
+export type HybridClock = string;
+
+const TIME_LENGTH = 12;
+const COUNTER_LENGTH = 4;
+const COUNTER_LIMIT = 16 ** COUNTER_LENGTH;
+
+/** Returns a clock greater than `lastClock`, even if `now` has moved backwards. */
+export function getNextClock(lastClock: HybridClock, now: number, deviceId: string): HybridClock {
+  const lastTime = parseHex(lastClock.slice(0, TIME_LENGTH));
+  if (now > lastTime) return formatClock(now, 0, deviceId);
+
+  const counter = parseHex(lastClock.slice(TIME_LENGTH, TIME_LENGTH + COUNTER_LENGTH)) + 1;
+  return counter < COUNTER_LIMIT
+    ? formatClock(lastTime, counter, deviceId)
+    : formatClock(lastTime + 1, 0, deviceId);
+}
+
+/** Advances the device's clock. It is stored in the database so that all windows share it. */
+export async function advanceDeviceClock(db: Kysely<Schema>, now: number): Promise<HybridClock> {
+  const state = await db.selectFrom('deviceState').selectAll().executeTakeFirstOrThrow();
+  const lastClock = getNextClock(state.lastClock, now, state.deviceId);
+  await db.updateTable('deviceState').set({ lastClock }).execute();
+  return lastClock;
+}
+
+function parseHex(digits: string): number {
+  return digits === '' ? 0 : parseInt(digits, 16);
+}
+
+function formatClock(time: number, counter: number, deviceId: string): HybridClock {
+  return (
+    time.toString(16).padStart(TIME_LENGTH, '0') +
+    counter.toString(16).padStart(COUNTER_LENGTH, '0') +
+    deviceId
+  );
+}

@@ -1,0 +1,28 @@
+import { ATTACHMENTS_SCHEMA } from './attachments';
+import { CHECKLISTS_SCHEMA } from './checklists';
+import { ENTRIES_SCHEMA } from './entries';
+import { MEALS_SCHEMA } from './meals';
+import { REPLIES_SCHEMA } from './replies';
+import { SYSTEM_SCHEMA } from './system';
+import { TAGS_SCHEMA } from './tags';
+
+/** The SQL statements that raise `user_version` by one. */
+export type Migration = readonly string[];
+
+/** Append only: a released migration never changes. */
+export const MIGRATIONS: readonly Migration[] = [
+  [
+    ...SYSTEM_SCHEMA,
+    ...ENTRIES_SCHEMA,
+    ...ATTACHMENTS_SCHEMA,
+    ...CHECKLISTS_SCHEMA,
+    ...MEALS_SCHEMA,
+    ...REPLIES_SCHEMA,
+    ...TAGS_SCHEMA,
+  ],
+];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export const NEWER_SCHEMA_MESSAGE =
+  'A newer version of Daystrand has opened your journal. Update or reload the app to go on.';

@@ -1,0 +1,21 @@
+import type { AttachmentTables } from './attachments';
+import type { ChecklistTables } from './checklists';
+import type { DraftRow, EntryRow } from './entries';
+import type { MealTables } from './meals';
+import type { ReplyTables } from './replies';
+import type { SystemTables } from './system';
+import type { TagTables } from './tags';
+
+/** The user's data. These rows are versioned, and change only through a `Writer`. */
+export type JournalTables = { entries: EntryRow } & AttachmentTables &
+  ChecklistTables &
+  MealTables &
+  ReplyTables &
+  TagTables;
+
+/** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
+type DeviceTables = { drafts: DraftRow } & SystemTables;
+
+export type Schema = JournalTables & DeviceTables;
+
+export type JournalTableName = keyof JournalTables;

@@ -1,0 +1,14 @@
+import type { Database } from '@/core/database/database';
+import type { Device } from '@/core/device/device';
+import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
+import type { Clock } from '@/core/time/clock';
+
+/** Everything that the app needs from outside itself. An entry point supplies it. */
+export type Services = {
+  clock: Clock;
+  database: Database;
+  device: Device;
+  /** Returns a UUID. Later ids sort after earlier ones. */
+  generateId: () => string;
+  recoveryStorage: RecoveryStorage;
+};

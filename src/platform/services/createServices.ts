@@ -1,0 +1,14 @@
+import { openJournal } from '@/core/journal/openJournal';
+import type { Services } from '@/core/services/services';
+import { recoveryStorage } from '@/platform/database/recoveryStorage';
+import { openSqlDriver } from '@/platform/database/sqlDriver';
+import { device } from '@/platform/device/device';
+import { generateId } from '@/platform/device/generateId';
+
+/** Builds the real services for the journal stored under `journalName`. */
+export async function createServices(journalName: string): Promise<Services> {
+  const clock = { now: () => Date.now() };
+  const sqlDriver = await openSqlDriver(`${journalName}.db`);
+  const database = await openJournal({ sqlDriver, clock, generateId });
+  return { clock, database, device, generateId, recoveryStorage };
+}

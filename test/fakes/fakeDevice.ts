@@ -1,0 +1,41 @@
+import type { Device, LifecycleState } from '@/core/device/device';
+import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
+import { APP_LINK_PREFIX } from '@/core/entries/entryLink';
+
+export function createFakeDevice() {
+  const lifecycleListeners = new Set<(state: LifecycleState) => void>();
+  const copiedTexts: string[] = [];
+
+  const device: Device = {
+    linkPrefix: APP_LINK_PREFIX,
+    getLocaleSettings: () => ({
+      languageTag: 'en-GB',
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+      decimalSeparator: '.',
+      uses24HourClock: true,
+      firstWeekday: 1,
+    }),
+    subscribeToLifecycle(listener) {
+      lifecycleListeners.add(listener);
+      return () => lifecycleListeners.delete(listener);
+    },
+    openWindowChannel: () => ({ postMessage: () => undefined, subscribe: () => () => undefined }),
+    copyText: async (text) => void copiedTexts.push(text),
+  };
+
+  function emitLifecycle(state: LifecycleState): void {
+    for (const listener of [...lifecycleListeners]) listener(state);
+  }
+
+  return { ...device, copiedTexts, emitLifecycle };
+}
+
+export function createFakeRecoveryStorage(): RecoveryStorage {
+  const items = new Map<string, string>();
+  return {
+    listKeys: () => [...items.keys()],
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => void items.set(key, value),
+    removeItem: (key) => void items.delete(key),
+  };
+}

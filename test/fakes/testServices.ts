@@ -1,0 +1,24 @@
+import { v7 as createUuid } from 'uuid';
+
+import { openJournal } from '@/core/journal/openJournal';
+import type { Services } from '@/core/services/services';
+
+import { createFakeClock } from './fakeClock';
+import { createFakeDevice, createFakeRecoveryStorage } from './fakeDevice';
+import { createNodeSqlDriver } from './nodeSqlDriver';
+
+export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
+
+/** An empty journal on real in-memory SQLite, with a fake for every other service. */
+export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
+  const clock = createFakeClock();
+  const generateId = () => createUuid();
+  const services = {
+    clock,
+    database: await openJournal({ sqlDriver, clock, generateId }),
+    device: createFakeDevice(),
+    generateId,
+    recoveryStorage: createFakeRecoveryStorage(),
+  } satisfies Services;
+  return { ...services, connection: sqlDriver.connection };
+}
