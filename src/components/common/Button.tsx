@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/stores/theme';
+
+import { Icon } from './Icon';
+import { Text, type TextColor } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type ButtonVariant = 'outline' | 'primary' | 'plain' | 'danger';
+
+export type ButtonProps = Omit<TouchableProps, 'children'> & {
+  variant?: ButtonVariant;
+  icon?: LucideIcon;
+  /** Draws the button as switched on. */
+  isActive?: boolean;
+  /** Takes the remaining width of its row. */
+  isFlexible?: boolean;
+};
+
+const CONTENT_COLORS: Record<ButtonVariant, TextColor> = {
+  outline: 'text',
+  primary: 'onPrimary',
+  plain: 'text',
+  danger: 'red',
+};
+
+export function Button({ icon, ...props }: ButtonProps) {
+  const styles = useStyles();
+  const { variant = 'outline', label, style } = props;
+  return (
+    <ButtonFrame {...props} style={[styles.labelled, style]}>
+      {icon && <Icon icon={icon} size={20} color={CONTENT_COLORS[variant]} />}
+      <Text
+        variant={variant === 'primary' ? 'labelStrong' : 'label'}
+        color={CONTENT_COLORS[variant]}
+        isCentered
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </ButtonFrame>
+  );
+}
+
+/** A square button that shows only `icon`. Screen readers read `label`. */
+export function IconButton({ icon, ...props }: ButtonProps & { icon: LucideIcon }) {
+  return (
+    <ButtonFrame {...props}>
+      <Icon icon={icon} color={CONTENT_COLORS[props.variant ?? 'outline']} />
+    </ButtonFrame>
+  );
+}
+
+function ButtonFrame({
+  variant = 'outline',
+  isActive,
+  isFlexible,
+  style,
+  ...props
+}: ButtonProps & TouchableProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...props}
+      style={[
+        styles.frame,
+        styles[variant],
+        isActive && styles.active,
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    minHeight: CONTROL_HEIGHT,
+    minWidth: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  labelled: { paddingHorizontal: SPACING.medium + 2, flexShrink: 1 },
+  label: { flexShrink: 1 },
+  outline: { borderWidth: 1, borderColor: colors.outline },
+  primary: { backgroundColor: colors.primary, minWidth: 72 },
+  plain: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  danger: { borderWidth: 1, borderColor: colors.red.mark, backgroundColor: colors.red.fill },
+  active: { backgroundColor: colors.field },
+  flexible: { flexGrow: 1, flexBasis: 0 },
+}));

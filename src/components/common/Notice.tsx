@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+import type { Tone } from '@/constants/palettes';
+import { useColors } from '@/stores/theme';
+
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+type NoticeProps = {
+  message: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: ReactNode;
+};
+
+export function Notice({ message, detail, tone, icon, action }: NoticeProps) {
+  const colors = useColors();
+  const color = tone ?? 'text';
+  return (
+    <Row
+      gap="medium"
+      style={[styles.notice, { backgroundColor: tone ? colors[tone].fill : colors.field }]}
+    >
+      {icon && <Icon icon={icon} size={18} color={color} />}
+      <Column gap="none" isFlexible role={tone === 'red' ? 'alert' : 'status'} style={styles.text}>
+        <Text variant="caption" color={color}>
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="small" color={color}>
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: CONTROL_HEIGHT,
+    padding: SPACING.small,
+    paddingLeft: SPACING.medium + 2,
+    borderRadius: RADIUS,
+  },
+  text: { paddingVertical: SPACING.small, minWidth: '40%' },
+});
