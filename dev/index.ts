@@ -1,0 +1,16 @@
+import { createApp } from '@/app/root/createApp';
+import type { Services } from '@/core/services/services';
+import { createServices } from '@/platform/services/createServices';
+import { registerRootComponent } from 'expo';
+
+import { seedSampleJournal } from './samples/sampleJournal';
+
+async function createDemoServices(): Promise<Services> {
+  const services: Services = {
+    ...(await createServices('demo')),
+  };
+  await seedSampleJournal(services);
+  return services;
+}
+
+registerRootComponent(createApp(createDemoServices));

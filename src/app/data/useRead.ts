@@ -1,0 +1,70 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { use } from 'react';
+
+import { ScreenFocusContext } from '@/components/common/screenFocus';
+import type { Reader } from '@/core/database/transaction';
+import { useViewerStore } from '@/stores/viewer';
+
+import { runTrackedRead } from './queryCache';
+import { useServices } from './services';
+
+type SharedOptions = {
+  /** Shows the data of the previous key until the new key has loaded. */
+  keepsPreviousData?: boolean;
+  /** By default, a covered screen's queries pause and catch up when it is shown again. */
+  isAlwaysSubscribed?: boolean;
+};
+
+function useSharedOptions(
+  key: QueryKey,
+  { keepsPreviousData, isAlwaysSubscribed = false }: SharedOptions,
+) {
+  const isScreenFocused = use(ScreenFocusContext);
+  const generation = useViewerStore((viewer) => viewer.generation);
+  return {
+    queryKey: [generation, ...key] as QueryKey,
+    subscribed: isScreenFocused || isAlwaysSubscribed,
+    placeholderData: <Data>(previousData: Data, previousQuery?: { queryKey: QueryKey }) =>
+      keepsPreviousData && previousQuery?.queryKey[0] === generation ? previousData : undefined,
+  };
+}
+
+/** Runs `read`, and reruns it when a table that it reads changes. `key` must hold its inputs. */
+export function useRead<Data>(
+  key: QueryKey,
+  read: (reader: Reader) => Promise<Data>,
+  {
+    enabled,
+    gcTime,
+    ...options
+  }: SharedOptions & Pick<UseQueryOptions<Data>, 'enabled' | 'gcTime'> = {},
+) {
+  const { database } = useServices();
+  return useQuery<Data>({
+    ...useSharedOptions(key, options),
+    enabled,
+    gcTime,
+    queryFn: (context) => runTrackedRead(database, context, read),
+  });
+}
+
+/** `useRead` for keyset pages. `readPage` receives `null` for the first page. */
+export function usePagedRead<Page extends { nextCursor: unknown }>(
+  key: QueryKey,
+  readPage: (reader: Reader, cursor: Page['nextCursor'] | null) => Promise<Page>,
+  options: SharedOptions = {},
+) {
+  const { database } = useServices();
+  return useInfiniteQuery({
+    ...useSharedOptions(key, options),
+    initialPageParam: null as Page['nextCursor'] | null,
+    queryFn: (context) =>
+      runTrackedRead(database, context, (reader) => readPage(reader, context.pageParam)),
+    getNextPageParam: (page: Page) => page.nextCursor,
+  });
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { useServices } from '@/app/data/services';
+import { useDeleteEntries } from '@/app/entries/queries';
+import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
+import { IconButton } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { MenuDialog, type MenuItem } from '@/components/common/MenuDialog';
+import type { Entry } from '@/core/entries/entry';
+import { getEntryLink } from '@/core/entries/entryLink';
+import { showErrorToast, showToast } from '@/stores/toast';
+
+export function EditEntryButton({ entry }: { entry: Entry }) {
+  const { editEntry } = useEntryNavigation();
+  return (
+    <IconButton icon={Pencil} label="Edit" variant="primary" onPress={() => editEntry(entry.id)} />
+  );
+}
+
+export function EntryMenuButton({ entry }: { entry: Entry }) {
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const deleteEntries = useDeleteEntries();
+  const [openDialog, setOpenDialog] = useState<'menu' | 'delete' | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  function copyLink() {
+    device
+      .copyText(getEntryLink(entry.id, device.linkPrefix))
+      .then(() => showToast({ message: 'Link copied' }), showErrorToast);
+  }
+
+  const items: MenuItem[] = [
+    { label: 'Copy link', icon: Link, onPress: copyLink },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOpenDialog('delete') },
+  ];
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="More actions" onPress={() => setOpenDialog('menu')} />
+      {openDialog === 'menu' && <MenuDialog title="Entry" items={items} onClose={closeDialog} />}
+      {openDialog === 'delete' && (
+        <ConfirmDialog
+          title="Delete this entry?"
+          message="Everything that belongs to it is deleted too. This cannot be undone."
+          confirmLabel="Delete"
+          onConfirm={() =>
+            deleteEntries.mutate([entry.id], { onSuccess: () => navigation.goBack() })
+          }
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

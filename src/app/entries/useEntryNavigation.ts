@@ -1,0 +1,31 @@
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { use, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/app/data/services';
+import type { EntryKind } from '@/core/entries/entry';
+
+/** The initial values of a new entry, as route parameters. */
+export type NewEntryParams = { kind?: string; day?: string; startAt?: string; endAt?: string };
+
+export function useEntryNavigation() {
+  const navigation = useNavigation();
+  const { generateId } = useServices();
+  return {
+    openEntry: (entryId: string) => navigation.navigate('Entry', { entryId }),
+    editEntry: (entryId: string) => navigation.navigate('EntryEditor', { entryId }),
+    createEntry: (kind: EntryKind, params: NewEntryParams = {}) =>
+      navigation.navigate('EntryEditor', { ...params, kind, entryId: generateId() }),
+  };
+}
+
+/** Whether the top screen shows `entryId`, which matters where a list is beside its detail. */
+export function useIsEntryOpen(entryId: string): boolean {
+  const container = use(NavigationContainerRefContext);
+  return useSyncExternalStore(
+    (listener) => container?.addListener('state', listener) ?? (() => undefined),
+    () => {
+      const params = container?.getCurrentRoute()?.params ?? {};
+      return 'entryId' in params && params.entryId === entryId;
+    },
+  );
+}

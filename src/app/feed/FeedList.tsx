@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { LoadingIndicator } from '@/components/common/LoadingIndicator';
+import { LoadFailure } from '@/components/common/QueryView';
+import { NEAREST_UPCOMING_COUNT } from '@/core/feed/feedPage';
+import { useLocale } from '@/stores/locale';
+
+import { isFeedFiltered, type FeedView } from './feedParams';
+import { buildDraftRows, buildEntryRows, type FeedRow } from './feedRows';
+import { FeedRowView } from './FeedRowView';
+import { FoldedRow } from './FoldedRow';
+import { useDrafts, useFeedPages } from './queries';
+
+const UNFOLD_STEP = 50;
+
+export function FeedList({ view }: { view: FeedView }) {
+  const { formatDayHeading } = useLocale();
+  const [unfoldedCount, setUnfoldedCount] = useState(0);
+  const newerLimit = unfoldedCount + (view.startDay ? 0 : NEAREST_UPCOMING_COUNT);
+  const { data: drafts = [] } = useDrafts();
+  const { data, isError, refetch, fetchNextPage } = useFeedPages({ ...view, newerLimit });
+  if (!data) return isError ? <LoadFailure onRetry={() => void refetch()} /> : <LoadingIndicator />;
+
+  const isFiltered = isFeedFiltered(view);
+  const foldedCount = data.pages[0]?.foldedCount ?? 0;
+  const items = data.pages.flatMap((page) => page.items);
+  const rows = [
+    ...buildDraftRows(isFiltered ? [] : drafts),
+    ...buildEntryRows(items, formatDayHeading),
+  ];
+
+  if (rows.length === 0 && foldedCount === 0) {
+    return isFiltered ? (
+      <EmptyState icon={ListFilter} message="No entries match. Remove a filter to see more." />
+    ) : (
+      <EmptyState icon={PenLine} message="Nothing yet — tap + to write your first entry." />
+    );
+  }
+
+  return (
+    <FlashList
+      role="region"
+      aria-label="Feed"
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={getRecyclingType}
+      renderItem={({ item }) => <FeedRowView row={item} />}
+      ListHeaderComponent={
+        <FoldedRow
+          title={view.startDay ? 'Later' : 'Upcoming'}
+          foldedCount={foldedCount}
+          onUnfold={() => setUnfoldedCount(unfoldedCount + UNFOLD_STEP)}
+          onFold={unfoldedCount > 0 ? () => setUnfoldedCount(0) : undefined}
+        />
+      }
+      // A new entry must push the list down, and not appear above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1.5}
+    />
+  );
+}
+
+function getRecyclingType(row: FeedRow): string {
+  return row.type === 'entry' ? row.item.entry.contentKind : row.type;
+}

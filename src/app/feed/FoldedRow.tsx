@@ -1,0 +1,42 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { StrandRow } from '@/components/ui/StrandRow';
+import { MAX_FOLDED_COUNT } from '@/core/feed/feedPage';
+import { joinLabels } from '@/core/text/joinLabels';
+
+type FoldedRowProps = {
+  title: string;
+  foldedCount: number;
+  onUnfold: () => void;
+  /** Absent while nothing is unfolded. */
+  onFold: (() => void) | undefined;
+};
+
+/** Stands for the entries that are newer than those shown. */
+export function FoldedRow({ title, foldedCount, onUnfold, onFold }: FoldedRowProps) {
+  if (foldedCount === 0 && !onFold) return null;
+  const count = foldedCount < MAX_FOLDED_COUNT ? foldedCount : `${MAX_FOLDED_COUNT - 1}+`;
+  return (
+    <StrandRow marker="entry">
+      {foldedCount > 0 && (
+        <ListRow
+          label={joinLabels(title, `${count} more`)}
+          aria-expanded={false}
+          trailing={<Icon icon={ChevronDown} />}
+          onPress={onUnfold}
+        />
+      )}
+      {onFold && (
+        <ListRow
+          label={joinLabels(title, 'Show fewer')}
+          aria-expanded
+          trailing={<Icon icon={ChevronUp} />}
+          onPress={onFold}
+        />
+      )}
+    </StrandRow>
+  );
+}

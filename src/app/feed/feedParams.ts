@@ -1,0 +1,30 @@
+import ListTodo from 'lucide-react-native/icons/list-todo';
+
+import type { Option } from '@/components/common/Select';
+import { ENTRY_KIND_NAMES, ENTRY_KINDS } from '@/constants/entryKinds';
+import type { FeedFilter, KindFilter } from '@/core/feed/feedFilter';
+import { isValidDay, type Day } from '@/core/time/days';
+
+export type FeedParams = { kind?: string; day?: string };
+
+export type FeedView = { filter: FeedFilter; startDay: Day | undefined };
+
+export const KIND_OPTIONS: Option<KindFilter>[] = [
+  ...ENTRY_KIND_NAMES.map((kind) => ({
+    value: kind,
+    label: ENTRY_KINDS[kind].pluralLabel,
+    icon: ENTRY_KINDS[kind].icon,
+  })),
+  { value: 'openChecklist', label: 'Open checklists', icon: ListTodo },
+];
+
+export function parseFeedParams({ kind, day }: FeedParams = {}): FeedView {
+  return {
+    filter: { kind: KIND_OPTIONS.find((option) => option.value === kind)?.value },
+    startDay: day && isValidDay(day) ? day : undefined,
+  };
+}
+
+export function isFeedFiltered({ filter, startDay }: FeedView): boolean {
+  return [startDay, ...Object.values(filter)].some(Boolean);
+}

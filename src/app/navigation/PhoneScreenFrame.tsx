@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ScreenFocusContext } from '@/components/common/screenFocus';
+import { SPACING } from '@/constants/layout';
+
+import { ScreenLayer } from './ScreenLayer';
+import { WindowFrame } from './WindowFrame';
+
+export function PhoneScreenFrame({ children }: { children: ReactNode }) {
+  return (
+    <WindowFrame padding={SPACING.medium}>
+      <ScreenFocusContext value={useIsFocused()}>
+        <ScreenLayer isVisible>{children}</ScreenLayer>
+      </ScreenFocusContext>
+    </WindowFrame>
+  );
+}

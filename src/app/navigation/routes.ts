@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
+import { EDITOR_ROUTES, type EditorRouteParams } from '@/app/editor/routes';
+import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
+import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
+import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
+
+type FeatureSectionParams = FeedSectionParams & SettingsSectionParams;
+
+type FeatureRouteParams = DetailRouteParams & EditorRouteParams;
+
+export type SectionName = keyof FeatureSectionParams;
+
+export type SectionParams = FeatureSectionParams & { More: undefined };
+
+export type StackParams = FeatureRouteParams & { Sections: NavigatorScreenParams<SectionParams> };
+
+/** In sidebar order. */
+export const SECTIONS: SectionTable<FeatureSectionParams> = {
+  ...FEED_SECTIONS,
+  ...SETTINGS_SECTIONS,
+};
+
+export const ROUTES: RouteTable<FeatureRouteParams> = {
+  ...DETAIL_ROUTES,
+  ...EDITOR_ROUTES,
+};
+
+export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
+
+/** The sections that have a tab on a phone. The others are listed under More. */
+export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed'];
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

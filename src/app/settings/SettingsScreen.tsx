@@ -1,0 +1,15 @@
+import { ScrollScreen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Column } from '@/components/common/Stack';
+
+import { AppearanceSettings } from './AppearanceSettings';
+
+export function SettingsScreen() {
+  return (
+    <ScrollScreen header={<ScreenHeader title="Settings" subtitle="For this device" />}>
+      <Column gap="section">
+        <AppearanceSettings />
+      </Column>
+    </ScrollScreen>
+  );
+}
