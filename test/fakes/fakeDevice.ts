@@ -20,6 +20,8 @@ export function createFakeDevice() {
       return () => lifecycleListeners.delete(listener);
     },
     openWindowChannel: () => ({ postMessage: () => undefined, subscribe: () => () => undefined }),
+    runSystemPrompt: (openPrompt) => openPrompt(),
+    getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     copyText: async (text) => void copiedTexts.push(text),
   };
 

@@ -5,6 +5,7 @@ import type { Services } from '@/core/services/services';
 
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice, createFakeRecoveryStorage } from './fakeDevice';
+import { createFakeSecretStore } from './fakeSecretStore';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
@@ -19,6 +20,7 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     device: createFakeDevice(),
     generateId,
     recoveryStorage: createFakeRecoveryStorage(),
+    secrets: createFakeSecretStore(),
   } satisfies Services;
   return { ...services, connection: sqlDriver.connection };
 }

@@ -5,7 +5,15 @@ import { useServices } from '@/app/data/services';
 import type { EntryKind } from '@/core/entries/entry';
 
 /** The initial values of a new entry, as route parameters. */
-export type NewEntryParams = { kind?: string; day?: string; startAt?: string; endAt?: string };
+export type NewEntryParams = {
+  kind?: string;
+  day?: string;
+  startAt?: string;
+  endAt?: string;
+  slot?: string;
+  personId?: string;
+  recipeId?: string;
+};
 
 export function useEntryNavigation() {
   const navigation = useNavigation();

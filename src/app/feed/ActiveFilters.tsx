@@ -11,7 +11,7 @@ type ActiveFiltersProps = { view: FeedView; onChange: (params: FeedParams) => vo
 
 export function ActiveFilters({ view: { filter, startDay }, onChange }: ActiveFiltersProps) {
   const { formatDay } = useLocale();
-  const labels: Record<keyof FeedParams, string | undefined> = {
+  const labels: FeedParams = {
     kind: KIND_OPTIONS.find((option) => option.value === filter.kind)?.label,
     day: startDay && `${formatDay(startDay)} and earlier`,
   };

@@ -5,7 +5,7 @@ import { ENTRY_KIND_NAMES, ENTRY_KINDS } from '@/constants/entryKinds';
 import type { FeedFilter, KindFilter } from '@/core/feed/feedFilter';
 import { isValidDay, type Day } from '@/core/time/days';
 
-export type FeedParams = { kind?: string; day?: string };
+export type FeedParams = { kind?: string; day?: string; tag?: string };
 
 export type FeedView = { filter: FeedFilter; startDay: Day | undefined };
 

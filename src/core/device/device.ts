@@ -26,5 +26,8 @@ export type Device = {
   /** Outside the foreground, the process can end without further notice. */
   subscribeToLifecycle: (listener: (state: LifecycleState) => void) => Unsubscribe;
   openWindowChannel: <Message>(name: string) => WindowChannel<Message>;
+  /** Wraps a picker, share sheet or permission prompt, so that it does not count as leaving. */
+  runSystemPrompt: <Result>(openPrompt: () => Promise<Result>) => Promise<Result>;
+  getRandomBytes: (byteCount: number) => Uint8Array;
   copyText: (text: string) => Promise<void>;
 };

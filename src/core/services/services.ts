@@ -1,5 +1,6 @@
 import type { Database } from '@/core/database/database';
 import type { Device } from '@/core/device/device';
+import type { SecretStore } from '@/core/device/secretStore';
 import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
 import type { Clock } from '@/core/time/clock';
 
@@ -11,4 +12,5 @@ export type Services = {
   /** Returns a UUID. Later ids sort after earlier ones. */
   generateId: () => string;
   recoveryStorage: RecoveryStorage;
+  secrets: SecretStore;
 };

@@ -1,8 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
+import { getRandomValues } from 'expo-crypto';
 
 import type { Device } from '@/core/device/device';
 
 import { getLocaleSettings } from './localeSettings';
+import { runSystemPrompt } from './systemPrompt';
 import { linkPrefix, openWindowChannel, subscribeToLifecycle } from './windows';
 
 async function copyText(text: string): Promise<void> {
@@ -14,5 +16,7 @@ export const device: Device = {
   linkPrefix,
   subscribeToLifecycle,
   openWindowChannel,
+  runSystemPrompt,
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   copyText,
 };

@@ -4,11 +4,20 @@ import { recoveryStorage } from '@/platform/database/recoveryStorage';
 import { openSqlDriver } from '@/platform/database/sqlDriver';
 import { device } from '@/platform/device/device';
 import { generateId } from '@/platform/device/generateId';
+import { createSecretStore } from '@/platform/device/secretStore';
 
 /** Builds the real services for the journal stored under `journalName`. */
 export async function createServices(journalName: string): Promise<Services> {
   const clock = { now: () => Date.now() };
   const sqlDriver = await openSqlDriver(`${journalName}.db`);
   const database = await openJournal({ sqlDriver, clock, generateId });
-  return { clock, database, device, generateId, recoveryStorage };
+  const secrets = createSecretStore(journalName);
+  return {
+    clock,
+    database,
+    device,
+    generateId,
+    recoveryStorage,
+    secrets,
+  };
 }
