@@ -1,0 +1,40 @@
+import type { Reader } from '@/core/database/transaction';
+import type { TimeRange } from '@/core/time/clock';
+
+import { listBlocks, type Block } from './blocks';
+import { sortRanges } from './overlaps';
+
+type ItemSource = { type: 'block'; block: Block };
+
+/** Anything that occupies time in the planner. */
+export type PlannerItem = TimeRange &
+  ItemSource & {
+    id: string;
+    /** Only busy items take part in the overlap check. */
+    isBusy: boolean;
+    isAllDay: boolean;
+  };
+
+function toBlockItem(block: Block): PlannerItem {
+  const { id, startAt, durationMs } = block;
+  const endAt = startAt + durationMs;
+  return { type: 'block', block, id, startAt, endAt, isBusy: true, isAllDay: false };
+}
+
+/** The items of every source that overlap any of `ranges`, sorted by start. */
+export async function listPlannerItems(
+  reader: Reader,
+  ranges: readonly TimeRange[],
+): Promise<PlannerItem[]> {
+  if (ranges.length === 0) return [];
+  const blocks = await listBlocks(reader, ranges);
+  return sortRanges(blocks.map(toBlockItem));
+}
+
+export function isPrivateItem(item: PlannerItem): boolean {
+  return item.type === 'block' && item.block.access === 'private';
+}
+
+export function canMoveItem(item: PlannerItem): boolean {
+  return item.type === 'block' && !isPrivateItem(item);
+}
