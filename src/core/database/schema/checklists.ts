@@ -31,6 +31,6 @@ export const CHECKLISTS_SCHEMA = [
   ) strict`,
   `create index checklistItemsByEntry on checklistItems (entryId, completedAt)`,
   `create index checklistItemsByDueDay on checklistItems (dueDay) where dueDay is not null`,
-  `create index openItemsByDueDay on checklistItems (dueDay)
-    where dueDay is not null and completedAt is null`,
+  `create index dueItemsByCompletion on checklistItems (completedAt, dueDay, id)
+    where dueDay is not null`,
 ];
