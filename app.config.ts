@@ -5,6 +5,7 @@ import { version } from './package.json';
 const APP_ID = 'app.daystrand';
 const LIGHT_BACKGROUND = '#E4DFFF';
 const DARK_BACKGROUND = '#05040F';
+const FACE_ID_REASON = 'Face ID opens the lock and your hidden entries.';
 
 const config: ExpoConfig = {
   name: 'Daystrand',
@@ -30,7 +31,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, inlineModules: { watchedDirectories: ['native/modules'] } },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
@@ -42,6 +43,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/images/splash-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false }],
     'expo-localization',
     'expo-sqlite',
   ],

@@ -1,9 +1,10 @@
-import type { Device, LifecycleState } from '@/core/device/device';
+import type { Device, LifecycleState, Presence } from '@/core/device/device';
 import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
 import { APP_LINK_PREFIX } from '@/core/entries/entryLink';
 
 export function createFakeDevice() {
   const lifecycleListeners = new Set<(state: LifecycleState) => void>();
+  const presenceListeners = new Set<(presence: Presence) => void>();
   const copiedTexts: string[] = [];
 
   const device: Device = {
@@ -19,6 +20,11 @@ export function createFakeDevice() {
       lifecycleListeners.add(listener);
       return () => lifecycleListeners.delete(listener);
     },
+    subscribeToPresence(listener) {
+      presenceListeners.add(listener);
+      return () => presenceListeners.delete(listener);
+    },
+    setAppSwitcherCovered: async () => undefined,
     openWindowChannel: () => ({ postMessage: () => undefined, subscribe: () => () => undefined }),
     runSystemPrompt: (openPrompt) => openPrompt(),
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
@@ -29,7 +35,11 @@ export function createFakeDevice() {
     for (const listener of [...lifecycleListeners]) listener(state);
   }
 
-  return { ...device, copiedTexts, emitLifecycle };
+  function emitPresence(presence: Presence): void {
+    for (const listener of [...presenceListeners]) listener(presence);
+  }
+
+  return { ...device, copiedTexts, emitLifecycle, emitPresence };
 }
 
 export function createFakeRecoveryStorage(): RecoveryStorage {

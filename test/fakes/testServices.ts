@@ -3,6 +3,7 @@ import { v7 as createUuid } from 'uuid';
 import { openJournal } from '@/core/journal/openJournal';
 import type { Services } from '@/core/services/services';
 
+import { createFakeAuthenticator } from './fakeAuthenticator';
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice, createFakeRecoveryStorage } from './fakeDevice';
 import { createFakeSecretStore } from './fakeSecretStore';
@@ -15,6 +16,7 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
   const clock = createFakeClock();
   const generateId = () => createUuid();
   const services = {
+    authenticator: createFakeAuthenticator(),
     clock,
     database: await openJournal({ sqlDriver, clock, generateId }),
     device: createFakeDevice(),

@@ -1,9 +1,13 @@
-import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 import type { Database } from '@/core/database/database';
 import type { Reader } from '@/core/database/transaction';
 import type { Services } from '@/core/services/services';
-import { useViewerStore } from '@/stores/viewer';
+import { dismissToast } from '@/stores/toast';
+import { useViewerStore, waitUntilUnlocked } from '@/stores/viewer';
+
+/** The tables with `isHidden` and `isBlurred` columns. */
+const VIEWER_DEPENDENT_TABLES = ['entries', 'drafts'];
 
 const tableNamesByQuery = new WeakMap<object, Set<string>>();
 
@@ -17,16 +21,33 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Runs `read` as the current viewer, and records the tables that the query depends on. */
-export function runTrackedRead<Data>(
-  database: Database,
-  { client, queryKey }: { client: QueryClient; queryKey: QueryKey },
-  read: (reader: Reader) => Promise<Data>,
-): Promise<Data> {
+type QueryContext = { client: QueryClient; queryKey: QueryKey };
+
+/** The tables that a query depends on. A read adds to the set, and a commit to one reruns it. */
+export function getTrackedTables({ client, queryKey }: QueryContext): Set<string> {
   const query = client.getQueryCache().get(hashKey(queryKey)) ?? {};
   const tableNames = tableNamesByQuery.get(query) ?? new Set();
   tableNamesByQuery.set(query, tableNames);
-  return database.read(read, { viewer: useViewerStore.getState(), tableNames });
+  return tableNames;
+}
+
+/** Runs `read` as the current viewer. While the app is locked, it waits. */
+export async function runTrackedRead<Data>(
+  database: Database,
+  context: QueryContext,
+  read: (reader: Reader) => Promise<Data>,
+): Promise<Data> {
+  await waitUntilUnlocked();
+  return database.read(read, {
+    viewer: useViewerStore.getState(),
+    tableNames: getTrackedTables(context),
+  });
+}
+
+function filterByTables(tableNames: readonly string[]): QueryFilters {
+  return {
+    predicate: (query) => tableNames.some((name) => tableNamesByQuery.get(query)?.has(name)),
+  };
 }
 
 /** Reruns queries after a commit in any window, and after a change of viewer. */
@@ -37,9 +58,7 @@ export function connectQueryClient(
   const commitChannel = device.openWindowChannel<string[]>('commits');
 
   function invalidateTables(tableNames: string[]): void {
-    void client.invalidateQueries({
-      predicate: (query) => tableNames.some((name) => tableNamesByQuery.get(query)?.has(name)),
-    });
+    void client.invalidateQueries(filterByTables(tableNames));
   }
 
   const subscriptions = [
@@ -49,8 +68,11 @@ export function connectQueryClient(
       commitChannel.postMessage(tableNames);
     }),
     useViewerStore.subscribe((viewer, previousViewer) => {
-      if (viewer.generation === previousViewer.generation) invalidateTables(['entries', 'drafts']);
-      else client.removeQueries({ predicate: (query) => tableNamesByQuery.has(query) });
+      if (viewer.generation === previousViewer.generation)
+        return invalidateTables(VIEWER_DEPENDENT_TABLES);
+      void client.resetQueries(filterByTables(VIEWER_DEPENDENT_TABLES));
+      // A toast can quote an entry.
+      dismissToast();
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

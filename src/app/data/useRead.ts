@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type QueryKey,
@@ -25,12 +26,12 @@ function useSharedOptions(
   { keepsPreviousData, isAlwaysSubscribed = false }: SharedOptions,
 ) {
   const isScreenFocused = use(ScreenFocusContext);
-  const generation = useViewerStore((viewer) => viewer.generation);
+  // A covered screen ignores its queries, but must still render again to drop withdrawn data.
+  useViewerStore((viewer) => viewer.generation);
   return {
-    queryKey: [generation, ...key] as QueryKey,
+    queryKey: key,
     subscribed: isScreenFocused || isAlwaysSubscribed,
-    placeholderData: <Data>(previousData: Data, previousQuery?: { queryKey: QueryKey }) =>
-      keepsPreviousData && previousQuery?.queryKey[0] === generation ? previousData : undefined,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
 }
 

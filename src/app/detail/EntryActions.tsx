@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { useServices } from '@/app/data/services';
+import { useCopyText } from '@/app/data/useCopyText';
 import { useDeleteEntries } from '@/app/entries/queries';
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import { IconButton } from '@/components/common/Button';
@@ -13,7 +14,6 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { MenuDialog, type MenuItem } from '@/components/common/MenuDialog';
 import type { Entry } from '@/core/entries/entry';
 import { getEntryLink } from '@/core/entries/entryLink';
-import { showErrorToast, showToast } from '@/stores/toast';
 
 export function EditEntryButton({ entry }: { entry: Entry }) {
   const { editEntry } = useEntryNavigation();
@@ -25,15 +25,12 @@ export function EditEntryButton({ entry }: { entry: Entry }) {
 export function EntryMenuButton({ entry }: { entry: Entry }) {
   const navigation = useNavigation();
   const { device } = useServices();
+  const copyText = useCopyText();
   const deleteEntries = useDeleteEntries();
   const [openDialog, setOpenDialog] = useState<'menu' | 'delete' | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
-  function copyLink() {
-    device
-      .copyText(getEntryLink(entry.id, device.linkPrefix))
-      .then(() => showToast({ message: 'Link copied' }), showErrorToast);
-  }
+  const copyLink = () => copyText(getEntryLink(entry.id, device.linkPrefix), 'Link copied');
 
   const items: MenuItem[] = [
     { label: 'Copy link', icon: Link, onPress: copyLink },

@@ -4,6 +4,7 @@ import { BlurredEntry, MissingEntry } from '@/app/entries/UnavailableEntry';
 import type { NewEntryParams } from '@/app/entries/useEntryNavigation';
 import type { ScreenProps } from '@/app/routing/routeTypes';
 import { QueryView } from '@/components/common/QueryView';
+import { useViewerStore } from '@/stores/viewer';
 
 import { EntryEditor } from './EntryEditor';
 import { createNewDocument } from './newDocument';
@@ -11,7 +12,9 @@ import { createNewDocument } from './newDocument';
 export type EditorParams = NewEntryParams & { entryId: string };
 
 export function EditorScreen({ route: { params } }: ScreenProps<EditorParams>) {
-  return <EditorLoader key={params.entryId} params={params} />;
+  // When access is withdrawn, remounting stores the draft before it is read again.
+  const generation = useViewerStore((viewer) => viewer.generation);
+  return <EditorLoader key={`${params.entryId}/${generation}`} params={params} />;
 }
 
 function EditorLoader({ params }: { params: EditorParams }) {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
@@ -10,10 +9,11 @@ import { NEAREST_UPCOMING_COUNT } from '@/core/feed/feedPage';
 import { useLocale } from '@/stores/locale';
 
 import { isFeedFiltered, type FeedView } from './feedParams';
-import { buildDraftRows, buildEntryRows, type FeedRow } from './feedRows';
-import { FeedRowView } from './FeedRowView';
+import { FeedRowList } from './FeedRowList';
+import { buildDraftRows, buildEntryRows } from './feedRows';
 import { FoldedRow } from './FoldedRow';
-import { useDrafts, useFeedPages } from './queries';
+import { OnThisDayRow } from './OnThisDayRow';
+import { useFeedExtras, useFeedPages } from './queries';
 
 const UNFOLD_STEP = 50;
 
@@ -21,15 +21,16 @@ export function FeedList({ view }: { view: FeedView }) {
   const { formatDayHeading } = useLocale();
   const [unfoldedCount, setUnfoldedCount] = useState(0);
   const newerLimit = unfoldedCount + (view.startDay ? 0 : NEAREST_UPCOMING_COUNT);
-  const { data: drafts = [] } = useDrafts();
+  const extrasQuery = useFeedExtras();
   const { data, isError, refetch, fetchNextPage } = useFeedPages({ ...view, newerLimit });
   if (!data) return isError ? <LoadFailure onRetry={() => void refetch()} /> : <LoadingIndicator />;
 
   const isFiltered = isFeedFiltered(view);
+  const extras = isFiltered ? undefined : extrasQuery.data;
   const foldedCount = data.pages[0]?.foldedCount ?? 0;
   const items = data.pages.flatMap((page) => page.items);
   const rows = [
-    ...buildDraftRows(isFiltered ? [] : drafts),
+    ...buildDraftRows(extras?.drafts ?? []),
     ...buildEntryRows(items, formatDayHeading),
   ];
 
@@ -42,29 +43,20 @@ export function FeedList({ view }: { view: FeedView }) {
   }
 
   return (
-    <FlashList
-      role="region"
-      aria-label="Feed"
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={getRecyclingType}
-      renderItem={({ item }) => <FeedRowView row={item} />}
-      ListHeaderComponent={
-        <FoldedRow
-          title={view.startDay ? 'Later' : 'Upcoming'}
-          foldedCount={foldedCount}
-          onUnfold={() => setUnfoldedCount(unfoldedCount + UNFOLD_STEP)}
-          onFold={unfoldedCount > 0 ? () => setUnfoldedCount(0) : undefined}
-        />
+    <FeedRowList
+      rows={rows}
+      header={
+        <>
+          <OnThisDayRow entryCount={extras?.onThisDayCount ?? 0} />
+          <FoldedRow
+            title={view.startDay ? 'Later' : 'Upcoming'}
+            foldedCount={foldedCount}
+            onUnfold={() => setUnfoldedCount(unfoldedCount + UNFOLD_STEP)}
+            onFold={unfoldedCount > 0 ? () => setUnfoldedCount(0) : undefined}
+          />
+        </>
       }
-      // A new entry must push the list down, and not appear above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={1.5}
     />
   );
-}
-
-function getRecyclingType(row: FeedRow): string {
-  return row.type === 'entry' ? row.item.entry.contentKind : row.type;
 }

@@ -1,11 +1,13 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 
 import { AddEntryButton } from '@/app/entries/AddEntryButton';
 import type { ScreenProps } from '@/app/routing/routeTypes';
-import { Button } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { setFeedLayout, useFeedLayout } from '@/stores/feedLayout';
 
 import { ActiveFilters } from './ActiveFilters';
 import { FeedList } from './FeedList';
@@ -15,11 +17,13 @@ import { FilterDialog } from './FilterDialog';
 export function FeedScreen({ route }: ScreenProps<FeedParams | undefined>) {
   const navigation = useNavigation<NavigationProp<{ Feed: FeedParams }>>();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const isWaterfall = useFeedLayout() === 'waterfall';
   const view = parseFeedParams(route.params);
   const updateParams = (params: FeedParams) => navigation.setParams(params);
 
   return (
     <Screen
+      isFullWidth={isWaterfall}
       footer={isFeedFiltered(view) && <ActiveFilters view={view} onChange={updateParams} />}
       actions={
         <>
@@ -28,6 +32,14 @@ export function FeedScreen({ route }: ScreenProps<FeedParams | undefined>) {
             icon={ListFilter}
             isFlexible
             onPress={() => setIsFilterOpen(true)}
+          />
+          <IconButton
+            role="switch"
+            icon={LayoutDashboard}
+            label="Waterfall layout"
+            aria-checked={isWaterfall}
+            isActive={isWaterfall}
+            onPress={() => setFeedLayout(isWaterfall ? 'list' : 'waterfall')}
           />
           <AddEntryButton />
         </>

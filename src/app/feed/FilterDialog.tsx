@@ -1,6 +1,7 @@
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState } from 'react';
 
+import { ShowHiddenSwitch } from '@/app/lock/ShowHiddenSwitch';
 import { Button } from '@/components/common/Button';
 import { DateField } from '@/components/common/DateTimeField';
 import { Dialog } from '@/components/common/Dialog';
@@ -43,6 +44,7 @@ export function FilterDialog({ view, onChange, onClose }: FilterDialogProps) {
         value={view.filter.kind}
         onChange={(kind) => applyParams({ kind })}
       />
+      <ShowHiddenSwitch />
     </Dialog>
   );
 }

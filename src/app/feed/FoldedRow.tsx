@@ -3,9 +3,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { StrandRow } from '@/components/ui/StrandRow';
 import { MAX_FOLDED_COUNT } from '@/core/feed/feedPage';
 import { joinLabels } from '@/core/text/joinLabels';
+
+import { FeedCell } from './FeedCell';
 
 type FoldedRowProps = {
   title: string;
@@ -20,7 +21,7 @@ export function FoldedRow({ title, foldedCount, onUnfold, onFold }: FoldedRowPro
   if (foldedCount === 0 && !onFold) return null;
   const count = foldedCount < MAX_FOLDED_COUNT ? foldedCount : `${MAX_FOLDED_COUNT - 1}+`;
   return (
-    <StrandRow marker="entry">
+    <FeedCell marker="entry">
       {foldedCount > 0 && (
         <ListRow
           label={joinLabels(title, `${count} more`)}
@@ -37,6 +38,6 @@ export function FoldedRow({ title, foldedCount, onUnfold, onFold }: FoldedRowPro
           onPress={onFold}
         />
       )}
-    </StrandRow>
+    </FeedCell>
   );
 }

@@ -1,3 +1,4 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 
 import type { Option } from '@/components/common/Select';
@@ -16,6 +17,7 @@ export const KIND_OPTIONS: Option<KindFilter>[] = [
     icon: ENTRY_KINDS[kind].icon,
   })),
   { value: 'openChecklist', label: 'Open checklists', icon: ListTodo },
+  { value: 'onThisDay', label: 'On this day', icon: CalendarHeart },
 ];
 
 export function parseFeedParams({ kind, day }: FeedParams = {}): FeedView {

@@ -1,6 +1,6 @@
 import { usePagedRead, useRead } from '@/app/data/useRead';
 import { listDrafts } from '@/core/drafts/drafts';
-import { getFeedPage, type FeedPage, type FeedRequest } from '@/core/feed/feedPage';
+import { countOnThisDay, getFeedPage, type FeedPage, type FeedRequest } from '@/core/feed/feedPage';
 
 export function useFeedPages(request: FeedRequest) {
   return usePagedRead<FeedPage>(
@@ -12,6 +12,10 @@ export function useFeedPages(request: FeedRequest) {
   );
 }
 
-export function useDrafts() {
-  return useRead(['drafts'], listDrafts);
+/** What the unfiltered feed shows above its entries. */
+export function useFeedExtras() {
+  return useRead(['feedExtras'], async (reader) => ({
+    drafts: await listDrafts(reader),
+    onThisDayCount: await countOnThisDay(reader),
+  }));
 }

@@ -7,12 +7,13 @@ import { Panel } from '@/components/common/Panel';
 import { DetailPaneContext } from '@/components/common/Screen';
 import { Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
+import { WindowFrame } from '@/components/common/WindowFrame';
 import { SPACING } from '@/constants/layout';
+import { useFeedLayout } from '@/stores/feedLayout';
 
 import { SECTION_NAMES, SECTIONS } from './routes';
 import { ScreenLayer } from './ScreenLayer';
 import { Sidebar } from './Sidebar';
-import { WindowFrame } from './WindowFrame';
 
 type PaneShellProps = {
   state: NavigationState;
@@ -22,6 +23,7 @@ type PaneShellProps = {
 /** Lays the stack out as panes: the sidebar, the section, and the top screen as its detail. */
 export function PaneShell({ state, descriptors }: PaneShellProps) {
   const { isWide, hasListPane } = useWindowLayout();
+  const feedLayout = useFeedLayout();
   const [sectionsRoute, ...detailRoutes] = state.routes;
   if (!sectionsRoute) return null;
 
@@ -29,8 +31,10 @@ export function PaneShell({ state, descriptors }: PaneShellProps) {
   const sectionName = SECTION_NAMES.find((name) => name === focusedName);
   const section = sectionName && SECTIONS[sectionName];
   const placeholder = hasListPane ? section?.detailPlaceholder : undefined;
-  const isSplit = placeholder !== undefined;
   const topRoute = detailRoutes.at(-1);
+  const isWaterfall = sectionName === 'Feed' && feedLayout === 'waterfall';
+  // A waterfall takes the detail's width too until a detail opens.
+  const isSplit = placeholder !== undefined && (topRoute !== undefined || !isWaterfall);
 
   return (
     <WindowFrame padding={isWide ? SPACING.large : SPACING.medium}>

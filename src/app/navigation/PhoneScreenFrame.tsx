@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ScreenFocusContext } from '@/components/common/screenFocus';
+import { WindowFrame } from '@/components/common/WindowFrame';
 import { SPACING } from '@/constants/layout';
 
 import { ScreenLayer } from './ScreenLayer';
-import { WindowFrame } from './WindowFrame';
 
 export function PhoneScreenFrame({ children }: { children: ReactNode }) {
   return (

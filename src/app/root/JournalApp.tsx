@@ -1,24 +1,28 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { connectQueryClient, createQueryClient } from '@/app/data/queryCache';
+import { connectQueryClient } from '@/app/data/queryCache';
 import { ServicesContext } from '@/app/data/services';
+import { LockGate } from '@/app/lock/LockGate';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { ToastHost } from '@/components/common/ToastHost';
 import type { Services } from '@/core/services/services';
 
 import { LocaleProvider } from './LocaleProvider';
 
-export function JournalApp({ services }: { services: Services }) {
-  const [queryClient] = useState(createQueryClient);
+type JournalAppProps = { services: Services; queryClient: QueryClient };
+
+export function JournalApp({ services, queryClient }: JournalAppProps) {
   useEffect(() => connectQueryClient(queryClient, services), [queryClient, services]);
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <LocaleProvider>
-          <RootNavigator />
-          <ToastHost />
+          <LockGate>
+            <RootNavigator />
+            <ToastHost />
+          </LockGate>
         </LocaleProvider>
       </QueryClientProvider>
     </ServicesContext>

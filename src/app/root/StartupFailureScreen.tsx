@@ -1,10 +1,10 @@
 import Database from 'lucide-react-native/icons/database';
 
-import { WindowFrame } from '@/app/navigation/WindowFrame';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { WindowFrame } from '@/components/common/WindowFrame';
 import { SPACING } from '@/constants/layout';
 import { UserError } from '@/core/errors/userError';
 

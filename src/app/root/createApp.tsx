@@ -26,7 +26,7 @@ export function createApp(loadServices: () => Promise<Services>): ComponentType 
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           {startup.status === 'ready' ? (
-            <JournalApp services={startup.services} />
+            <JournalApp services={startup.services} queryClient={startup.queryClient} />
           ) : (
             <StartupFailureScreen
               error={startup.error}

@@ -1,19 +1,28 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createQueryClient } from '@/app/data/queryCache';
+import { getLockSettingsQuery } from '@/app/lock/queries';
 import { recoverDrafts } from '@/core/drafts/draftRecovery';
 import type { Services } from '@/core/services/services';
 import { waitForPersistedStores } from '@/stores/persistedStore';
 import { showErrorToast } from '@/stores/toast';
+import { lockViewer } from '@/stores/viewer';
 
 import { loadFonts } from './loadFonts';
 
 export type StartupResult =
-  { status: 'ready'; services: Services } | { status: 'failed'; error: unknown };
+  | { status: 'ready'; services: Services; queryClient: QueryClient }
+  | { status: 'failed'; error: unknown };
 
 export async function startApp(loadServices: () => Promise<Services>): Promise<StartupResult> {
   try {
     const [services] = await Promise.all([loadServices(), loadFonts(), waitForPersistedStores()]);
     // The journal must open on a full disk too. The recovery copies then wait for the next start.
     await recoverDrafts(services.database, services.recoveryStorage).catch(showErrorToast);
-    return { status: 'ready', services };
+    const queryClient = createQueryClient();
+    const { isLockOn } = await queryClient.fetchQuery(getLockSettingsQuery(services.database));
+    if (isLockOn) lockViewer();
+    return { status: 'ready', services, queryClient };
   } catch (error) {
     return { status: 'failed', error };
   }

@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import type { Option } from '@/components/common/Select';
 import { Row } from '@/components/common/Stack';
 import { PALETTE_NAMES } from '@/constants/palettes';
+import { setFeedLayout, useFeedLayout, type FeedLayout } from '@/stores/feedLayout';
 import { updateTheme, useThemeStore, type ThemeMode } from '@/stores/theme';
 
 import { PaletteSwatch } from './PaletteSwatch';
@@ -14,7 +15,13 @@ const THEME_OPTIONS: Option<ThemeMode>[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
+const LAYOUT_OPTIONS: Option<FeedLayout>[] = [
+  { value: 'list', label: 'List' },
+  { value: 'waterfall', label: 'Waterfall' },
+];
+
 export function AppearanceSettings() {
+  const feedLayout = useFeedLayout();
   const theme = useThemeStore();
   return (
     <Section title="Appearance">
@@ -34,6 +41,14 @@ export function AppearanceSettings() {
           options={THEME_OPTIONS}
           value={theme.mode}
           onChange={(mode) => updateTheme({ mode })}
+        />
+      </FormRow>
+      <FormRow label="Feed">
+        <SegmentedControl
+          label="Feed layout"
+          options={LAYOUT_OPTIONS}
+          value={feedLayout}
+          onChange={setFeedLayout}
         />
       </FormRow>
     </Section>

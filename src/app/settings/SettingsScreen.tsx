@@ -1,3 +1,4 @@
+import { PrivacySettings } from '@/app/lock/PrivacySettings';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Column } from '@/components/common/Stack';
@@ -9,6 +10,7 @@ export function SettingsScreen() {
     <ScrollScreen header={<ScreenHeader title="Settings" subtitle="For this device" />}>
       <Column gap="section">
         <AppearanceSettings />
+        <PrivacySettings />
       </Column>
     </ScrollScreen>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
+import { useViewerStore } from '@/stores/viewer';
 
 import { Background } from './Background';
 import { IconButton } from './Button';
@@ -29,6 +30,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
   const isScreenFocused = use(ScreenFocusContext);
+  const isLocked = useViewerStore((viewer) => viewer.isLocked);
 
   return (
     <Modal
@@ -47,7 +49,12 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, isWide && styles.centered, { paddingTop: insets.top }]}
+        style={[
+          styles.container,
+          isWide && styles.centered,
+          isLocked && styles.hidden,
+          { paddingTop: insets.top },
+        ]}
       >
         <FadeIn
           offsetY={isWide ? 0 : SPACING.section}
@@ -75,6 +82,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
 const useStyles = createThemedStyles((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   centered: { justifyContent: 'center', alignItems: 'center' },
   dialog: {
     maxHeight: '92%',

@@ -9,6 +9,9 @@ export type WindowChannel<Message> = {
 /** `inactive` is iOS only: the app is under the app switcher or a system prompt. */
 export type LifecycleState = 'foreground' | 'inactive' | 'background';
 
+/** Whether the user is in any of the app's windows. */
+export type Presence = 'present' | 'away' | 'inSystemPrompt';
+
 export type LocaleSettings = {
   languageTag: string;
   timeZone: string;
@@ -25,6 +28,8 @@ export type Device = {
   linkPrefix: string;
   /** Outside the foreground, the process can end without further notice. */
   subscribeToLifecycle: (listener: (state: LifecycleState) => void) => Unsubscribe;
+  subscribeToPresence: (listener: (presence: Presence) => void) => Unsubscribe;
+  setAppSwitcherCovered: (isCovered: boolean) => Promise<void>;
   openWindowChannel: <Message>(name: string) => WindowChannel<Message>;
   /** Wraps a picker, share sheet or permission prompt, so that it does not count as leaving. */
   runSystemPrompt: <Result>(openPrompt: () => Promise<Result>) => Promise<Result>;

@@ -5,7 +5,7 @@ import { getLocalDateTime, type Entry } from '@/core/entries/entry';
 import { selectEntries } from '@/core/entries/entryAccess';
 import { toDay, toLocalTime, type Day, type LocalTime } from '@/core/time/days';
 
-import { applyFeedFilter, type FeedFilter } from './feedFilter';
+import { applyFeedFilter, canKindBeTimed, type FeedFilter } from './feedFilter';
 
 /**
  * A keyset position in the feed. Blocks are ordered by instant and other entries by local day and
@@ -70,7 +70,7 @@ function selectFromIndex(
 ) {
   const columns = INDEX_COLUMNS[index].map((column) => sql.ref(column));
   const [operator, order] = direction === 'older' ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`];
-  return applyFeedFilter(selectEntries(reader), filter)
+  return applyFeedFilter(selectEntries(reader), filter, toDay(reader.now))
     .where('entry.startAt', index === 'block' ? 'is not' : 'is', null)
     .where(sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(cursor[index])})`)
     .orderBy(sql.join(columns.map((column) => sql`${column} ${order}`)))
@@ -79,7 +79,7 @@ function selectFromIndex(
 
 // SQLite would scan a whole index to find that a contradictory filter matches nothing.
 function canIndexMatch(index: keyof FeedCursor, { kind }: FeedFilter): boolean {
-  return index === 'dated' ? kind !== 'block' : kind !== 'note' && kind !== 'journal';
+  return index === 'dated' ? kind !== 'block' : canKindBeTimed(kind);
 }
 
 function takeNextEntry(first: Entry[], second: Entry[], direction: PageRequest['direction']) {

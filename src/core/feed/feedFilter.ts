@@ -1,23 +1,41 @@
+import { toValueList } from '@/core/database/valueList';
 import type { EntryKind } from '@/core/entries/entry';
 import type { EntryQuery } from '@/core/entries/entryAccess';
+import type { Day } from '@/core/time/days';
 
-export type KindFilter = EntryKind | 'openChecklist';
+export type KindFilter = EntryKind | 'openChecklist' | 'onThisDay';
 
 export type FeedFilter = { kind?: KindFilter };
 
-export function applyFeedFilter(query: EntryQuery, { kind }: FeedFilter): EntryQuery {
-  return kind ? applyKindFilter(query, kind) : query;
+const MAX_YEARS_BACK = 80;
+
+export function applyFeedFilter(query: EntryQuery, { kind }: FeedFilter, today: Day): EntryQuery {
+  return kind ? applyKindFilter(query, kind, today) : query;
 }
 
-function applyKindFilter(query: EntryQuery, kind: KindFilter): EntryQuery {
+/** False if no entry of `kind` has a time range. */
+export function canKindBeTimed(kind: KindFilter | undefined): boolean {
+  return kind !== 'note' && kind !== 'journal' && kind !== 'onThisDay';
+}
+
+function listAnniversaries(day: Day): Day[] {
+  const year = Number(day.slice(0, 4));
+  return Array.from({ length: MAX_YEARS_BACK }, (_, index) => `${year - index - 1}${day.slice(4)}`);
+}
+
+function applyKindFilter(query: EntryQuery, kind: KindFilter, today: Day): EntryQuery {
   switch (kind) {
+    case 'onThisDay':
+      return query
+        .where('entry.day', 'in', toValueList(listAnniversaries(today)))
+        .where('entry.contentKind', 'in', ['note', 'journal', 'checklist']);
     case 'block':
       return query.where('entry.startAt', 'is not', null);
     case 'note':
     case 'journal':
       return query.where('entry.contentKind', '=', kind).where('entry.startAt', 'is', null);
     case 'openChecklist':
-      return applyKindFilter(query, 'checklist').where((builder) =>
+      return applyKindFilter(query, 'checklist', today).where((builder) =>
         builder.exists(
           builder
             .selectFrom('checklistItems')

@@ -54,6 +54,16 @@ export async function getFeedPage(
   };
 }
 
+/** Counts what was written on today's date in earlier years. */
+export function countOnThisDay(reader: Reader): Promise<number> {
+  return countEntries(reader, {
+    cursor: createCursor(reader.now),
+    filter: { kind: 'onThisDay' },
+    direction: 'older',
+    limit: 1_000,
+  });
+}
+
 async function getNewerEntries(
   reader: Reader,
   { filter, newerLimit }: FeedRequest,

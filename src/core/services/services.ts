@@ -2,10 +2,12 @@ import type { Database } from '@/core/database/database';
 import type { Device } from '@/core/device/device';
 import type { SecretStore } from '@/core/device/secretStore';
 import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
+import type { Authenticator } from '@/core/lock/authenticator';
 import type { Clock } from '@/core/time/clock';
 
 /** Everything that the app needs from outside itself. An entry point supplies it. */
 export type Services = {
+  authenticator: Authenticator;
   clock: Clock;
   database: Database;
   device: Device;

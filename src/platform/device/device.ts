@@ -3,7 +3,9 @@ import { getRandomValues } from 'expo-crypto';
 
 import type { Device } from '@/core/device/device';
 
+import { setAppSwitcherCovered } from './appSwitcher';
 import { getLocaleSettings } from './localeSettings';
+import { subscribeToPresence } from './presence';
 import { runSystemPrompt } from './systemPrompt';
 import { linkPrefix, openWindowChannel, subscribeToLifecycle } from './windows';
 
@@ -16,6 +18,8 @@ export const device: Device = {
   linkPrefix,
   subscribeToLifecycle,
   openWindowChannel,
+  subscribeToPresence,
+  setAppSwitcherCovered,
   runSystemPrompt,
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   copyText,

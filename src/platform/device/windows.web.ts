@@ -5,7 +5,8 @@ export const linkPrefix = `${window.location.origin}/`;
 export function subscribeToLifecycle(listener: (state: LifecycleState) => void): () => void {
   const subscription = new AbortController();
   const { signal } = subscription;
-  const reportVisibility = () => listener(document.hidden ? 'background' : 'foreground');
+  const reportVisibility = () =>
+    listener(document.visibilityState === 'hidden' ? 'background' : 'foreground');
   document.addEventListener('visibilitychange', reportVisibility, { signal });
   window.addEventListener('pagehide', () => listener('background'), { signal });
   return () => subscription.abort();

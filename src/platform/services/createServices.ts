@@ -5,6 +5,7 @@ import { openSqlDriver } from '@/platform/database/sqlDriver';
 import { device } from '@/platform/device/device';
 import { generateId } from '@/platform/device/generateId';
 import { createSecretStore } from '@/platform/device/secretStore';
+import { authenticator } from '@/platform/lock/authenticator';
 
 /** Builds the real services for the journal stored under `journalName`. */
 export async function createServices(journalName: string): Promise<Services> {
@@ -13,6 +14,7 @@ export async function createServices(journalName: string): Promise<Services> {
   const database = await openJournal({ sqlDriver, clock, generateId });
   const secrets = createSecretStore(journalName);
   return {
+    authenticator,
     clock,
     database,
     device,

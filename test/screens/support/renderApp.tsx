@@ -3,14 +3,14 @@ import { Dimensions, Linking } from 'react-native';
 
 import { createApp } from '@/app/root/createApp';
 import { dismissToast } from '@/stores/toast';
-import { resetViewer } from '@/stores/viewer';
+import { useViewerStore } from '@/stores/viewer';
 
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1366, height: 1024, scale: 2, fontScale: 1 };
 
 beforeEach(() => {
   jest.useFakeTimers();
-  resetViewer();
+  useViewerStore.setState(useViewerStore.getInitialState());
   dismissToast();
 });
 

@@ -1,6 +1,7 @@
 import { ATTACHMENTS_SCHEMA } from './attachments';
 import { CHECKLISTS_SCHEMA } from './checklists';
 import { ENTRIES_SCHEMA } from './entries';
+import { LOCK_SCHEMA } from './lock';
 import { MEALS_SCHEMA } from './meals';
 import { REPLIES_SCHEMA } from './replies';
 import { SYSTEM_SCHEMA } from './system';
@@ -16,6 +17,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...ENTRIES_SCHEMA,
     ...ATTACHMENTS_SCHEMA,
     ...CHECKLISTS_SCHEMA,
+    ...LOCK_SCHEMA,
     ...MEALS_SCHEMA,
     ...REPLIES_SCHEMA,
     ...TAGS_SCHEMA,

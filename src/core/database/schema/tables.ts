@@ -1,6 +1,7 @@
 import type { AttachmentTables } from './attachments';
 import type { ChecklistTables } from './checklists';
 import type { DraftRow, EntryRow } from './entries';
+import type { LockTables } from './lock';
 import type { MealTables } from './meals';
 import type { ReplyTables } from './replies';
 import type { SystemTables } from './system';
@@ -14,7 +15,7 @@ export type JournalTables = { entries: EntryRow } & AttachmentTables &
   TagTables;
 
 /** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
-type DeviceTables = { drafts: DraftRow } & SystemTables;
+type DeviceTables = { drafts: DraftRow } & LockTables & SystemTables;
 
 export type Schema = JournalTables & DeviceTables;
 

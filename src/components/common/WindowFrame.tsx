@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Background } from '@/components/common/Background';
+import { Background } from './Background';
 
 /** Keeps `children` at least `padding` clear of the system bars and the keyboard. */
 export function WindowFrame({ padding, children }: { padding: number; children: ReactNode }) {

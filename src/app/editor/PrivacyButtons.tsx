@@ -1,0 +1,53 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+
+import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import { OwnerCheckDialog } from '@/app/lock/OwnerCheckDialog';
+import { useLockSettings } from '@/app/lock/queries';
+import { IconButton } from '@/components/common/Button';
+import { toFlag } from '@/core/database/schema/columns';
+import { hasUnlockMethod } from '@/core/lock/lockSettings';
+
+export function PrivacyButtons({ draft }: { draft: EntryDraft }) {
+  const canUnlock = hasUnlockMethod(useLockSettings());
+  const [isSettingUp, setIsSettingUp] = useState(false);
+  const isBlurred = draft.document.entry.isBlurred === 1;
+  const isHidden = draft.document.entry.isHidden === 1;
+
+  // The owner chooses the way to unlock now, so that whoever comes next cannot.
+  function toggleHidden() {
+    if (isHidden || canUnlock) draft.updateEntry({ isHidden: toFlag(!isHidden) });
+    else setIsSettingUp(true);
+  }
+
+  return (
+    <>
+      <IconButton
+        role="switch"
+        icon={Droplet}
+        label="Blur"
+        variant="plain"
+        aria-checked={isBlurred}
+        isActive={isBlurred}
+        onPress={() => draft.updateEntry({ isBlurred: toFlag(!isBlurred) })}
+      />
+      <IconButton
+        role="switch"
+        icon={EyeOff}
+        label="Hide"
+        variant="plain"
+        aria-checked={isHidden}
+        isActive={isHidden}
+        onPress={toggleHidden}
+      />
+      {isSettingUp && (
+        <OwnerCheckDialog
+          title="Hide this entry"
+          onVerified={() => draft.updateEntry({ isHidden: 1 })}
+          onClose={() => setIsSettingUp(false)}
+        />
+      )}
+    </>
+  );
+}
