@@ -1,0 +1,2 @@
+// A browser has no access to the system's calendars.
+export { createFileCalendarSource as createCalendarSource } from '@/core/calendar/fileCalendarSource';
