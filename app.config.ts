@@ -28,7 +28,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: '#14085C',
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
+    ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   experiments: { reactCompiler: true, inlineModules: { watchedDirectories: ['native/modules'] } },
@@ -45,6 +48,14 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Daystrand shows your events in the planner and warns of overlaps. It never changes them.',
+        remindersPermission: false,
+      },
+    ],
     'expo-localization',
     'expo-sqlite',
   ],

@@ -1,3 +1,6 @@
+import { createFakeMediaServices } from './fakeMedia';
+import { createFakePageFetcher } from './fakePageFetcher';
+import { createFakeCalendarSource } from './fakeCalendarSource';
 import { v7 as createUuid } from 'uuid';
 
 import { openJournal } from '@/core/journal/openJournal';
@@ -16,6 +19,7 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
   const clock = createFakeClock();
   const generateId = () => createUuid();
   const services = {
+    ...createFakeMediaServices(),
     authenticator: createFakeAuthenticator(),
     clock,
     database: await openJournal({ sqlDriver, clock, generateId }),
@@ -23,6 +27,8 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     generateId,
     recoveryStorage: createFakeRecoveryStorage(),
     secrets: createFakeSecretStore(),
+    calendarSource: createFakeCalendarSource(),
+    pageFetcher: createFakePageFetcher(),
   } satisfies Services;
   return { ...services, connection: sqlDriver.connection };
 }

@@ -1,3 +1,4 @@
+import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
@@ -8,7 +9,7 @@ import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/ro
 
 type FeatureSectionParams = FeedSectionParams & SettingsSectionParams;
 
-type FeatureRouteParams = DetailRouteParams & EditorRouteParams;
+type FeatureRouteParams = DetailRouteParams & CalendarRouteParams & EditorRouteParams;
 
 export type SectionName = keyof FeatureSectionParams;
 
@@ -25,6 +26,7 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
 export const ROUTES: RouteTable<FeatureRouteParams> = {
   ...DETAIL_ROUTES,
   ...EDITOR_ROUTES,
+  ...CALENDAR_ROUTES,
 };
 
 export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];

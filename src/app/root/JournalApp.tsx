@@ -8,6 +8,7 @@ import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { ToastHost } from '@/components/common/ToastHost';
 import type { Services } from '@/core/services/services';
 
+import { BackgroundTasks } from './BackgroundTasks';
 import { LocaleProvider } from './LocaleProvider';
 
 type JournalAppProps = { services: Services; queryClient: QueryClient };
@@ -19,6 +20,7 @@ export function JournalApp({ services, queryClient }: JournalAppProps) {
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <LocaleProvider>
+          <BackgroundTasks />
           <LockGate>
             <RootNavigator />
             <ToastHost />

@@ -1,3 +1,4 @@
+import { CalendarSettings } from '@/app/calendar/CalendarSettings';
 import { PrivacySettings } from '@/app/lock/PrivacySettings';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -11,6 +12,7 @@ export function SettingsScreen() {
       <Column gap="section">
         <AppearanceSettings />
         <PrivacySettings />
+        <CalendarSettings />
       </Column>
     </ScrollScreen>
   );

@@ -1,3 +1,6 @@
+import type { MediaServices } from '@/core/attachments/mediaServices';
+import type { PageFetcher } from '@/core/recipes/import/pageFetcher';
+import type { CalendarSource } from '@/core/calendar/calendarSource';
 import type { Database } from '@/core/database/database';
 import type { Device } from '@/core/device/device';
 import type { SecretStore } from '@/core/device/secretStore';
@@ -6,7 +9,7 @@ import type { Authenticator } from '@/core/lock/authenticator';
 import type { Clock } from '@/core/time/clock';
 
 /** Everything that the app needs from outside itself. An entry point supplies it. */
-export type Services = {
+export type Services = MediaServices & {
   authenticator: Authenticator;
   clock: Clock;
   database: Database;
@@ -15,4 +18,6 @@ export type Services = {
   generateId: () => string;
   recoveryStorage: RecoveryStorage;
   secrets: SecretStore;
+  pageFetcher: PageFetcher;
+  calendarSource: CalendarSource;
 };

@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+import { createMediaServices } from '@/platform/media/createMediaServices';
+import { createPageFetcher } from '@/platform/recipes/pageFetcher';
+import { createCalendarSource } from '@/platform/calendar/calendarSource';
 import { openJournal } from '@/core/journal/openJournal';
 import type { Services } from '@/core/services/services';
 import { recoveryStorage } from '@/platform/database/recoveryStorage';
@@ -14,6 +18,7 @@ export async function createServices(journalName: string): Promise<Services> {
   const database = await openJournal({ sqlDriver, clock, generateId });
   const secrets = createSecretStore(journalName);
   return {
+    ...createMediaServices(journalName),
     authenticator,
     clock,
     database,
@@ -21,5 +26,7 @@ export async function createServices(journalName: string): Promise<Services> {
     generateId,
     recoveryStorage,
     secrets,
+    pageFetcher: createPageFetcher({ canFetchAnySite: Platform.OS !== 'web' }),
+    calendarSource: createCalendarSource(database),
   };
 }

@@ -1,3 +1,6 @@
+import { RECIPES_SCHEMA } from './recipes';
+import { CALENDAR_SCHEMA } from './calendar';
+import { FOODS_SCHEMA } from './foods';
 import { ATTACHMENTS_SCHEMA } from './attachments';
 import { CHECKLISTS_SCHEMA } from './checklists';
 import { ENTRIES_SCHEMA } from './entries';
@@ -21,6 +24,9 @@ export const MIGRATIONS: readonly Migration[] = [
     ...MEALS_SCHEMA,
     ...REPLIES_SCHEMA,
     ...TAGS_SCHEMA,
+    ...FOODS_SCHEMA,
+    ...CALENDAR_SCHEMA,
+    ...RECIPES_SCHEMA,
   ],
 ];
 

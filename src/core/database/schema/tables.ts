@@ -1,3 +1,11 @@
+import type { ReplyDraftTables } from './replies';
+import type { TagIndexTables } from './tags';
+import type { RecipeDraftTables } from './recipes';
+import type { RecipeTables } from './recipes';
+import type { CalendarDeviceTables } from './calendar';
+import type { CalendarTables } from './calendar';
+import type { FoodCacheTables } from './foods';
+import type { FoodTables } from './foods';
 import type { AttachmentTables } from './attachments';
 import type { ChecklistTables } from './checklists';
 import type { DraftRow, EntryRow } from './entries';
@@ -9,13 +17,22 @@ import type { TagTables } from './tags';
 
 /** The user's data. These rows are versioned, and change only through a `Writer`. */
 export type JournalTables = { entries: EntryRow } & AttachmentTables &
+  RecipeTables &
+  CalendarTables &
+  FoodTables &
   ChecklistTables &
   MealTables &
   ReplyTables &
   TagTables;
 
 /** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
-type DeviceTables = { drafts: DraftRow } & LockTables & SystemTables;
+type DeviceTables = { drafts: DraftRow } & ReplyDraftTables &
+  TagIndexTables &
+  RecipeDraftTables &
+  CalendarDeviceTables &
+  FoodCacheTables &
+  LockTables &
+  SystemTables;
 
 export type Schema = JournalTables & DeviceTables;
 

@@ -1,0 +1,6 @@
+import { useCalendarRefresh } from '@/app/calendar/useCalendarRefresh';
+/** The work that continues for as long as the app is open, whichever screen is shown. */
+export function BackgroundTasks() {
+  useCalendarRefresh();
+  return null;
+}
