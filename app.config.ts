@@ -6,6 +6,11 @@ const APP_ID = 'app.daystrand';
 const LIGHT_BACKGROUND = '#E4DFFF';
 const DARK_BACKGROUND = '#05040F';
 const FACE_ID_REASON = 'Face ID opens the lock and your hidden entries.';
+const CAMERA_REASONS = {
+  cameraPermission:
+    'Daystrand uses the camera for photos and videos in your entries, and to scan codes.',
+  microphonePermission: 'Daystrand records sound with the videos that you take.',
+};
 
 const config: ExpoConfig = {
   name: 'Daystrand',
@@ -31,6 +36,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CALENDAR',
+      'android.permission.RECORD_AUDIO',
     ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
@@ -56,6 +62,15 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        ...CAMERA_REASONS,
+        photosPermission:
+          'Daystrand copies the photos and videos that you choose into your entries.',
+      },
+    ],
+    ['expo-camera', { ...CAMERA_REASONS, recordAudioAndroid: false }],
     'expo-localization',
     'expo-sqlite',
   ],

@@ -1,3 +1,4 @@
+import type { FileRemovalTables } from './attachments';
 import type { ReplyDraftTables } from './replies';
 import type { TagIndexTables } from './tags';
 import type { RecipeDraftTables } from './recipes';
@@ -26,7 +27,8 @@ export type JournalTables = { entries: EntryRow } & AttachmentTables &
   TagTables;
 
 /** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
-type DeviceTables = { drafts: DraftRow } & ReplyDraftTables &
+type DeviceTables = { drafts: DraftRow } & FileRemovalTables &
+  ReplyDraftTables &
   TagIndexTables &
   RecipeDraftTables &
   CalendarDeviceTables &
