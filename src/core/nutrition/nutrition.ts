@@ -70,6 +70,11 @@ export function sumNutrition(parts: readonly NutritionPart[]): NutritionTotal {
   return { ...values, isIncomplete: parts.some(isNutritionIncomplete) };
 }
 
+/** The precision to which a converted value is stored. */
+export function roundToHundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 /** grams ÷ 100 × per100g */
 export function getNutritionForGrams(per100g: Nutrition, grams: number): NutritionTotal {
   return scaleNutrition(per100g, grams / 100);
