@@ -73,6 +73,7 @@ const config: ExpoConfig = {
     ['expo-camera', { ...CAMERA_REASONS, recordAudioAndroid: false }],
     'expo-localization',
     'expo-sqlite',
+    './plugins/withoutMlKitReporting',
   ],
 };
 

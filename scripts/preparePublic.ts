@@ -6,7 +6,10 @@ import { buildSync } from 'esbuild';
 
 const OUTPUT_DIRECTORY = 'public/generated';
 
-const WASM_MODULES = ['@sqlite.org/sqlite-wasm/sqlite3.wasm'];
+const WASM_MODULES = [
+  '@sqlite.org/sqlite-wasm/sqlite3.wasm',
+  'zxing-wasm/reader/zxing_reader.wasm',
+];
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 

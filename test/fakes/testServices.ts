@@ -1,3 +1,5 @@
+import { createFakeNetwork } from './fakeNetwork';
+import { createFakeFoodSources } from './fakeFoodSources';
 import { createFakeMediaServices } from './fakeMedia';
 import { createFakePageFetcher } from './fakePageFetcher';
 import { createFakeCalendarSource } from './fakeCalendarSource';
@@ -29,6 +31,8 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     secrets: createFakeSecretStore(),
     calendarSource: createFakeCalendarSource(),
     pageFetcher: createFakePageFetcher(),
+    foodSources: createFakeFoodSources(),
+    network: createFakeNetwork(),
   } satisfies Services;
   return { ...services, connection: sqlDriver.connection };
 }

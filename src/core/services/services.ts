@@ -1,3 +1,5 @@
+import type { Network } from '@/core/network/network';
+import type { FoodSources } from '@/core/foods/foodSource';
 import type { MediaServices } from '@/core/attachments/mediaServices';
 import type { PageFetcher } from '@/core/recipes/import/pageFetcher';
 import type { CalendarSource } from '@/core/calendar/calendarSource';
@@ -18,6 +20,8 @@ export type Services = MediaServices & {
   generateId: () => string;
   recoveryStorage: RecoveryStorage;
   secrets: SecretStore;
+  network: Network;
+  foodSources: FoodSources;
   pageFetcher: PageFetcher;
   calendarSource: CalendarSource;
 };

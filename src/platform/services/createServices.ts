@@ -1,3 +1,5 @@
+import { createNetwork } from '@/platform/network/network';
+import { createFoodSources } from '@/platform/foods/foodSources';
 import { Platform } from 'react-native';
 import { createMediaServices } from '@/platform/media/createMediaServices';
 import { createPageFetcher } from '@/platform/recipes/pageFetcher';
@@ -26,6 +28,8 @@ export async function createServices(journalName: string): Promise<Services> {
     generateId,
     recoveryStorage,
     secrets,
+    network: createNetwork(),
+    foodSources: createFoodSources({ clock, device, secrets }),
     pageFetcher: createPageFetcher({ canFetchAnySite: Platform.OS !== 'web' }),
     calendarSource: createCalendarSource(database),
   };
