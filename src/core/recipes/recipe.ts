@@ -15,6 +15,9 @@ export type Ingredient = {
 
 export type StoredIngredient = Ingredient & { id: string; sortKey: string };
 
+/** In the editor, a new line has no `id` or `sortKey` yet. */
+export type EditedIngredient = Ingredient & Partial<StoredIngredient>;
+
 export type IngredientStatus = 'heading' | 'setAside' | 'needsFood' | 'needsWeight' | 'matched';
 
 export type RecipeNutrition = {
@@ -39,6 +42,8 @@ export type Recipe = {
   publishedNutrition: Nutrition;
   nutrition: RecipeNutrition;
 };
+
+export const MAX_SERVINGS = 999;
 
 const MAX_HEADING_LENGTH = 60;
 

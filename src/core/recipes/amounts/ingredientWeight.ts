@@ -1,0 +1,96 @@
+import type { Food } from '@/core/foods/food';
+
+import { getIngredientKey } from './ingredientName';
+import type { Amount, ParsedIngredient, SecondaryAmount } from './parseIngredientLine';
+import { COUNT_UNIT_GRAMS, CUP_GRAMS, PIECE_GRAMS, type WeightTable } from './typicalWeights';
+import { getUnitGrams, getUnitLabel, getUnitMilliliters } from './units';
+import type { IngredientWeight } from '../recipe';
+
+const CUP_MILLILITERS = 236.588;
+
+/**
+ * The weight of a line: exact if the line states one, an estimate for a volume or count of a known
+ * ingredient, and otherwise `null`, so that the user is asked.
+ */
+export function getLineWeight(
+  parsed: ParsedIngredient,
+  food: Food | null,
+): IngredientWeight | null {
+  const readings = listReadings(parsed);
+  const statedReading = readings.find(({ amounts }) =>
+    amounts.every(({ unit }) => getUnitGrams(unit) !== null),
+  );
+
+  for (const { amounts, isAmbiguous } of statedReading ? [statedReading] : readings) {
+    const grams = amounts.reduce((sum, amount) => {
+      const unitGrams = getUnitGrams(amount.unit) ?? estimateUnitGrams(amount.unit, parsed, food);
+      return sum + getMeanQuantity(amount) * (unitGrams ?? NaN);
+    }, 0);
+    if (Number.isNaN(grams)) continue;
+    const hasRange = amounts.some(({ quantity, maxQuantity }) => maxQuantity > quantity);
+    return { grams, source: statedReading && !isAmbiguous && !hasRange ? 'weight' : 'estimate' };
+  }
+  return null;
+}
+
+export function getMeanQuantity({ quantity, maxQuantity }: Amount): number {
+  return (quantity + maxQuantity) / 2;
+}
+
+/** One way in which a line states its total: the sum of `amounts`. */
+type Reading = { amounts: Amount[]; isAmbiguous: boolean };
+
+function listReadings({ amount, secondaryAmounts }: ParsedIngredient): Reading[] {
+  if (!amount) return [];
+  const filterByRole = (role: SecondaryAmount['role']) =>
+    secondaryAmounts.filter((secondary) => secondary.role === role);
+  const pieceTotals = filterByRole('pieceSize').map((size) => ({
+    ...size,
+    quantity: size.quantity * amount.quantity,
+    maxQuantity: size.maxQuantity * amount.maxQuantity,
+  }));
+
+  return [
+    { amounts: [amount, ...filterByRole('addition')], isAmbiguous: false },
+    ...[...pieceTotals, ...filterByRole('equivalent')].map((total) => ({
+      amounts: [total],
+      isAmbiguous: total.isAmbiguous,
+    })),
+  ];
+}
+
+function estimateUnitGrams(
+  unit: string | null,
+  { name, text }: ParsedIngredient,
+  food: Food | null,
+): number | null {
+  const key = getIngredientKey(name);
+  const portionNames = unit ? [unit, getUnitLabel(unit, 1)] : [key, key.split(' ').at(-1), 'piece'];
+  const portion = food?.portions.find((item) => portionNames.includes(getIngredientKey(item.name)));
+  if (portion) return portion.grams;
+
+  const milliliters = getUnitMilliliters(unit);
+  if (milliliters !== null) return findWeight(CUP_GRAMS, key, milliliters / CUP_MILLILITERS);
+  if (unit === null) return findWeight(PIECE_GRAMS, key, getSizeFactor(text));
+  if (unit === 'dozen') return findWeight(PIECE_GRAMS, key, 12);
+  return findWeight(COUNT_UNIT_GRAMS[unit] ?? {}, key, 1);
+}
+
+function getSizeFactor(text: string): number {
+  // Recipes assume large eggs, and so does PIECE_GRAMS.
+  if (/\beggs?\b/i.test(text)) return 1;
+  if (/\b(?:large|big)\b/i.test(text)) return 1.35;
+  return /\bsmall\b/i.test(text) ? 0.7 : 1;
+}
+
+/**
+ * Multiplies `factor` by the weight of the longest name that ends `key`. The last word of an
+ * English name says what it is: "rice vinegar" is a vinegar.
+ */
+function findWeight(table: WeightTable, key: string, factor: number): number | null {
+  const [longestMatch] = Object.entries(table)
+    .flatMap(([names, grams]) => names.split(', ').map((name) => ({ name, grams })))
+    .filter(({ name }) => ` ${key}`.endsWith(` ${getIngredientKey(name)}`))
+    .sort((left, right) => right.name.length - left.name.length);
+  return longestMatch ? longestMatch.grams * factor : null;
+}
