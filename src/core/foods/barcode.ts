@@ -1,4 +1,4 @@
-import { UserError } from '@/core/errors/userError';
+export const INVALID_BARCODE_MESSAGE = 'Enter the 8 to 14 digits under the bars.';
 
 const EAN_8_LENGTH = 8;
 const EAN_13_LENGTH = 13;
@@ -10,13 +10,10 @@ export function normalizeBarcode(digits: string): string {
   return significantDigits.padStart(length, '0');
 }
 
-/** Normalizes a scanned or typed code. Throws a `UserError` about the `barcode` field. */
-export function parseBarcode(input: string): string {
+/** Normalizes a scanned or typed code. Returns `null` if `input` is not a barcode. */
+export function parseBarcode(input: string): string | null {
   const digits = input.normalize('NFKC').replace(/[\s\u200b-\u2015-]/g, '');
-  if (!/^\d{8,14}$/.test(digits)) {
-    throw new UserError('Enter the 8 to 14 digits under the bars.', { field: 'barcode' });
-  }
-  return normalizeBarcode(digits);
+  return /^\d{8,14}$/.test(digits) ? normalizeBarcode(digits) : null;
 }
 
 /** `barcode`, followed by its expansion if it can be a UPC-E code. */

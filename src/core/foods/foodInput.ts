@@ -7,7 +7,7 @@ import {
 } from '@/core/nutrition/nutritionInput';
 import { formatNumberInput, parseNumber } from '@/core/text/parseNumber';
 
-import { parseBarcode } from './barcode';
+import { INVALID_BARCODE_MESSAGE, parseBarcode } from './barcode';
 import type { Food } from './food';
 import { getPortionField, validateWeight } from './validateFood';
 
@@ -55,8 +55,15 @@ export function parseFoodInput(
         name: name.trim(),
         grams: parseWeight(grams, decimalSeparator, getPortionField(id, 'grams')),
       })),
-    barcode: input.barcode.trim() === '' ? null : parseBarcode(input.barcode),
+    barcode: parseOptionalBarcode(input.barcode),
   };
+}
+
+function parseOptionalBarcode(text: string): string | null {
+  if (text.trim() === '') return null;
+  const barcode = parseBarcode(text);
+  if (barcode === null) throw new UserError(INVALID_BARCODE_MESSAGE, { field: 'barcode' });
+  return barcode;
 }
 
 function parseWeight(text: string, decimalSeparator: string, field: string): number {

@@ -67,7 +67,11 @@ export async function countFoods({ db }: Reader): Promise<number> {
   return foodCount;
 }
 
-export async function findFoodByBarcode(reader: Reader, barcode: string): Promise<Food | null> {
+export async function findFoodByBarcode(
+  reader: Reader,
+  barcode: string | null,
+): Promise<Food | null> {
+  if (barcode === null) return null;
   const rows = await selectFoods(reader)
     .where('barcode', 'in', listBarcodeForms(barcode))
     .limit(1)
@@ -76,9 +80,15 @@ export async function findFoodByBarcode(reader: Reader, barcode: string): Promis
   return food ?? null;
 }
 
-/** The saved copy of a search result. It holds any corrections that the user made. */
-export async function findSavedCopy(reader: Reader, { id, barcode }: Food): Promise<Food | null> {
-  return (await getFood(reader, id)) ?? (barcode ? findFoodByBarcode(reader, barcode) : null);
+/**
+ * Saves a search result, or returns its saved copy with the user's corrections. A new result
+ * without calories needs the user's input first, so it is not saved and `null` is returned.
+ */
+export async function savePickedFood(writer: Writer, result: Food): Promise<Food | null> {
+  const savedFood =
+    (await getFood(writer, result.id)) ?? (await findFoodByBarcode(writer, result.barcode));
+  if (savedFood) return savedFood;
+  return result.per100g.kcal === null ? null : saveFood(writer, result);
 }
 
 /** Inserts `food` or updates the food with its id, portions included. */
@@ -110,7 +120,7 @@ export async function deleteFood(writer: Writer, foodId: string): Promise<void> 
 }
 
 async function validateUnusedBarcode(reader: Reader, { id, barcode }: Food): Promise<void> {
-  const otherFood = barcode ? await findFoodByBarcode(reader, barcode) : null;
+  const otherFood = await findFoodByBarcode(reader, barcode);
   if (otherFood && otherFood.id !== id) {
     throw new UserError(`“${otherFood.name}” already has this barcode.`, { field: 'barcode' });
   }

@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+import type { FoodInput } from '@/core/foods/foodInput';
+
+/** What was typed into the picker's form. It outlives the picker, whose dialog can close at any time. */
+export const useUnsavedFoodStore = create<{ input: FoodInput | null }>(() => ({ input: null }));
+
+export function setUnsavedFood(input: FoodInput | null): void {
+  useUnsavedFoodStore.setState({ input });
+}
