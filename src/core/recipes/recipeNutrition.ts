@@ -4,6 +4,7 @@ import {
   scaleNutrition,
   type Nutrition,
 } from '@/core/nutrition/nutrition';
+import { formatCount } from '@/core/text/formatCount';
 
 import {
   isHeadingLine,
@@ -53,5 +54,35 @@ export function getRecipeNutrition({
     servingGrams: isResolved ? totalGrams / servings : null,
     unresolvedCount,
     estimateCount: estimated.length,
+  };
+}
+
+/** Tells the user which figures are in use, and what is missing from them or estimated. */
+export function describeRecipeNutrition(nutrition: RecipeNutrition): {
+  message: string;
+  detail?: string;
+} {
+  const { source, perServing, unresolvedCount, estimateCount } = nutrition;
+  const remaining = `${formatCount(unresolvedCount, 'ingredient')} to match or set aside`;
+
+  if (source === 'published') {
+    const message = 'Using the page’s own nutrition';
+    if (unresolvedCount > 0) return { message, detail: remaining };
+    return perServing.isIncomplete ? { message, detail: 'Some values are missing' } : { message };
+  }
+  if (perServing.isIncomplete) {
+    const message = 'Nutrition is incomplete';
+    if (unresolvedCount > 0) return { message, detail: remaining };
+    const hasMatches = nutrition.servingGrams !== null;
+    return {
+      message,
+      detail: hasMatches ? 'A food lacks some values' : 'No ingredient is counted',
+    };
+  }
+  const message = 'Calculated from the ingredients';
+  if (estimateCount === 0) return { message };
+  return {
+    message,
+    detail: formatCount(estimateCount, 'weight is an estimate', 'weights are estimates'),
   };
 }

@@ -5,8 +5,13 @@ import { MAX_PAGE_BYTES, PAGE_TOO_LARGE_MESSAGE } from '@/core/recipes/import/pa
 
 const TIMEOUT_MS = 10_000;
 
+type DownloadOptions = { canFetchAnySite: boolean; timeoutMs?: number };
+
 /** Sends no cookies, and aborts once the response exceeds `MAX_PAGE_BYTES`. */
-export async function downloadPage(url: string, timeoutMs = TIMEOUT_MS): Promise<string> {
+export async function downloadPage(
+  url: string,
+  { canFetchAnySite, timeoutMs = TIMEOUT_MS }: DownloadOptions,
+): Promise<string> {
   const sizeLimit = new AbortController();
   try {
     const response = await axios.get<string>(url, {
@@ -22,15 +27,21 @@ export async function downloadPage(url: string, timeoutMs = TIMEOUT_MS): Promise
     });
     return response.data;
   } catch (cause) {
-    const message = sizeLimit.signal.aborted ? PAGE_TOO_LARGE_MESSAGE : describeFailure(cause);
+    const message = sizeLimit.signal.aborted
+      ? PAGE_TOO_LARGE_MESSAGE
+      : describeFailure(cause, canFetchAnySite);
     throw new UserError(message, { cause });
   }
 }
 
-function describeFailure(error: unknown): string {
+function describeFailure(error: unknown, canFetchAnySite: boolean): string {
   const { code, response } = isAxiosError(error) ? error : {};
   if (response?.status === 404) return 'The site has no page at that address. Check the link.';
-  if (response) return 'The site refused to send that page.';
-  if (code === 'ECONNABORTED') return 'The site took too long to answer.';
-  return 'That page could not be loaded.';
+  if (response)
+    return 'The site refused to send that page. Save it from a browser and choose the file.';
+  if (code === 'ECONNABORTED') return 'The site took too long to answer. Try again.';
+  // A browser reports a cross-origin refusal and a lost connection as the same error.
+  return canFetchAnySite
+    ? 'That site could not be reached. Check the link and your connection.'
+    : 'This browser is offline, or may not read that site. Choose the saved page or paste its source.';
 }

@@ -8,7 +8,7 @@ export function createPageFetcher({
     async fetchPage(url) {
       // Keeps axios out of the startup bundle.
       const { downloadPage } = await import('./downloadPage');
-      return downloadPage(url);
+      return downloadPage(url, { canFetchAnySite });
     },
   };
 }
