@@ -1,3 +1,4 @@
+import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
 import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
@@ -9,7 +10,10 @@ import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/ro
 
 type FeatureSectionParams = FeedSectionParams & SettingsSectionParams;
 
-type FeatureRouteParams = DetailRouteParams & CalendarRouteParams & EditorRouteParams;
+type FeatureRouteParams = DetailRouteParams &
+  FoodRouteParams &
+  CalendarRouteParams &
+  EditorRouteParams;
 
 export type SectionName = keyof FeatureSectionParams;
 
@@ -26,6 +30,7 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
 export const ROUTES: RouteTable<FeatureRouteParams> = {
   ...DETAIL_ROUTES,
   ...EDITOR_ROUTES,
+  ...FOOD_ROUTES,
   ...CALENDAR_ROUTES,
 };
 

@@ -1,3 +1,4 @@
+import { FoodSettings } from '@/app/foods/FoodSettings';
 import { CalendarSettings } from '@/app/calendar/CalendarSettings';
 import { PrivacySettings } from '@/app/lock/PrivacySettings';
 import { ScrollScreen } from '@/components/common/Screen';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
         <AppearanceSettings />
         <PrivacySettings />
         <CalendarSettings />
+        <FoodSettings />
       </Column>
     </ScrollScreen>
   );
