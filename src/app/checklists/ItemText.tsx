@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Text, type TextProps } from '@/components/common/Text';
-import { isItemOverdue } from '@/core/checklists/dueItems';
 import { isItemCompleted } from '@/core/checklists/itemTree';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import { useLocale } from '@/stores/locale';
 
-import { getItemName } from './itemLabels';
+import { describeDueDay, getItemName } from './itemLabels';
 
 type ItemTextProps = Pick<TextProps, 'numberOfLines' | 'isFlexible'> & { item: ChecklistItemRow };
 
@@ -23,16 +22,12 @@ export function ItemText({ item, ...props }: ItemTextProps) {
   );
 }
 
-/** "Due tomorrow". An overdue item's label is red, and says so where the date alone would not. */
 export function DueLabel({ item }: { item: ChecklistItemRow }) {
-  const { today, formatDay, formatRelativeDay } = useLocale();
-  if (item.dueDay === null) return null;
-  const isOverdue = isItemOverdue(item, today);
-  const dayName = formatRelativeDay(item.dueDay);
-  const isAbsoluteDate = dayName === formatDay(item.dueDay);
+  const label = describeDueDay(item, useLocale());
+  if (!label) return null;
   return (
-    <Text variant="small" color={isOverdue ? 'red' : 'secondaryText'}>
-      {`${isOverdue && isAbsoluteDate ? 'Was due' : 'Due'} ${dayName}`}
+    <Text variant="small" color={label.isOverdue ? 'red' : 'secondaryText'}>
+      {label.text}
     </Text>
   );
 }

@@ -8,6 +8,8 @@ import { UserError } from '@/core/errors/userError';
 import { createItemRowsFromText } from './createItemRows';
 import { applyItemEdit, type ItemEdit } from './itemEdits';
 
+export type ChecklistEdit = { entryId: string; edits: readonly ItemEdit[] };
+
 /** The items that the viewer may read, aliased `item` and joined to their `entry`. */
 export function selectItems(reader: Reader) {
   return selectOpenEntries(reader).innerJoin('checklistItems as item', 'item.entryId', 'entry.id');
@@ -25,7 +27,7 @@ export function listItems(reader: Reader, entryId: string): Promise<ChecklistIte
 /** Applies `edits` to the stored checklist, and writes only the columns that change. */
 export async function editChecklist(
   writer: Writer,
-  { entryId, edits }: { entryId: string; edits: readonly ItemEdit[] },
+  { entryId, edits }: ChecklistEdit,
 ): Promise<void> {
   // Text that was typed just before the app locked must still be saved.
   const reader = { ...writer, viewer: UNRESTRICTED_VIEWER };

@@ -6,7 +6,7 @@ import type { Writer } from '@/core/database/transaction';
 import { validateDepth, validateItemCount, validateItemTexts } from './itemLimits';
 import { parseItems, type ParsedItem } from './parseItems';
 
-type RowContext = Pick<Writer, 'now' | 'generateId'>;
+export type RowContext = Pick<Writer, 'now' | 'generateId'>;
 
 /** Builds the rows of `parsedItems`, in the same order. Throws a `UserError` past a limit. */
 export function createItemRows(
