@@ -54,6 +54,7 @@ export function createFakeFileDialogs() {
       savedFiles.push(createMemoryFile(name, await collectBytes(content), mimeType));
       return true;
     },
+    saveCopy: (file) => fileDialogs.saveFile({ ...file, content: streamFile(file) }),
   };
   return { ...fileDialogs, filesToPick, savedFiles };
 }

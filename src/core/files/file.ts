@@ -38,6 +38,15 @@ export async function readText(file: ReadableFile): Promise<string> {
   return new TextDecoder().decode(await readBytes(file));
 }
 
+/** Calls `run` with an address of `file`, which stays valid until `run` settles. */
+export function withFileUri<Result>(
+  file: LocalFile,
+  run: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  const { uri, release } = file.acquireUri();
+  return run(uri).finally(release);
+}
+
 /** The bytes of `file`, with one chunk in memory at a time. */
 export function streamFile(file: ReadableFile): FileContent {
   return async (writeChunk) => {

@@ -1,4 +1,4 @@
-import type { FileContent, PickedFile } from './file';
+import type { FileContent, LocalFile, PickedFile } from './file';
 
 export type PickOptions = {
   /** Filters the picker. Omit it to accept any file. */
@@ -19,4 +19,6 @@ export type FileDialogs = {
    * `file.content` throws, no file is left.
    */
   saveFile: (file: OutgoingFile) => Promise<boolean>;
+  /** `saveFile` for a file that is already on disk. */
+  saveCopy: (file: LocalFile) => Promise<boolean>;
 };

@@ -1,4 +1,11 @@
-import { BINARY_MIME_TYPE, type FileContent, type PickedFile } from '@/core/files/file';
+import {
+  BINARY_MIME_TYPE,
+  streamFile,
+  type FileContent,
+  type LocalFile,
+  type ReadableFile,
+  type PickedFile,
+} from '@/core/files/file';
 import { sanitizeFileName } from '@/core/files/fileNames';
 import { generateId } from '@/platform/device/generateId';
 
@@ -27,12 +34,23 @@ export function wrapBrowserFile(file: File): PickedFile {
   };
 }
 
-export function downloadBlob(blob: Blob, fileName: string): void {
+/** Each chunk becomes a blob of its own, which the browser can move from memory to disk. */
+export async function toBrowserFile(file: ReadableFile): Promise<File> {
+  const blobs: Blob[] = [];
+  await streamFile(file)((chunk) => {
+    blobs.push(new Blob([chunk as BufferSource]));
+    return Promise.resolve();
+  });
+  return new File(blobs, file.name, { type: file.mimeType });
+}
+
+export function downloadFile(file: LocalFile): void {
+  const { uri, release } = file.acquireUri();
   const link = document.createElement('a');
-  link.href = createPassiveUrl(blob);
-  link.download = sanitizeFileName(fileName);
+  link.href = uri;
+  link.download = sanitizeFileName(file.name);
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_TIMEOUT_MS);
+  setTimeout(release, DOWNLOAD_START_TIMEOUT_MS);
 }
 
 /** A rejection handler for a file that does not exist, or that another window just removed. */

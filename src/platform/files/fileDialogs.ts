@@ -2,16 +2,16 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory } from 'expo-file-system';
 import { Platform, Share } from 'react-native';
 
-import type { PickedFile } from '@/core/files/file';
+import { streamFile, type PickedFile } from '@/core/files/file';
 import type { FileDialogs, OutgoingFile, PickOptions } from '@/core/files/fileDialogs';
 import { sanitizeFileName } from '@/core/files/fileNames';
-import { runSystemPrompt } from '@/platform/device/systemPrompt';
 
 import { createTemporaryFile, deleteIfExists, toPickedFile, writeContent } from './nativeFiles';
+import { presentSystemScreen } from './presentSystemScreen';
 
 async function pickFiles(options: PickOptions = {}): Promise<PickedFile[]> {
   const { mimeTypes = ['*/*'], allowsMultiple = false } = options;
-  const { assets } = await runSystemPrompt(() =>
+  const { assets } = await presentSystemScreen(() =>
     getDocumentAsync({ type: [...mimeTypes], multiple: allowsMultiple }),
   );
   return (assets ?? []).map(toPickedFile);
@@ -19,7 +19,7 @@ async function pickFiles(options: PickOptions = {}): Promise<PickedFile[]> {
 
 async function pickDirectory(): Promise<Directory | null> {
   try {
-    return await runSystemPrompt(() => Directory.pickDirectoryAsync());
+    return await presentSystemScreen(() => Directory.pickDirectoryAsync());
   } catch (error) {
     const code = error instanceof Error && 'code' in error ? error.code : undefined;
     if (code === 'ERR_PICKER_CANCELLED') return null;
@@ -39,15 +39,20 @@ async function saveThroughShareSheet({ name, content }: OutgoingFile): Promise<b
   try {
     await writeContent(file, content);
     // Unlike expo-sharing, this reports whether the user dismissed the sheet.
-    const { action } = await runSystemPrompt(() => Share.share({ url: file.uri }));
+    const { action } = await presentSystemScreen(() => Share.share({ url: file.uri }));
     return action === Share.sharedAction;
   } finally {
     deleteIfExists(file.parentDirectory);
   }
 }
 
+function saveFile(file: OutgoingFile): Promise<boolean> {
+  // The share sheet has "Save to Files" on iOS, and no equivalent on Android.
+  return Platform.OS === 'ios' ? saveThroughShareSheet(file) : saveToDirectory(file);
+}
+
 export const fileDialogs: FileDialogs = {
   pickFiles,
-  // The share sheet has "Save to Files" on iOS, and no equivalent on Android.
-  saveFile: Platform.OS === 'ios' ? saveThroughShareSheet : saveToDirectory,
+  saveFile,
+  saveCopy: (file) => saveFile({ ...file, content: streamFile(file) }),
 };

@@ -1,8 +1,8 @@
-import type { PickedFile } from '@/core/files/file';
+import type { LocalFile, PickedFile } from '@/core/files/file';
 import type { FileDialogs, OutgoingFile, PickOptions } from '@/core/files/fileDialogs';
 import { runSystemPrompt } from '@/platform/device/systemPrompt';
 
-import { downloadBlob, wrapBrowserFile, writeTemporaryFile } from './browserFiles';
+import { downloadFile, wrapBrowserFile, writeTemporaryFile } from './browserFiles';
 
 // expo-document-picker would create an object URL of each file with its own type, HTML included.
 function showFileInput(options: PickOptions): Promise<File[]> {
@@ -25,10 +25,14 @@ async function pickFiles(options: PickOptions = {}): Promise<PickedFile[]> {
   return files.map(wrapBrowserFile);
 }
 
-async function saveFile({ name, content }: OutgoingFile): Promise<boolean> {
-  const handle = await writeTemporaryFile(content);
-  downloadBlob(await handle.getFile(), name);
-  return true;
+function saveCopy(file: LocalFile): Promise<boolean> {
+  downloadFile(file);
+  return Promise.resolve(true);
 }
 
-export const fileDialogs: FileDialogs = { pickFiles, saveFile };
+async function saveFile({ name, content }: OutgoingFile): Promise<boolean> {
+  const handle = await writeTemporaryFile(content);
+  return saveCopy({ ...wrapBrowserFile(await handle.getFile()), name });
+}
+
+export const fileDialogs: FileDialogs = { pickFiles, saveFile, saveCopy };

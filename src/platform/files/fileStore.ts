@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { withFileUri } from '@/core/files/file';
 import { assertValidFileId, isValidFileId, type FileStore } from '@/core/files/fileStore';
 
 import {
@@ -10,9 +12,9 @@ import {
   writeContent,
 } from './nativeFiles';
 
-export function createFileStore(journalName: string): FileStore {
+export function createFileStore(directoryName: string): FileStore {
   // Resolved at each start, because iOS moves the app's directory on update.
-  const directory = new Directory(Paths.document, `${journalName}-files`);
+  const directory = new Directory(Paths.document, directoryName);
   directory.create({ idempotent: true });
 
   function findFile(fileId: string): File | null {
@@ -37,13 +39,16 @@ export function createFileStore(journalName: string): FileStore {
   return {
     writeFile: (fileId, content) => addFile(fileId, (file) => writeContent(file, content)),
     copyFile: (fileId, source) =>
-      addFile(fileId, (file) => new File(source.acquireUri().uri).copy(file, { overwrite: true })),
+      addFile(fileId, (file) =>
+        withFileUri(source, (uri) => new File(uri).copy(file, { overwrite: true })),
+      ),
     getFile(fileId) {
       const file = findFile(fileId);
       return Promise.resolve(file && toLocalFile(file));
     },
     hasFile: (fileId) => Promise.resolve(findFile(fileId) !== null),
-    listFileIds: () => Promise.resolve(directory.list().map((item) => item.name)),
+    // `Directory.list` blocks, and creates a native object for every file.
+    listFileIds: () => readDirectoryAsync(directory.uri),
     removeFile: (fileId) => Promise.resolve(findFile(fileId)?.delete()),
     removeTemporaryFiles,
   };

@@ -18,9 +18,9 @@ declare global {
   }
 }
 
-export function createFileStore(journalName: string): FileStore {
+export function createFileStore(directoryName: string): FileStore {
   let directoryPromise: Promise<FileSystemDirectoryHandle> | undefined;
-  const getDirectory = () => (directoryPromise ??= openDirectory(`${journalName}-files`));
+  const getDirectory = () => (directoryPromise ??= openDirectory(directoryName));
 
   async function getFile(fileId: string): Promise<LocalFile | null> {
     if (!isValidFileId(fileId)) return null;

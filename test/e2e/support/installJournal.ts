@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { appendFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -31,7 +31,34 @@ export async function installJournal(page, origin, services) {
   await page.goto(setupUrl);
   await page.locator('input').setInputFiles(databasePath);
   await page.locator('input').evaluate(runImportWorker, getWorkerSource());
+  await installFiles(page, services.fileStore, path.join(directory, 'journal-files'));
+  await installFiles(page, services.thumbnailStore, path.join(directory, 'journal-thumbnails'));
   rmSync(directory, { recursive: true });
+}
+
+/** Sends the files of a fake store as one archive, whose name is that of the real store. */
+async function installFiles(page, { bytesByFileId }, archivePath) {
+  if (bytesByFileId.size === 0) return;
+  const files = [];
+  for (const [fileId, bytes] of bytesByFileId) {
+    const start = files.at(-1)?.end ?? 0;
+    files.push({ fileId, start, end: start + bytes.length });
+    appendFileSync(archivePath, bytes);
+  }
+  await page.locator('input').setInputFiles(archivePath);
+  await page.locator('input').evaluate(extractArchive, files);
+}
+
+async function extractArchive(input, files) {
+  const [archive] = input.files;
+  const root = await navigator.storage.getDirectory();
+  const directory = await root.getDirectoryHandle(archive.name, { create: true });
+  for (const { fileId, start, end } of files) {
+    const handle = await directory.getFileHandle(fileId, { create: true });
+    const stream = await handle.createWritable();
+    await stream.write(archive.slice(start, end));
+    await stream.close();
+  }
 }
 
 async function runImportWorker(input, workerSource) {

@@ -1,0 +1,38 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Share from 'lucide-react-native/icons/share';
+
+import type { MenuItem } from '@/components/common/MenuDialog';
+import { getEntryName } from '@/constants/entryKinds';
+import { sortAttachments } from '@/core/attachments/attachments';
+import { getAttachmentKind } from '@/core/attachments/mediaTypes';
+import { formatEntryText } from '@/core/sharing/entryText';
+import { formatCount } from '@/core/text/formatCount';
+import { useLocale } from '@/stores/locale';
+
+import { useEntryDocument, useShare } from './queries';
+
+/** The items of an entry's menu that share it. */
+export function useShareMenuItems(entryId: string): MenuItem[] {
+  const locale = useLocale();
+  const share = useShare();
+  const { data: document } = useEntryDocument(entryId);
+  if (!document) return [];
+
+  const title = getEntryName({ ...document.entry, access: 'open' });
+  const message = { title, text: formatEntryText(document, locale) };
+  const attachments = sortAttachments(document.attachments);
+  const hasPhotos = attachments.some((attachment) => getAttachmentKind(attachment) === 'photo');
+
+  const textItem: MenuItem = {
+    label: 'Share as text',
+    icon: Share,
+    onPress: () => share.mutate({ ...message, attachments: [] }),
+  };
+  const filesItem: MenuItem = {
+    label: `Share with ${formatCount(attachments.length, 'file')}`,
+    description: hasPhotos ? 'Photos are sent without their location' : undefined,
+    icon: Paperclip,
+    onPress: () => share.mutate({ ...message, attachments }),
+  };
+  return attachments.length > 0 ? [textItem, filesItem] : [textItem];
+}

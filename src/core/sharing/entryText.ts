@@ -1,0 +1,37 @@
+import { buildItemTree, isItemCompleted, type ItemNode } from '@/core/checklists/itemTree';
+import { compareStrings } from '@/core/collections/arrays';
+import { formatEntryTime, getLocalDateTime } from '@/core/entries/entry';
+import type { EntryDocument } from '@/core/entries/entryDocument';
+import type { Formatter } from '@/core/time/formatter';
+
+const INDENT = '  ';
+
+function formatItem({ item, depth }: ItemNode, { formatDay }: Formatter): string {
+  const checkbox = isItemCompleted(item) ? '[x]' : '[ ]';
+  const dueLabel = item.dueDay ? ` (due ${formatDay(item.dueDay)})` : '';
+  const noteLines = item.note.split('\n').filter(Boolean);
+  return [`- ${checkbox} ${item.text}${dueLabel}`, ...noteLines.map((line) => INDENT + line)]
+    .map((line) => INDENT.repeat(depth) + line)
+    .join('\n');
+}
+
+/** An entry as a message to someone else: title, date, body, items and dishes. */
+export function formatEntryText(document: EntryDocument, formatter: Formatter): string {
+  const { entry, checklistItems, dishes } = document;
+  const day = formatter.formatDay(getLocalDateTime(entry).day, 'full');
+  const itemNodes = [...buildItemTree(checklistItems).nodesById.values()];
+  const sortedDishes = [...dishes].sort((left, right) =>
+    compareStrings(left.sortKey, right.sortKey),
+  );
+
+  const paragraphs = [
+    [entry.title.trim(), `${day}, ${formatEntryTime(entry, formatter)}`],
+    [entry.body.trim()],
+    itemNodes.map((node) => formatItem(node, formatter)),
+    sortedDishes.map((dish) => `- ${dish.name}`),
+  ];
+  return paragraphs
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
