@@ -1,3 +1,4 @@
+import { seedChecklists } from './checklists';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import type { Services } from '@/core/services/services';
 
@@ -12,5 +13,6 @@ export async function seedSampleJournal(services: Services): Promise<void> {
 
   await services.database.write(async (writer) => {
     await seedWriting(writer);
+    await seedChecklists(writer);
   });
 }

@@ -1,4 +1,8 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+
+import { ChecklistCardContent } from '@/app/checklists/ChecklistCardContent';
 import { useEntryNavigation, useIsEntryOpen } from '@/app/entries/useEntryNavigation';
+import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';
 import { ENTRY_KINDS, getEntryName } from '@/constants/entryKinds';
@@ -6,24 +10,48 @@ import { formatEntryTime, getEntryKind } from '@/core/entries/entry';
 import type { FeedItem } from '@/core/feed/feedItems';
 import { joinLabels } from '@/core/text/joinLabels';
 import { useLocale } from '@/stores/locale';
+import { revealEntry } from '@/stores/viewer';
 
-/** The card of an entry in any list. Pressing it opens the entry. */
+/** The card of an entry in any list. Pressing it opens the entry, or reveals a blurred one. */
 export function FeedCard({ item }: { item: FeedItem }) {
   const { entry } = item;
-  const locale = useLocale();
+  const time = formatEntryTime(entry, useLocale());
   const { openEntry } = useEntryNavigation();
   const isOpen = useIsEntryOpen(entry.id);
   const kind = ENTRY_KINDS[getEntryKind(entry)];
+  const cardProps = { name: getEntryName(entry), isSelected: isOpen };
+
+  if (entry.access === 'blurred') {
+    return (
+      <Card
+        {...cardProps}
+        icon={EyeOff}
+        caption={joinLabels(time, 'Blurred', 'Tap to show')}
+        onPress={() => revealEntry(entry.id)}
+      >
+        <BlurredContent />
+      </Card>
+    );
+  }
 
   return (
     <Card
+      {...cardProps}
       icon={kind.icon}
-      caption={joinLabels(formatEntryTime(entry, locale), kind.label)}
-      name={getEntryName(entry)}
-      isSelected={isOpen}
+      caption={joinLabels(time, kind.label, entry.isHidden === 1 && 'Hidden')}
       onPress={() => openEntry(entry.id)}
     >
-      <TextCardContent entry={entry} />
+      <KindContent item={item} />
     </Card>
   );
+}
+
+function KindContent({ item }: { item: FeedItem }) {
+  const { entry } = item;
+  switch (entry.contentKind) {
+    case 'checklist':
+      return <ChecklistCardContent entry={entry} summary={item.checklist} />;
+    default:
+      return <TextCardContent entry={entry} />;
+  }
 }

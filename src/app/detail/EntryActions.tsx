@@ -25,6 +25,7 @@ export function EditEntryButton({ entry }: { entry: Entry }) {
 export function EntryMenuButton({ entry }: { entry: Entry }) {
   const navigation = useNavigation();
   const { device } = useServices();
+  const { editEntry } = useEntryNavigation();
   const copyText = useCopyText();
   const deleteEntries = useDeleteEntries();
   const [openDialog, setOpenDialog] = useState<'menu' | 'delete' | null>(null);
@@ -33,6 +34,7 @@ export function EntryMenuButton({ entry }: { entry: Entry }) {
   const copyLink = () => copyText(getEntryLink(entry.id, device.linkPrefix), 'Link copied');
 
   const items: MenuItem[] = [
+    { label: 'Edit entry', icon: Pencil, onPress: () => editEntry(entry.id) },
     { label: 'Copy link', icon: Link, onPress: copyLink },
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOpenDialog('delete') },
   ];

@@ -1,4 +1,5 @@
 import { EntryHeader } from '@/app/entries/EntryHeader';
+import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Spacer } from '@/components/common/Spacer';
 import { Text } from '@/components/common/Text';
@@ -7,7 +8,23 @@ import type { Entry } from '@/core/entries/entry';
 
 import { EditEntryButton, EntryMenuButton } from './EntryActions';
 
+const ChecklistDetail = createLazyScreen(
+  () => import('@/app/checklists/ChecklistDetail'),
+  'ChecklistDetail',
+);
+
 export function EntryDetail({ entry }: { entry: Entry }) {
+  if (entry.contentKind === 'checklist') {
+    return (
+      <ChecklistDetail
+        entry={entry}
+        headerContent={null}
+        footerContent={null}
+        entryActions={<EntryMenuButton entry={entry} />}
+      />
+    );
+  }
+
   return (
     <ScrollScreen
       header={<EntryHeader entry={entry} />}

@@ -1,8 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { useEntryDraft } from '@/app/entries/useEntryDraft';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
@@ -17,15 +16,13 @@ import { describeError, getFieldError } from '@/core/errors/userError';
 import { DiscardButton } from './DiscardButton';
 import { EditorHeader } from './EditorHeader';
 import { EntryTimeFields } from './EntryTimeFields';
+import { PrivacyButtons } from './PrivacyButtons';
+import { useSaveEntry } from './useSaveEntry';
 
 export function EntryEditor({ source }: { source: OpenEdit }) {
-  const navigation = useNavigation();
   const draft = useEntryDraft(source);
   const { entry } = draft.document;
-  const save = useMutation({
-    mutationFn: () => draft.commitDocument(),
-    onSuccess: () => navigation.dispatch(StackActions.popTo('Entry', { entryId: entry.id })),
-  });
+  const save = useSaveEntry(draft);
 
   // An invalid time range is already named beside its field.
   const saveError = getFieldError(save.error, 'durationMs') ? null : save.error;
@@ -42,6 +39,7 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
           <BackButton />
           <DiscardButton draft={draft} />
           <Spacer />
+          <PrivacyButtons draft={draft} />
           <Button
             label="Save"
             variant="primary"
@@ -52,6 +50,7 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
         </>
       }
     >
+      {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
       <Panel style={styles.body}>
         <PlainInput
           label="Body"

@@ -1,9 +1,13 @@
+import { getChecklistSummaries, type ChecklistSummary } from '@/core/checklists/checklistSummaries';
+import { getIds } from '@/core/collections/arrays';
+import type { ContentKind } from '@/core/database/schema/entries';
 import type { Reader } from '@/core/database/transaction';
 import type { Entry } from '@/core/entries/entry';
 
 /** An entry with everything that its card shows. `entry.body` is cut to an excerpt. */
 export type FeedItem = {
   entry: Entry;
+  checklist: ChecklistSummary | undefined;
 };
 
 const EXCERPT_LENGTH = 500;
@@ -13,6 +17,15 @@ export function toExcerpt(entry: Entry): Entry {
 }
 
 /** Loads the cards of `entries` with a fixed number of queries. */
-export function getFeedItems(_reader: Reader, entries: readonly Entry[]): Promise<FeedItem[]> {
-  return Promise.resolve(entries.map((entry) => ({ entry: toExcerpt(entry) })));
+export async function getFeedItems(reader: Reader, entries: readonly Entry[]): Promise<FeedItem[]> {
+  if (entries.length === 0) return [];
+  const getIdsOfKind = (kind: ContentKind) =>
+    getIds(entries.filter((entry) => entry.contentKind === kind));
+
+  const checklists = await getChecklistSummaries(reader, getIdsOfKind('checklist'));
+
+  return entries.map((entry) => ({
+    entry: toExcerpt(entry),
+    checklist: checklists.get(entry.id),
+  }));
 }
