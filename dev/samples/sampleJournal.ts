@@ -1,3 +1,4 @@
+import { seedRecipes } from './recipes';
 import { seedChecklists } from './checklists';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import type { Services } from '@/core/services/services';
@@ -14,5 +15,6 @@ export async function seedSampleJournal(services: Services): Promise<void> {
   await services.database.write(async (writer) => {
     await seedWriting(writer);
     await seedChecklists(writer);
+    await seedRecipes(writer);
   });
 }

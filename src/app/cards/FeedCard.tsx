@@ -1,7 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { ChecklistCardContent } from '@/app/checklists/ChecklistCardContent';
-import { useEntryNavigation, useIsEntryOpen } from '@/app/entries/useEntryNavigation';
+import { useHasRouteParam } from '@/app/routing/useHasRouteParam';
+import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';
@@ -17,7 +18,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
   const { entry } = item;
   const time = formatEntryTime(entry, useLocale());
   const { openEntry } = useEntryNavigation();
-  const isOpen = useIsEntryOpen(entry.id);
+  const isOpen = useHasRouteParam('entryId', entry.id);
   const kind = ENTRY_KINDS[getEntryKind(entry)];
   const cardProps = { name: getEntryName(entry), isSelected: isOpen };
 

@@ -1,5 +1,4 @@
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
-import { use, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/app/data/services';
 import type { EntryKind } from '@/core/entries/entry';
@@ -24,16 +23,4 @@ export function useEntryNavigation() {
     createEntry: (kind: EntryKind, params: NewEntryParams = {}) =>
       navigation.navigate('EntryEditor', { ...params, kind, entryId: generateId() }),
   };
-}
-
-/** Whether the top screen shows `entryId`, which matters where a list is beside its detail. */
-export function useIsEntryOpen(entryId: string): boolean {
-  const container = use(NavigationContainerRefContext);
-  return useSyncExternalStore(
-    (listener) => container?.addListener('state', listener) ?? (() => undefined),
-    () => {
-      const params = container?.getCurrentRoute()?.params ?? {};
-      return 'entryId' in params && params.entryId === entryId;
-    },
-  );
 }

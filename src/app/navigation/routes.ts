@@ -1,3 +1,5 @@
+import { RECIPE_ROUTES, type RecipeRouteParams } from '@/app/recipes/routes';
+import { RECIPE_SECTIONS, type RecipeSectionParams } from '@/app/recipes/routes';
 import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
 import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -8,9 +10,10 @@ import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
 import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
 import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
-type FeatureSectionParams = FeedSectionParams & SettingsSectionParams;
+type FeatureSectionParams = FeedSectionParams & RecipeSectionParams & SettingsSectionParams;
 
 type FeatureRouteParams = DetailRouteParams &
+  RecipeRouteParams &
   FoodRouteParams &
   CalendarRouteParams &
   EditorRouteParams;
@@ -24,12 +27,14 @@ export type StackParams = FeatureRouteParams & { Sections: NavigatorScreenParams
 /** In sidebar order. */
 export const SECTIONS: SectionTable<FeatureSectionParams> = {
   ...FEED_SECTIONS,
+  ...RECIPE_SECTIONS,
   ...SETTINGS_SECTIONS,
 };
 
 export const ROUTES: RouteTable<FeatureRouteParams> = {
   ...DETAIL_ROUTES,
   ...EDITOR_ROUTES,
+  ...RECIPE_ROUTES,
   ...FOOD_ROUTES,
   ...CALENDAR_ROUTES,
 };

@@ -9,6 +9,8 @@ export type RouteDefinition<Params> = {
   /** The window title. It never holds user text. */
   title: string;
   component: FunctionComponent<ScreenProps<Params>>;
+  /** The name of the section beneath this screen when a link opens it. Defaults to the feed. */
+  section?: string;
 };
 
 export type SectionDefinition<Params> = RouteDefinition<Params> & {

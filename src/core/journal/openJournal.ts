@@ -1,8 +1,12 @@
 import { openDatabase, type Database, type DatabaseOptions } from '@/core/database/database';
+import { preserveDeletedFoods } from '@/core/recipes/ingredientRows';
+
+/** Each hook also sees the rows that the hooks before it wrote. */
+const BEFORE_COMMIT_HOOKS = [preserveDeletedFoods];
 
 /** Opens the database with the hooks that keep derived data current. */
 export function openJournal(
   options: Omit<DatabaseOptions, 'beforeCommitHooks'>,
 ): Promise<Database> {
-  return openDatabase({ ...options, beforeCommitHooks: [] });
+  return openDatabase({ ...options, beforeCommitHooks: BEFORE_COMMIT_HOOKS });
 }
