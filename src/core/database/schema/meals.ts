@@ -1,9 +1,43 @@
-import { referenceTable } from './columns';
+import { referenceTable, type Flag } from './columns';
 
 export type MealSlot = 'breakfast' | 'lunch' | 'dinner' | 'snack';
 
-export type DishRow = { id: string; entryId: string; sortKey: string; name: string };
+/** The targets are daily amounts. 0 is no target. */
+export type PersonRow = {
+  id: string;
+  name: string;
+  kcalTarget: number;
+  proteinTarget: number;
+  carbsTarget: number;
+  fatTarget: number;
+};
 
+/**
+ * One food, recipe or quick meal within a meal. It holds its own copy of the name and figures, so
+ * it outlives its source. The figures are per 100 g for a food, and otherwise per serving.
+ */
+export type DishRow = {
+  id: string;
+  entryId: string;
+  /** A fractional index among the meal's dishes. */
+  sortKey: string;
+  name: string;
+  foodId: string | null;
+  recipeId: string | null;
+  kcal: number | null;
+  protein: number | null;
+  carbs: number | null;
+  fat: number | null;
+  /** Set if the figures are lower bounds, because they omit an ingredient. */
+  isPartial: Flag;
+  /** With `unitName`, the named portion of the food that amounts count, such as "egg". */
+  foodPortionId: string | null;
+  unitName: string | null;
+  /** The weight of one unit of `PortionRow.amount`: 1 for grams, and `null` for servings. */
+  unitGrams: number | null;
+};
+
+/** How much of a dish one person has, in the dish's unit. */
 export type PortionRow = {
   id: string;
   entryId: string;
@@ -12,16 +46,36 @@ export type PortionRow = {
   amount: number;
 };
 
-export type MealTables = { dishes: DishRow; portions: PortionRow };
+export type MealTables = { persons: PersonRow; dishes: DishRow; portions: PortionRow };
 
 export const MEALS_SCHEMA = [
+  `create table persons (
+    id text primary key,
+    name text not null,
+    kcalTarget real not null,
+    proteinTarget real not null,
+    carbsTarget real not null,
+    fatTarget real not null
+  ) strict`,
   `create table dishes (
     id text primary key,
     entryId text not null ${referenceTable('entries')},
     sortKey text not null,
-    name text not null
+    name text not null,
+    foodId text,
+    recipeId text,
+    kcal real,
+    protein real,
+    carbs real,
+    fat real,
+    isPartial integer not null,
+    foodPortionId text,
+    unitName text,
+    unitGrams real
   ) strict`,
   `create index dishesByEntry on dishes (entryId)`,
+  `create index dishesByFood on dishes (foodId) where foodId is not null`,
+  `create index dishesByRecipe on dishes (recipeId) where recipeId is not null`,
   `create table portions (
     id text primary key,
     entryId text not null ${referenceTable('entries')},
@@ -29,5 +83,5 @@ export const MEALS_SCHEMA = [
     personId text not null,
     amount real not null
   ) strict`,
-  `create index portionsByEntry on portions (entryId)`,
+  `create index portionsByEntry on portions (entryId, personId)`,
 ];

@@ -1,0 +1,44 @@
+import { toFlag } from '@/core/database/schema/columns';
+import type { Reader } from '@/core/database/transaction';
+import type { Food } from '@/core/foods/food';
+import { getFoodsByIds } from '@/core/foods/foods';
+import type { Recipe } from '@/core/recipes/recipe';
+import { getRecipesByIds } from '@/core/recipes/recipes';
+
+import { createFoodDish, createQuickDish, toDishUnit, type DishValues } from './dish';
+
+/** Foods and recipes by id. Deleted ones are absent. */
+export type DishSources = { foods: Map<string, Food>; recipes: Map<string, Recipe> };
+
+export async function getDishSources(
+  reader: Reader,
+  dishes: readonly DishValues[],
+): Promise<DishSources> {
+  const foodIds = dishes.flatMap((dish) => dish.foodId ?? []);
+  const recipeIds = dishes.flatMap((dish) => dish.recipeId ?? []);
+  return {
+    foods: await getFoodsByIds(reader, foodIds),
+    recipes: await getRecipesByIds(reader, recipeIds),
+  };
+}
+
+export function createRecipeDish({ id, title, nutrition }: Recipe): DishValues {
+  // A published value is exact even if the page omits another one.
+  const isPartial = nutrition.source === 'ingredients' && nutrition.perServing.isIncomplete;
+  return {
+    ...createQuickDish(title, nutrition.perServing),
+    recipeId: id,
+    isPartial: toFlag(isPartial),
+  };
+}
+
+/** `dish` as it would be logged now, or `null` if it has no source or that was deleted. */
+export function getCurrentValues(dish: DishValues, sources: DishSources): DishValues | null {
+  const recipe = sources.recipes.get(dish.recipeId ?? '');
+  if (recipe) return createRecipeDish(recipe);
+
+  const food = sources.foods.get(dish.foodId ?? '');
+  if (!food) return null;
+  const portion = food.portions.find(({ id }) => id === dish.foodPortionId);
+  return createFoodDish(food, portion ? toDishUnit(portion) : dish);
+}
