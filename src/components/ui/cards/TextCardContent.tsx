@@ -1,10 +1,12 @@
 import { Text } from '@/components/common/Text';
+import { Spans } from '@/components/ui/markdown/Spans';
 import { getEntryName } from '@/constants/entryKinds';
 import type { Entry } from '@/core/entries/entry';
+import { listExcerptSpans } from '@/core/markdown/excerpt';
 
 export function TextCardContent({ entry }: { entry: Entry }) {
-  const body = entry.body.trim();
-  const hasHeading = entry.title.trim() !== '' || body === '';
+  const spans = listExcerptSpans(entry.body);
+  const hasHeading = entry.title.trim() !== '' || spans.length === 0;
   return (
     <>
       {hasHeading && (
@@ -12,9 +14,9 @@ export function TextCardContent({ entry }: { entry: Entry }) {
           {getEntryName(entry)}
         </Text>
       )}
-      {body !== '' && (
+      {spans.length > 0 && (
         <Text variant="prose" numberOfLines={4}>
-          {body}
+          <Spans spans={spans} />
         </Text>
       )}
     </>

@@ -1,0 +1,6 @@
+import { lazy } from 'react';
+
+export const MarkdownInput = lazy(async () => {
+  const { CodeMirrorInput } = await import('./CodeMirrorInput');
+  return { default: CodeMirrorInput };
+});

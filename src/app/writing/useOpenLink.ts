@@ -1,0 +1,22 @@
+import { useLinkTo } from '@react-navigation/native';
+import { Linking } from 'react-native';
+
+import { useServices } from '@/app/data/services';
+import { APP_LINK_PREFIX } from '@/core/entries/entryLink';
+import { showToast } from '@/stores/toast';
+
+/** Returns a function that opens a Daystrand link in the app, and any other outside it. */
+export function useOpenLink() {
+  const { device } = useServices();
+  const linkTo = useLinkTo();
+
+  async function openUrl(url: string): Promise<void> {
+    const appPrefix = [APP_LINK_PREFIX, device.linkPrefix].find((prefix) => url.startsWith(prefix));
+    if (appPrefix) linkTo(`/${url.slice(appPrefix.length)}`);
+    else await Linking.openURL(url);
+  }
+
+  return (url: string) => {
+    openUrl(url).catch(() => showToast({ message: 'That link cannot be opened.', isError: true }));
+  };
+}

@@ -1,0 +1,100 @@
+import { v5 as createNameUuid } from 'uuid';
+
+import type { TagKind } from '@/core/database/schema/tags';
+import { UserError } from '@/core/errors/userError';
+import { matchTagAt, MAX_TAG_LENGTH } from '@/core/markdown/tagSyntax';
+
+/** `label` is the prefix and the whole path, such as `#work/career`. */
+export type Tag = { id: string; label: string };
+
+const TAG_ID_NAMESPACE = '6f0c1f0e-5b0a-4c53-9a55-2f4d7c8e91b3';
+
+const KINDS_BY_PREFIX: Partial<Record<string, TagKind>> = {
+  '#': 'topic',
+  '@': 'person',
+  '!': 'event',
+};
+
+export function getTagKind(label: string): TagKind {
+  return KINDS_BY_PREFIX[label.charAt(0)] ?? 'plain';
+}
+
+/** `label` without its prefix. */
+export function getTagPath(label: string): string {
+  return getTagKind(label) === 'plain' ? label : label.slice(1);
+}
+
+/** Equal for labels that differ only in letter case, including `ß`, `ς` and `İ`. */
+export function getTagKey(label: string): string {
+  const folded = label.toLowerCase().toUpperCase().toLowerCase();
+  return folded.replaceAll('ς', 'σ').replaceAll('i\u0307', 'i').normalize('NFC');
+}
+
+export function getTagId(label: string): string {
+  return createNameUuid(new TextEncoder().encode(getTagKey(label)), TAG_ID_NAMESPACE);
+}
+
+/** The ancestors of `#a/b/c` are `#a` and `#a/b`. */
+export function listAncestorLabels(label: string): string[] {
+  return [...label.matchAll(/\//g)].map(({ index }) => label.slice(0, index));
+}
+
+/** Whether `label` is `rootLabel` or one of its descendants. */
+export function isInTagTree(label: string, rootLabel: string): boolean {
+  return `${getTagKey(label)}/`.startsWith(`${getTagKey(rootLabel)}/`);
+}
+
+export function isSameTag(leftLabel: string, rightLabel: string): boolean {
+  return getTagKey(leftLabel) === getTagKey(rightLabel);
+}
+
+/** Keeps the first spelling of each tag. */
+export function deduplicateLabels(labels: readonly string[]): string[] {
+  const labelsByKey = new Map<string, string>();
+  for (const label of labels) {
+    const key = getTagKey(label);
+    if (!labelsByKey.has(key)) labelsByKey.set(key, label);
+  }
+  return [...labelsByKey.values()];
+}
+
+/** Tidies a typed name. After a prefix, spaces become hyphens, so that text can hold the tag. */
+export function normalizeTagLabel(input: string): string {
+  const text = input.trim().replace(/^[＃＠！]/, (prefix) => prefix.normalize('NFKC'));
+  const prefix = getTagKind(text) === 'plain' ? '' : text.charAt(0);
+  const segments = getTagPath(text)
+    .split('/')
+    .map((segment) => segment.trim().replace(/\s+/g, prefix ? '-' : ' '));
+  return prefix + segments.filter(Boolean).join('/');
+}
+
+/** Returns the label for a typed or imported name, or throws a `UserError` for the field `tag`. */
+export function parseTagLabel(input: string): string {
+  const label = normalizeTagLabel(input);
+  const message = findLabelError(label);
+  if (message) throw new UserError(message, { field: 'tag' });
+  return label;
+}
+
+/** The labels in a typed list such as `#work @anna, errands`. */
+export function splitTagInput(input: string): string[] {
+  return input
+    .split(/[,;，、\n]|\s(?=[#@!])/)
+    .map(normalizeTagLabel)
+    .filter(Boolean);
+}
+
+/** Whether `label` contains `query`, and is of its kind if `query` has a prefix. */
+export function matchesTagQuery(label: string, query: string): boolean {
+  const isOfKind = getTagKind(query) === 'plain' || getTagKind(query) === getTagKind(label);
+  return isOfKind && getTagKey(label).includes(getTagKey(getTagPath(query)));
+}
+
+/** Why a normalised `label` is not valid, or `null` if it is. */
+export function findLabelError(label: string): string | null {
+  if (getTagPath(label) === '') return 'Type a name for the tag.';
+  if (label.length > MAX_TAG_LENGTH) return `A tag can have up to ${MAX_TAG_LENGTH} characters.`;
+  if (getTagKind(label) === 'plain' || matchTagAt(label, 0) === label) return null;
+  const prefix = label.charAt(0);
+  return `After ${prefix}, use words joined by - or /. Leave out the ${prefix} for any other name.`;
+}
