@@ -1,8 +1,10 @@
 import { useServices } from '@/app/data/services';
 
 import { DeviceCalendars } from './DeviceCalendars';
+import { FileCalendars } from './FileCalendars';
 
 export function CalendarsScreen() {
   const { calendarSource } = useServices();
-  return calendarSource.kind === 'device' ? <DeviceCalendars source={calendarSource} /> : null;
+  if (calendarSource.kind === 'files') return <FileCalendars />;
+  return <DeviceCalendars source={calendarSource} />;
 }

@@ -1,2 +1,2 @@
 // A browser has no access to the system's calendars.
-export { createFileCalendarSource as createCalendarSource } from '@/core/calendar/fileCalendarSource';
+export { createFileCalendarSource as createCalendarSource } from '@/core/calendar/files/fileCalendarSource';

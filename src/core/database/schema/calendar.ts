@@ -1,4 +1,4 @@
-import type { Flag } from './columns';
+import { referenceTable, type Flag } from './columns';
 
 export type OverrideMode = 'hide' | 'busy' | 'free';
 
@@ -37,9 +37,19 @@ export type CalendarFileRow = {
   fileName: string;
   openedAt: number;
   eventCount: number;
-  /** A JSON array of the file's UIDs, by which a newer copy is recognised. */
-  externalEventIds: string;
-  content: string;
+  /** The number of events that could not be read. */
+  problemCount: number;
+  /** A line for each of the first few of those events. */
+  problemSummary: string;
+};
+
+/** An event or series of a file. All its occurrences lie between `startAt` and `endAt`. */
+export type CalendarFileEventRow = {
+  fileId: string;
+  startAt: number;
+  endAt: number;
+  /** An `EventDefinition` as JSON. */
+  definition: string;
 };
 
 export type CalendarTables = { calendarOverrides: CalendarOverrideRow };
@@ -47,6 +57,7 @@ export type CalendarTables = { calendarOverrides: CalendarOverrideRow };
 export type CalendarDeviceTables = {
   calendarEvents: CalendarEventRow;
   calendarFiles: CalendarFileRow;
+  calendarFileEvents: CalendarFileEventRow;
   disabledCalendars: { calendarId: string };
   /** `revision` increases whenever a calendar is added, replaced, removed, enabled or disabled. */
   calendarState: { revision: number };
@@ -83,9 +94,16 @@ export const CALENDAR_SCHEMA = [
     fileName text not null,
     openedAt integer not null,
     eventCount integer not null,
-    externalEventIds text not null,
-    content text not null
+    problemCount integer not null,
+    problemSummary text not null
   ) strict`,
+  `create table calendarFileEvents (
+    fileId text not null ${referenceTable('calendarFiles')},
+    startAt integer not null,
+    endAt integer not null,
+    definition text not null
+  ) strict`,
+  `create index calendarFileEventsByTime on calendarFileEvents (fileId, endAt, startAt)`,
   `create table disabledCalendars (calendarId text primary key) strict, without rowid`,
   `create table calendarState (revision integer not null) strict`,
   `insert into calendarState values (0)`,
