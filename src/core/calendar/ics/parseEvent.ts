@@ -13,7 +13,7 @@ import {
 } from './eventDefinition';
 import { parseNotes } from './parseNotes';
 import { parseRules } from './parseRule';
-import { getText, parseTimes, type ParsedTime, type ResolveTimeZone } from './parseTime';
+import { getText, parseTimes, type ParsedTime, type ResolveTimeZone, type TimeOrPeriod } from './parseTime';
 import { MAX_WALL_TIME } from './recurrenceRule';
 import {
   convertWallTime,
@@ -36,13 +36,16 @@ export type ParsedEvent = {
   isRangeException: boolean;
 };
 
-type ReadTimes = (propertyName: string) => ParsedTime[];
+type ReadTimes = (propertyName: string) => TimeOrPeriod[];
 
 /** Longer occurrences would overlap each other in unbounded numbers. */
 const MAX_RECURRING_DURATION_MS = 366 * UTC_DAY_MS;
 
-/** Throws a `UserError` whose message completes a sentence that begins with the event's title. */
-export function parseEvent(event: ICAL.Component, resolveTimeZone: ResolveTimeZone): ParsedEvent {
+/**
+ * Returns `event`, followed by an exception for each RDATE that has its own duration. The message
+ * of a thrown `UserError` completes a sentence that begins with the event's title.
+ */
+export function parseEvent(event: ICAL.Component, resolveTimeZone: ResolveTimeZone): ParsedEvent[] {
   // Outlook can write an all-day event as midnight to midnight in the author's time zone.
   const isMarkedAllDay = hasValue(event, 'x-microsoft-cdo-alldayevent', 'TRUE');
   const readTimes: ReadTimes = (name) =>
@@ -56,13 +59,13 @@ export function parseEvent(event: ICAL.Component, resolveTimeZone: ResolveTimeZo
   const [start = recurrenceId] = readTimes('dtstart');
   if (!start) throw new UserError('has no start date');
 
-  const duration = parseDuration(event, start, readTimes('dtend')[0]);
+  const duration = getDuration(start, readTimes('dtend')[0] ?? readDuration(event));
   const recurrence = recurrenceId ? null : parseRecurrence(event, start, readTimes);
   const maxDurationMs = recurrence ? MAX_RECURRING_DURATION_MS : MAX_WALL_TIME - start.wallTime;
-  if (Math.abs(getTotalMs(duration)) > maxDurationMs) throw new UserError('lasts too long');
+  if (getTotalMs(duration) > maxDurationMs) throw new UserError('lasts too long');
 
   const range = event.getFirstProperty('recurrence-id')?.getFirstParameter('range');
-  return {
+  const parsedEvent: ParsedEvent = {
     definition: {
       details: parseDetails(event, start),
       isAllDay: start.isDate,
@@ -76,6 +79,19 @@ export function parseEvent(event: ICAL.Component, resolveTimeZone: ResolveTimeZo
     recurrenceId,
     isRangeException: range?.toUpperCase() === 'THISANDFUTURE',
   };
+  const periods = recurrence ? readTimes('rdate').filter((time) => time.periodEnd) : [];
+  return [parsedEvent, ...periods.map((period) => createPeriodException(parsedEvent, period))];
+}
+
+function createPeriodException(series: ParsedEvent, period: TimeOrPeriod): ParsedEvent {
+  const definition = {
+    ...series.definition,
+    start: { wallTime: period.wallTime, timeZone: period.timeZone },
+    duration: getDuration(period, period.periodEnd),
+    recurrence: null,
+  };
+  // The lowest sequence lets an exception in the file take precedence.
+  return { ...series, definition, start: period, recurrenceId: period, sequence: -1 };
 }
 
 /** Expresses `time` as the start of an occurrence of the series that begins at `seriesStart`. */
@@ -102,17 +118,21 @@ function parseDetails(event: ICAL.Component, start: ParsedTime): EventDetails {
   };
 }
 
-function parseDuration(event: ICAL.Component, start: ParsedTime, end?: ParsedTime): EventDuration {
-  if (end) {
-    const isFloating = start.timeZone.type === 'floating' || end.timeZone.type === 'floating';
-    return isFloating
-      ? { wallMs: end.wallTime - start.wallTime, exactMs: 0 }
-      : { wallMs: 0, exactMs: resolveInstant(end) - resolveInstant(start) };
-  }
+function readDuration(event: ICAL.Component): ICAL.Duration | undefined {
   const duration = event.getFirstPropertyValue('duration');
-  if (!(duration instanceof ICAL.Duration) || duration.isNegative) return { wallMs: 0, exactMs: 0 };
-  const wallMs = (duration.weeks * DAYS_PER_WEEK + duration.days) * UTC_DAY_MS;
-  return { wallMs, exactMs: duration.toSeconds() * 1000 - wallMs };
+  return duration instanceof ICAL.Duration && !duration.isNegative ? duration : undefined;
+}
+
+function getDuration(start: ParsedTime, end?: ParsedTime | ICAL.Duration): EventDuration {
+  if (!end) return { wallMs: 0, exactMs: 0 };
+  if (end instanceof ICAL.Duration) {
+    const wallMs = (end.weeks * DAYS_PER_WEEK + end.days) * UTC_DAY_MS;
+    return { wallMs, exactMs: end.toSeconds() * 1000 - wallMs };
+  }
+  const isFloating = start.timeZone.type === 'floating' || end.timeZone.type === 'floating';
+  return isFloating
+    ? { wallMs: Math.max(0, end.wallTime - start.wallTime), exactMs: 0 }
+    : { wallMs: 0, exactMs: Math.max(0, resolveInstant(end) - resolveInstant(start)) };
 }
 
 function parseRecurrence(

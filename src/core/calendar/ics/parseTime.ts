@@ -1,4 +1,4 @@
-import type ICAL from 'ical.js';
+import ICAL from 'ical.js';
 
 import { UserError } from '@/core/errors/userError';
 
@@ -6,6 +6,9 @@ import { FLOATING_ZONE, UTC_ZONE, type TimeZone, type ZonedTime } from './timeZo
 
 /** A date without a time is floating, at midnight. */
 export type ParsedTime = ZonedTime & { isDate: boolean };
+
+/** `periodEnd` is present if the value is a PERIOD. */
+export type TimeOrPeriod = ParsedTime & { periodEnd?: ParsedTime | ICAL.Duration };
 
 /** Throws a `UserError` if `tzid` is unknown. */
 export type ResolveTimeZone = (tzid: string) => TimeZone;
@@ -24,18 +27,27 @@ export function parseTime(value: unknown, getTimeZone = () => FLOATING_ZONE): Pa
   return { wallTime, timeZone: utcMarker ? UTC_ZONE : getTimeZone(), isDate: false };
 }
 
-/** The values of every property called `name`. A period is represented by its start. */
+/** The values of every property called `name`. */
 export function parseTimes(
   component: ICAL.Component,
   name: string,
   resolveTimeZone: ResolveTimeZone = () => FLOATING_ZONE,
-): ParsedTime[] {
+): TimeOrPeriod[] {
   return component.getAllProperties(name).flatMap((property) => {
     const tzid = property.getFirstParameter('tzid');
     const getTimeZone = () => (tzid ? resolveTimeZone(tzid) : FLOATING_ZONE);
     const [, , , ...values] = property.toJSON() as unknown[];
-    return values.map((value) => parseTime(Array.isArray(value) ? value[0] : value, getTimeZone));
+    return values.map((value) =>
+      Array.isArray(value) ? parsePeriod(value, getTimeZone) : parseTime(value, getTimeZone),
+    );
   });
+}
+
+function parsePeriod([start, end]: unknown[], getTimeZone: () => TimeZone): TimeOrPeriod {
+  const periodEnd = ICAL.Duration.isValueString(String(end))
+    ? ICAL.Duration.fromString(String(end))
+    : parseTime(end, getTimeZone);
+  return { ...parseTime(start, getTimeZone), periodEnd };
 }
 
 export function getText(component: ICAL.Component, name: string): string {

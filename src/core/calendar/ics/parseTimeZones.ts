@@ -6,10 +6,12 @@ import { UserError } from '@/core/errors/userError';
 import { expandRule } from './expandRule';
 import { parseRules } from './parseRule';
 import { getText, parseTimes, type ResolveTimeZone } from './parseTime';
-import { isIanaName, type TimeZone } from './timeZone';
+import type { RecurrenceRule } from './recurrenceRule';
+import { isIanaName, type TimeZone, type WallTime } from './timeZone';
 
 /** The years for which the rules of a VTIMEZONE are expanded. */
 const TRANSITION_RANGE = { startAt: Date.UTC(1970, 0), endAt: Date.UTC(2100, 0) };
+const MAX_TRANSITIONS_PER_RULE = 500;
 
 // Intl accepts abbreviations that are ambiguous: it takes BST for Bangladesh.
 const AMBIGUOUS_NAME_PATTERN = /^(?!UTC|GMT|CET|EET|WET)[A-Z]{3}$/i;
@@ -70,13 +72,22 @@ function parseObservance(observance: ICAL.Component) {
   });
   const wallTimes = [
     ...[start, ...parseTimes(observance, 'rdate')].map((time) => time.wallTime),
-    ...rules.flatMap((rule) => [...expandRule(rule, TRANSITION_RANGE)]),
+    ...rules.flatMap(listTransitionTimes),
   ];
   return wallTimes.map((wallTime) => ({
     instant: wallTime - previousOffsetMs,
     previousOffsetMs,
     offsetMs,
   }));
+}
+
+function listTransitionTimes(rule: RecurrenceRule): WallTime[] {
+  const wallTimes: WallTime[] = [];
+  for (const wallTime of expandRule(rule, TRANSITION_RANGE)) {
+    wallTimes.push(wallTime);
+    if (wallTimes.length > MAX_TRANSITIONS_PER_RULE) throw new UserError('has a damaged time zone');
+  }
+  return wallTimes;
 }
 
 function parseOffsetMs(observance: ICAL.Component, name: string): number | null {
