@@ -75,7 +75,9 @@ describe('the expo-calendar adapter', () => {
 
   function listOccurrences(systemEvents) {
     const defaults = { id: '7', startDate: '2027-07-07T09:00Z', endDate: '2027-07-07T10:00Z' };
-    ExpoCalendar.listEvents.mockResolvedValue(systemEvents.map((event) => ({ ...defaults, ...event })));
+    ExpoCalendar.listEvents.mockResolvedValue(
+      systemEvents.map((event) => ({ ...defaults, ...event })),
+    );
     return source.listOccurrences('work', summerDay);
   }
 

@@ -8,7 +8,14 @@ import { createMemoryFile } from '../fakes/fakeFiles';
 /** The text of an .ics file. Each of `events` is an array of content lines. */
 export function createIcs(events, headerLines = []) {
   const eventLines = events.flatMap((lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT']);
-  return ['BEGIN:VCALENDAR', 'VERSION:2.0', ...headerLines, ...eventLines, 'END:VCALENDAR', ''].join('\r\n');
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    ...headerLines,
+    ...eventLines,
+    'END:VCALENDAR',
+    '',
+  ].join('\r\n');
 }
 
 export function parseIcs(text, fileName = 'work.ics') {
@@ -21,7 +28,12 @@ export async function addCalendarFile({ database }, text, { fileName, replacedFi
 }
 
 /** A timed occurrence, as a `CalendarSource` returns it. */
-export function createOccurrence({ day = TEST_DAY, start = '11:00', end = '11:45', ...values } = {}) {
+export function createOccurrence({
+  day = TEST_DAY,
+  start = '11:00',
+  end = '11:45',
+  ...values
+} = {}) {
   return {
     externalEventId: 'team-call',
     occurrenceKey: null,
@@ -39,5 +51,7 @@ export function createOccurrence({ day = TEST_DAY, start = '11:00', end = '11:45
 /** Grants access to one device calendar that contains `occurrences`. */
 export function setDeviceEvents({ calendarSource }, occurrences) {
   calendarSource.state.access = 'granted';
-  calendarSource.state.calendars = [{ id: 'work', name: 'Work', accountName: 'Office', occurrences }];
+  calendarSource.state.calendars = [
+    { id: 'work', name: 'Work', accountName: 'Office', occurrences },
+  ];
 }

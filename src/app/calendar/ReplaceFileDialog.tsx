@@ -14,7 +14,12 @@ type ReplaceFileDialogProps = {
   onClose: () => void;
 };
 
-export function ReplaceFileDialog({ fileName, storedFile, onSave, onClose }: ReplaceFileDialogProps) {
+export function ReplaceFileDialog({
+  fileName,
+  storedFile,
+  onSave,
+  onClose,
+}: ReplaceFileDialogProps) {
   const { formatInstant } = useLocale();
   return (
     <Dialog
@@ -23,7 +28,12 @@ export function ReplaceFileDialog({ fileName, storedFile, onSave, onClose }: Rep
       actions={
         <>
           <Button label="Keep both" isFlexible onPress={() => onSave()} />
-          <Button label="Replace" variant="primary" isFlexible onPress={() => onSave(storedFile.id)} />
+          <Button
+            label="Replace"
+            variant="primary"
+            isFlexible
+            onPress={() => onSave(storedFile.id)}
+          />
         </>
       }
     >

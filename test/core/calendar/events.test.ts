@@ -30,7 +30,9 @@ function disableCalendar() {
 describe('listing', () => {
   test('several ranges return each event once', async () => {
     const ranges = [TEST_DAY, TEST_DAY, '2027-01-21'].map((day) => getDayRange(day));
-    const listedEvents = await services.database.read((reader) => listCalendarEvents(reader, ...ranges));
+    const listedEvents = await services.database.read((reader) =>
+      listCalendarEvents(reader, ...ranges),
+    );
 
     expect(listedEvents).toEqual([events[0], events[2]]);
   });
@@ -44,7 +46,9 @@ describe('listing', () => {
   test('an event without duration at midnight is listed as free on its day', async () => {
     setDeviceEvents(services, [createOccurrence({ start: '00:00', end: '00:00' })]);
 
-    expect(await refreshAndList(services, getDayRange(TEST_DAY))).toMatchObject([{ isBusy: false }]);
+    expect(await refreshAndList(services, getDayRange(TEST_DAY))).toMatchObject([
+      { isBusy: false },
+    ]);
   });
 
   test('an all-day event is free, whatever its calendar says', async () => {

@@ -93,11 +93,15 @@ describe('reading', () => {
 
   test('a month with too many occurrences names its calendar', async () => {
     const rule = 'RRULE:FREQ=MINUTELY;INTERVAL=15';
-    const events = ['a', 'b', 'c', 'd'].map((uid) => [`UID:${uid}`, 'DTSTART:20260101T000000Z', rule]);
+    const events = ['a', 'b', 'c', 'd'].map((uid) => [
+      `UID:${uid}`,
+      'DTSTART:20260101T000000Z',
+      rule,
+    ]);
 
-    await expect(readEvents(createIcs(events), getDayRange('2027-01-01', '2027-01-31'))).rejects.toThrow(
-      /“work” has over .* in one month/,
-    );
+    await expect(
+      readEvents(createIcs(events), getDayRange('2027-01-01', '2027-01-31')),
+    ).rejects.toThrow(/“work” has over .* in one month/);
   });
 });
 
@@ -156,7 +160,12 @@ describe('stored files', () => {
     await services.database.write((writer) =>
       setOverride(writer, { event, scope: 'occurrence', mode: 'free' }),
     );
-    const moved = ['UID:call', 'RECURRENCE-ID:20270114T110000Z', 'DTSTART:20270115T090000Z', 'DURATION:PT1H'];
+    const moved = [
+      'UID:call',
+      'RECURRENCE-ID:20270114T110000Z',
+      'DTSTART:20270115T090000Z',
+      'DURATION:PT1H',
+    ];
     await addCalendarFile(services, createIcs([CALL, moved]), { replacedFileId: file.id });
 
     expect(await refreshAndList(services)).toMatchObject([

@@ -48,7 +48,11 @@ describe('rules', () => {
   test('an hourly rule continues past midnight', async () => {
     const text = createIcs([['DTSTART:20270107T141500Z', 'RRULE:FREQ=HOURLY;INTERVAL=8;COUNT=3']]);
 
-    expect(await readStarts(text)).toEqual(['2027-01-07T14:15', '2027-01-07T22:15', '2027-01-08T06:15']);
+    expect(await readStarts(text)).toEqual([
+      '2027-01-07T14:15',
+      '2027-01-07T22:15',
+      '2027-01-08T06:15',
+    ]);
   });
 
   test('an UNTIL in UTC includes the occurrence at that instant', async () => {
@@ -59,11 +63,14 @@ describe('rules', () => {
     expect(await readStarts(text)).toEqual(['2027-01-06T23:00', '2027-01-07T23:00']);
   });
 
-  test.each(['FREQ=DAILY', 'FREQ=DAILY;COUNT=999999999'])('%s reaches a distant year', async (rule) => {
-    const text = createIcs([['DTSTART;VALUE=DATE:19500101', `RRULE:${rule}`]]);
+  test.each(['FREQ=DAILY', 'FREQ=DAILY;COUNT=999999999'])(
+    '%s reaches a distant year',
+    async (rule) => {
+      const text = createIcs([['DTSTART;VALUE=DATE:19500101', `RRULE:${rule}`]]);
 
-    expect(await readStarts(text, getDayRange('2900-06-01'))).toEqual(['2900-06-01']);
-  });
+      expect(await readStarts(text, getDayRange('2900-06-01'))).toEqual(['2900-06-01']);
+    },
+  );
 
   test.each([
     'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30',
@@ -81,7 +88,9 @@ describe('properties', () => {
   const patterns = fc.oneof(
     fc.constantFrom('DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'),
     weekdays.map((codes) => `WEEKLY;BYDAY=${codes}`),
-    fc.tuple(fc.constantFrom(-1, 2, 3), weekdays).map(([ordinal, [code]]) => `MONTHLY;BYDAY=${ordinal}${code}`),
+    fc
+      .tuple(fc.constantFrom(-1, 2, 3), weekdays)
+      .map(([ordinal, [code]]) => `MONTHLY;BYDAY=${ordinal}${code}`),
   );
   const ruleTexts = fc
     .tuple(patterns, fc.integer({ min: 1, max: 4 }))
@@ -166,7 +175,11 @@ describe('exceptions', () => {
     const recurrenceId = 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270114T090000Z';
     const text = createIcs([WEEKLY_CALL, ['UID:call', recurrenceId, 'DTSTART:20270115T130000Z']]);
 
-    expect(await readStarts(text)).toEqual(['2027-01-07T09:00', '2027-01-15T13:00', '2027-01-22T13:00']);
+    expect(await readStarts(text)).toEqual([
+      '2027-01-07T09:00',
+      '2027-01-15T13:00',
+      '2027-01-22T13:00',
+    ]);
   });
 
   test('an invitation to one occurrence is shown without its series', async () => {

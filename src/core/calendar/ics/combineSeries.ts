@@ -21,7 +21,10 @@ export function combineSeries(events: ParsedEvent[]): EventDefinition[] {
 
 function listLatestMainEvents(events: ParsedEvent[]): ParsedEvent[] {
   const mainEvents = events.filter((event) => !event.recurrenceId);
-  const latestSequence = mainEvents.reduce((max, event) => Math.max(max, event.sequence), -Infinity);
+  const latestSequence = mainEvents.reduce(
+    (max, event) => Math.max(max, event.sequence),
+    -Infinity,
+  );
   const latestEvents = mainEvents.filter((event) => event.sequence === latestSequence);
   return keepLatestRevisions(latestEvents, getQualifiedId);
 }

@@ -36,7 +36,9 @@ export async function parseCalendarFile(file: ReadableFile): Promise<ParsedCalen
   if (!parts.hasBegin) throw createError('is not a calendar. Choose an .ics file.');
   if (!parts.hasEnd) throw createError('is cut short. Export or download it again.');
   if (parts.eventTexts.length > MAX_EVENT_COUNT) {
-    throw createError(`has over ${formatCount(MAX_EVENT_COUNT, 'event')}. Export a shorter period.`);
+    throw createError(
+      `has over ${formatCount(MAX_EVENT_COUNT, 'event')}. Export a shorter period.`,
+    );
   }
 
   const { events, problems } = await parseEvents(parts);
@@ -57,7 +59,7 @@ async function parseEvents({ eventTexts, timeZoneTexts }: CalendarParts) {
 
   for (const eventText of eventTexts) {
     try {
-      events.push(parseEvent(ICAL.Component.fromString(eventText), resolveTimeZone));
+      events.push(...parseEvent(ICAL.Component.fromString(eventText), resolveTimeZone));
     } catch (error) {
       problems.push(describeProblem(eventText, error));
     }

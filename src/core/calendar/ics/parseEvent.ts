@@ -13,7 +13,13 @@ import {
 } from './eventDefinition';
 import { parseNotes } from './parseNotes';
 import { parseRules } from './parseRule';
-import { getText, parseTimes, type ParsedTime, type ResolveTimeZone, type TimeOrPeriod } from './parseTime';
+import {
+  getText,
+  parseTimes,
+  type ParsedTime,
+  type ResolveTimeZone,
+  type TimeOrPeriod,
+} from './parseTime';
 import { MAX_WALL_TIME } from './recurrenceRule';
 import {
   convertWallTime,
