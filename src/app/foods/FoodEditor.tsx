@@ -15,6 +15,7 @@ import { useLocale } from '@/stores/locale';
 
 import { FoodFields, InvalidFieldNotice } from './FoodFields';
 import { useDeleteFood, useSaveFoodInput } from './queries';
+import { UpdatePastMealsDialog } from './UpdatePastMealsDialog';
 
 export function FoodEditor({ food }: { food: Food }) {
   const navigation = useNavigation();
@@ -25,9 +26,10 @@ export function FoodEditor({ food }: { food: Food }) {
   const { mutate: deleteFood, isSuccess: isDeleted } = useDeleteFood();
   const isEdited = JSON.stringify(input) !== JSON.stringify(initialInput);
 
+  // An effect, so that the guard below is already off when the screen closes.
   useEffect(() => {
-    if (isDeleted || saveInput.isSuccess) navigation.goBack();
-  }, [isDeleted, saveInput.isSuccess, navigation]);
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   function changeInput(nextInput: FoodInput) {
     setInput(nextInput);
@@ -53,6 +55,9 @@ export function FoodEditor({ food }: { food: Food }) {
     >
       <FoodFields value={input} error={saveInput.error} onChange={changeInput} />
       <UnsavedChangesGuard hasChanges={isEdited && !saveInput.isSuccess && !isDeleted} />
+      {saveInput.isSuccess && (
+        <UpdatePastMealsDialog source={{ foodId: food.id }} onClose={() => navigation.goBack()} />
+      )}
       {isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete “${food.name}”?`}

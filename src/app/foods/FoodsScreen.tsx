@@ -1,4 +1,4 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Apple from 'lucide-react-native/icons/apple';
 import Plus from 'lucide-react-native/icons/plus';
@@ -71,7 +71,7 @@ export function FoodsScreen() {
 }
 
 function FoodList({ query }: { query: string }) {
-  const navigation = useNavigation<NavigationProp<{ FoodEditor: { foodId: string } }>>();
+  const navigation = useNavigation();
   const foodPages = useFoodPages(query);
   const emptyMessage =
     query === ''

@@ -20,6 +20,11 @@ import {
 import { FOOD_SOURCE_NAMES } from '@/core/foods/foodSource';
 import { deleteUsdaKey, getUsdaKey, saveUsdaKey } from '@/core/foods/usdaKey';
 import { getPortionField } from '@/core/foods/validateFood';
+import {
+  countOutdatedPastMeals,
+  updatePastMeals,
+  type DishSource,
+} from '@/core/meals/refreshDishes';
 import { NUTRIENTS } from '@/core/nutrition/nutrition';
 import { useLocale } from '@/stores/locale';
 import { showErrorToast } from '@/stores/toast';
@@ -108,6 +113,19 @@ export function useSaveFoodInput(input: FoodInput) {
 
 export function useDeleteFood() {
   return useWrite(deleteFood);
+}
+
+export function useOutdatedPastMealCount(source: DishSource) {
+  // A cached zero from an earlier edit would skip the question.
+  return useRead(
+    ['outdatedPastMealCount', source],
+    (reader) => countOutdatedPastMeals(reader, source),
+    { gcTime: 0 },
+  );
+}
+
+export function useUpdatePastMeals() {
+  return useWrite(updatePastMeals, { getUndoMessage: () => 'Past meals updated' });
 }
 
 export function useClearFoodCache() {

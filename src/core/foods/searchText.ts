@@ -4,6 +4,9 @@ import type { Food } from './food';
 
 const MAX_QUERY_WORDS = 12;
 
+// Without these endings, "eggs" finds "egg" and "cherry" finds "cherries".
+const INFLECTED_WORD_PATTERN = /^(.{3,}?)(ies|es|s|y)$/;
+
 /** Lowercases `text`, removes its accents and reduces its punctuation to single spaces. */
 export function normalizeFoodText(text: string): string {
   return text
@@ -20,13 +23,18 @@ export function getFoodSearchText({ name, brand }: Pick<Food, 'name' | 'brand'>)
 
 /** A condition: the `searchText` column contains every word of `query`, in any order. */
 export function matchSearchText(query: string) {
-  const words = normalizeFoodText(query).split(' ').slice(0, MAX_QUERY_WORDS);
-  const conditions = words.map((word) => sql`instr(searchText, ${word}) > 0`);
+  const conditions = listQueryStems(query).map((stem) => sql`instr(searchText, ${stem}) > 0`);
   return sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
 }
 
-/** An ordering: texts that start with `query`, then those with a word that does, shortest first. */
+/** Orders by the first word of `query`: at the start of the text, then of a word. Shortest first. */
 export function rankSearchText(query: string) {
-  const position = sql`instr(' ' || searchText, ${` ${normalizeFoodText(query)}`})`;
+  const [firstStem = ''] = listQueryStems(query);
+  const position = sql`instr(' ' || searchText, ' ' || ${firstStem})`;
   return sql`${position} != 1, ${position} = 0, length(searchText), searchText`;
+}
+
+function listQueryStems(query: string): string[] {
+  const words = normalizeFoodText(query).split(' ').slice(0, MAX_QUERY_WORDS);
+  return words.map((word) => word.replace(INFLECTED_WORD_PATTERN, '$1'));
 }
