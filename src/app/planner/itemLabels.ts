@@ -1,10 +1,31 @@
 import { getEntryName } from '@/constants/entryKinds';
 import type { PlannerItem } from '@/core/planner/plannerItems';
+import { joinLabels } from '@/core/text/joinLabels';
+import type { TimeRange } from '@/core/time/clock';
+import { toDay, type Day } from '@/core/time/days';
+import { formatDuration, type Formatter } from '@/core/time/formatter';
 
 const MAX_NAMED_OVERLAPS = 2;
 
 export function getItemName(item: PlannerItem): string {
-  return getEntryName(item.block);
+  return item.type === 'block' ? getEntryName(item.block) : item.event.title;
+}
+
+/** "11:00 – 11:45 | Calendar", naming the first day if the item began before `day`. */
+export function formatItemTime(item: PlannerItem, day: Day, formatter: Formatter): string {
+  const startDay = toDay(item.startAt);
+  const dayPrefix = startDay === day ? '' : `${formatter.formatDay(startDay)} `;
+  const time = item.isAllDay ? 'All day' : dayPrefix + formatter.formatTimeRange(item);
+  return joinLabels(time, item.type === 'event' && 'Calendar', !item.isBusy && 'Free');
+}
+
+/** "Fri 8 Jan | 12:30 – 13:15 | 45 min" */
+export function formatSchedule(range: TimeRange, formatter: Formatter): string {
+  return joinLabels(
+    formatter.formatDay(toDay(range.startAt)),
+    formatter.formatTimeRange(range),
+    formatDuration(range.endAt - range.startAt),
+  );
 }
 
 /** "Overlaps with Dentist and Swim" or, with `subjectName`, "Lunch overlaps with Dentist". */

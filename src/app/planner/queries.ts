@@ -1,14 +1,29 @@
+import { useCalendarRange } from '@/app/calendar/useCalendarRange';
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import { createBlock, rescheduleBlock } from '@/core/planner/blocks';
 import { getOverlapReport, type Placement } from '@/core/planner/itemOverlaps';
+import { getGridDays, type Period } from '@/core/planner/periods';
+import { getPlan } from '@/core/planner/plan';
 import type { TimeRange } from '@/core/time/clock';
-import { toDay } from '@/core/time/days';
+import { getDayRange, toDay } from '@/core/time/days';
 import type { Formatter } from '@/core/time/formatter';
 import { useLocale } from '@/stores/locale';
 
+/** The data names its own period, since the previous period stays on screen while the next loads. */
+export function usePeriodPlan(period: Period) {
+  const gridDays = getGridDays(period, useLocale().firstWeekday);
+  useCalendarRange(getDayRange(gridDays.firstDay, gridDays.lastDay));
+  return useRead(
+    ['periodPlan', period, gridDays],
+    async (reader) => ({ period, plan: await getPlan(reader, gridDays) }),
+    { keepsPreviousData: true },
+  );
+}
+
 export function useOverlapReport(placement: Placement) {
   const { entryId, range } = placement;
+  useCalendarRange(getDayRange(toDay(range.startAt)));
   return useRead(
     ['overlapReport', entryId, range.startAt, range.endAt],
     (reader) => getOverlapReport(reader, placement),

@@ -1,10 +1,12 @@
+import { listCalendarEvents, type CalendarEvent } from '@/core/calendar/calendarEvents';
 import type { Reader } from '@/core/database/transaction';
 import type { TimeRange } from '@/core/time/clock';
+import { getDayRange } from '@/core/time/days';
 
 import { listBlocks, type Block } from './blocks';
 import { sortRanges } from './overlaps';
 
-type ItemSource = { type: 'block'; block: Block };
+type ItemSource = { type: 'block'; block: Block } | { type: 'event'; event: CalendarEvent };
 
 /** Anything that occupies time in the planner. */
 export type PlannerItem = TimeRange &
@@ -21,6 +23,14 @@ function toBlockItem(block: Block): PlannerItem {
   return { type: 'block', block, id, startAt, endAt, isBusy: true, isAllDay: false };
 }
 
+function toEventItem(event: CalendarEvent): PlannerItem {
+  const { id, isBusy, isAllDay } = event;
+  const { startAt, endAt } = event.isAllDay ? getDayRange(event.firstDay, event.lastDay) : event;
+  const item: PlannerItem = { type: 'event', event, id, startAt, endAt, isBusy, isAllDay };
+  // An event without duration occupies no time, but needs a non-empty range to fall on a day.
+  return endAt > startAt ? item : { ...item, endAt: startAt + 1, isBusy: false };
+}
+
 /** The items of every source that overlap any of `ranges`, sorted by start. */
 export async function listPlannerItems(
   reader: Reader,
@@ -28,7 +38,8 @@ export async function listPlannerItems(
 ): Promise<PlannerItem[]> {
   if (ranges.length === 0) return [];
   const blocks = await listBlocks(reader, ranges);
-  return sortRanges(blocks.map(toBlockItem));
+  const events = await listCalendarEvents(reader, ...ranges);
+  return sortRanges([...blocks.map(toBlockItem), ...events.map(toEventItem)]);
 }
 
 export function isPrivateItem(item: PlannerItem): boolean {

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { Caption } from '@/components/common/Caption';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Column, Row } from '@/components/common/Stack';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
+import { SPACING } from '@/constants/layout';
+import { isInPeriod, type Period } from '@/core/planner/periods';
+import { getPlanTotals, type Plan } from '@/core/planner/plan';
+import { formatCount } from '@/core/text/formatCount';
+import { useLocale } from '@/stores/locale';
+
+import { PeriodStepper } from './PeriodStepper';
+import { formatPeriod, formatPlannedTime } from './planLabels';
+import type { PeriodNavigation } from './usePeriodNavigation';
+
+type PlannerHeaderProps = { period: Period; plan: Plan | undefined; navigation: PeriodNavigation };
+
+export function PlannerHeader({ period, plan, navigation }: PlannerHeaderProps) {
+  const locale = useLocale();
+  const { isWide } = useWindowLayout();
+  const totals = plan && getPlanTotals(plan.days.filter(({ day }) => isInPeriod(period, day)));
+
+  return (
+    <Column gap="none">
+      <ScreenHeader title={formatPeriod(period, locale)} />
+      <Row gap="none" style={!isWide && styles.rowWithStepper}>
+        <Caption isFlexible>
+          {totals ? formatPlannedTime(totals.plannedMs) : ' '}
+          {totals && totals.overlapCount > 0 && (
+            <>
+              {' | '}
+              <Caption color="red">{formatCount(totals.overlapCount, 'overlap')}</Caption>
+            </>
+          )}
+        </Caption>
+        {!isWide && <PeriodStepper navigation={navigation} variant="plain" />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons keep their full touch targets without pushing the grid down.
+  rowWithStepper: { marginVertical: -SPACING.medium },
+});

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import { getItemName as getDueItemName } from '@/app/checklists/itemLabels';
+import { useOpenTag } from '@/app/tags/useOpenTag';
+import { Dialog } from '@/components/common/Dialog';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
+import { SPACING } from '@/constants/layout';
+import { listDayLongItems, type DayPlan } from '@/core/planner/plan';
+import { isPrivateItem } from '@/core/planner/plannerItems';
+import { joinLabels } from '@/core/text/joinLabels';
+import { useLocale } from '@/stores/locale';
+import { createThemedStyles } from '@/stores/theme';
+
+import { DayAgenda } from './DayAgenda';
+import { getItemName } from '../itemLabels';
+import { MAX_GRID_FONT_SCALE } from '../timeline/gridMetrics';
+import { useItemOpener } from '../useItemOpener';
+
+const MAX_ROW_COUNT = 2;
+
+type AgendaRow = { id: string; name: string; prefix?: string; onPress: () => void };
+
+/** A day's agenda in the width of a week column. Due items and the overflow open in a dialog. */
+export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
+  const styles = useStyles();
+  const { formatDayHeading } = useLocale();
+  const { hasListPane } = useWindowLayout();
+  const { openItem, itemDialog } = useItemOpener();
+  const openTag = useOpenTag();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const openDialog = () => setIsDialogOpen(true);
+
+  const rows: AgendaRow[] = [
+    ...listDayLongItems(dayPlan).map((item) => ({
+      id: item.id,
+      name: getItemName(item),
+      onPress: isPrivateItem(item) ? openDialog : () => openItem(item),
+    })),
+    ...dayPlan.eventTags.map(({ id, label }) => ({ id, name: label, onPress: () => openTag(id) })),
+    ...dayPlan.dueItems.map((item) => ({
+      id: item.id,
+      name: getDueItemName(item),
+      prefix: item.completedAt === null ? 'Due' : 'Done',
+      onPress: openDialog,
+    })),
+  ];
+  const overflowRow = {
+    id: 'more',
+    name: `+${rows.length - MAX_ROW_COUNT + 1} more`,
+    onPress: openDialog,
+  };
+  const shownRows: AgendaRow[] =
+    rows.length > MAX_ROW_COUNT ? [...rows.slice(0, MAX_ROW_COUNT - 1), overflowRow] : rows;
+
+  return (
+    <>
+      {shownRows.map(({ id, name, prefix, onPress }) => (
+        <Touchable
+          key={id}
+          label={joinLabels(prefix, name)}
+          hitSlop={{ top: SPACING.medium, bottom: SPACING.medium }}
+          onPress={onPress}
+          style={[styles.row, hasListPane && styles.wideRow]}
+        >
+          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+            {joinLabels(hasListPane && prefix, name)}
+          </Text>
+        </Touchable>
+      ))}
+      {isDialogOpen && (
+        <Dialog title={formatDayHeading(dayPlan.day)} onClose={() => setIsDialogOpen(false)}>
+          <DayAgenda dayPlan={dayPlan} />
+        </Dialog>
+      )}
+      {itemDialog}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingVertical: SPACING.small, paddingHorizontal: 3, backgroundColor: colors.field },
+  wideRow: { paddingHorizontal: 8 },
+}));

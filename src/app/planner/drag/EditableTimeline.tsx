@@ -1,0 +1,151 @@
+import { useRef, useState } from 'react';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { playHapticTick } from '@/components/common/haptics';
+import type { Plan } from '@/core/planner/plan';
+import type { PlannerItem } from '@/core/planner/plannerItems';
+import { applyDrop, toNewRange, type GridSpan } from '@/core/planner/timeGrid';
+import { toDay } from '@/core/time/days';
+import { MINUTES_PER_DAY } from '@/core/time/wallClock';
+
+import { DragPreview } from './DragPreview';
+import { toHitArea, type Drag } from './hitTest';
+import { useBrowserDragGuards } from './useBrowserDragGuards';
+import { useEdgeScroll } from './useEdgeScroll';
+import { useGridGesture } from './useGridGesture';
+import { useRescheduleBlock } from '../queries';
+import type { Adjustment } from '../timeline/adjustments';
+import { GRID_PADDING, useGridMetrics } from '../timeline/gridMetrics';
+import { listGridTiles } from '../timeline/gridTiles';
+import { TileLayer } from '../timeline/TileLayer';
+import { TimeGrid } from '../timeline/TimeGrid';
+import { useInitialScroll } from '../timeline/useInitialScroll';
+import type { PeriodViewProps } from '../viewProps';
+
+type EditableTimelineProps = Pick<PeriodViewProps, 'onCreate' | 'onShowDay'> & {
+  plan: Plan;
+  width: number;
+};
+
+/** A timeline in which blocks are made, moved and resized. */
+export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableTimelineProps) {
+  const { firstDay, days, overlapsByItemId } = plan;
+  const { minuteHeight, gutterWidth } = useGridMetrics();
+  const { mutate: rescheduleBlock } = useRescheduleBlock();
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const gridRef = useRef<View>(null);
+  const tiles = listGridTiles(plan, width - gutterWidth);
+
+  const contentHeight = MINUTES_PER_DAY * minuteHeight + 2 * GRID_PADDING;
+  const { scrollRef, scrollOffset, viewportHeight, pointerY } = useEdgeScroll(
+    drag !== null,
+    contentHeight,
+  );
+  const initialScroll = useInitialScroll(plan, (y) =>
+    scrollRef.current?.scrollTo({ y, animated: false }),
+  );
+
+  const endDrag = () => setDrag(null);
+
+  function liftBlock(liftedDrag: Drag) {
+    playHapticTick();
+    setDrag(liftedDrag);
+  }
+
+  function dropBlock({ itemId, mode, span: initialSpan }: Drag, span: GridSpan) {
+    playHapticTick();
+    const isUnchanged = span.start === initialSpan.start && span.end === initialSpan.end;
+    if (!itemId) onCreate(toNewRange(firstDay, span));
+    if (!itemId || isUnchanged) return endDrag();
+    rescheduleBlock(
+      { entryId: itemId, getRange: (range) => applyDrop(range, { mode, firstDay, span }) },
+      { onSettled: endDrag },
+    );
+  }
+
+  const { gesture, gridWidth, pressedDrag, activeDrag, draggedSpan } = useGridGesture({
+    areas: tiles.map((tile) => toHitArea(tile, firstDay)),
+    dayCount: days.length,
+    scrollOffset,
+    edgePointerY: pointerY,
+    onLift: liftBlock,
+    onDrop: dropBlock,
+    onCancel: endDrag,
+  });
+
+  useBrowserDragGuards(gridRef, drag !== null, () => {
+    activeDrag.set(null);
+    endDrag();
+  });
+
+  function createAtPress() {
+    const press = pressedDrag.get();
+    if (press?.mode === 'create') onCreate(toNewRange(firstDay, press.span));
+  }
+
+  function adjustBlock(item: PlannerItem, { getRange }: Adjustment) {
+    const newDay = toDay(getRange(item).startAt);
+    const isLeavingView = newDay !== toDay(item.startAt) && !days.some(({ day }) => day === newDay);
+    rescheduleBlock({ entryId: item.id, getRange });
+    if (isLeavingView) onShowDay(newDay);
+  }
+
+  function handleViewportLayout(event: LayoutChangeEvent) {
+    viewportHeight.set(event.nativeEvent.layout.height);
+    initialScroll.onLayout(event);
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      role="region"
+      aria-label="Timeline"
+      tabIndex={0}
+      // A scroll bar would take width from the columns, which must line up with their header.
+      showsVerticalScrollIndicator={false}
+      onLayout={handleViewportLayout}
+      style={initialScroll.style}
+    >
+      <TimeGrid plan={plan}>
+        <View ref={gridRef} style={StyleSheet.absoluteFill}>
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View
+              testID="timeGrid"
+              collapsable={false}
+              onLayout={(event) => gridWidth.set(event.nativeEvent.layout.width)}
+              style={StyleSheet.absoluteFill}
+            >
+              {/* Keyboards and screen readers make a block with the Add button instead. */}
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={createAtPress}
+                style={styles.emptyTime}
+              />
+              <TileLayer
+                tiles={tiles}
+                overlapsByItemId={overlapsByItemId}
+                liftedItemId={drag?.itemId}
+                onAdjust={adjustBlock}
+              />
+            </View>
+          </GestureDetector>
+          {drag && (
+            <DragPreview
+              plan={plan}
+              drag={drag}
+              draggedSpan={draggedSpan}
+              scrollOffset={scrollOffset}
+            />
+          )}
+        </View>
+      </TimeGrid>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyTime: { ...StyleSheet.absoluteFill, cursor: 'auto', outlineWidth: 0, outlineStyle: 'solid' },
+});

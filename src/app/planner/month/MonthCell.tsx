@@ -1,0 +1,140 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import type { TextColor } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import type { DayPlan } from '@/core/planner/plan';
+import { formatCount } from '@/core/text/formatCount';
+import { HOUR_MS } from '@/core/time/clock';
+import { toInstant, type Day } from '@/core/time/days';
+import type { Formatter } from '@/core/time/formatter';
+import { useLocale } from '@/stores/locale';
+import { createThemedStyles } from '@/stores/theme';
+
+import { getItemName } from '../itemLabels';
+import { countEvents, countOpenDueItems, describeDayPlan } from '../planLabels';
+import { toPercent } from '../timeline/gridMetrics';
+import { TileText } from '../timeline/TileContent';
+
+/** The planned time that fills a day's load bar. */
+const FULL_LOAD_MS = 10 * HOUR_MS;
+
+const LINE_HEIGHT = 16;
+
+/** The height that a cell needs for its date, load bar and padding. */
+const FRAME_HEIGHT = 52;
+
+export function countCellLines(cellHeight: number): number {
+  return Math.max(Math.floor((cellHeight - FRAME_HEIGHT) / LINE_HEIGHT), 0);
+}
+
+type Line = { id: string; text: string; color: TextColor };
+
+function listLines(dayPlan: DayPlan, lineCount: number, { formatTime }: Formatter): Line[] {
+  const dueCount = countOpenDueItems(dayPlan);
+  const dayStartAt = toInstant(dayPlan.day);
+  const overlappingIds = new Set(
+    dayPlan.overlaps.flatMap(({ items }) => items.map(({ id }) => id)),
+  );
+  const lines = [
+    ...dayPlan.eventTags.map(({ id, label }): Line => ({ id, text: label, color: 'link' })),
+    ...dayPlan.items.map((item): Line => {
+      const time = item.isAllDay || item.startAt < dayStartAt ? '' : `${formatTime(item.startAt)} `;
+      const color = item.type === 'block' ? 'text' : 'secondaryText';
+      return {
+        id: item.id,
+        text: time + getItemName(item),
+        color: overlappingIds.has(item.id) ? 'red' : color,
+      };
+    }),
+  ];
+  if (dueCount > 0) lines.unshift({ id: 'due', text: `${dueCount} due`, color: 'link' });
+  if (lines.length <= lineCount) return lines;
+
+  const shownLines = lines.slice(0, lineCount - 1);
+  const text = `+${lines.length - shownLines.length} more`;
+  return [...shownLines, { id: 'more', text, color: 'secondaryText' }];
+}
+
+/** The one fact that fits below the hours in a narrow cell. */
+function getSummaryText(dayPlan: DayPlan): string {
+  const dueCount = countOpenDueItems(dayPlan);
+  const eventCount = countEvents(dayPlan);
+  if (dueCount > 0) return `${dueCount} due`;
+  return eventCount > 0 ? formatCount(eventCount, 'event') : '';
+}
+
+type MonthCellProps = {
+  dayPlan: DayPlan;
+  isInMonth: boolean;
+  /** How many items the cell has room to name. With 0 it shows totals only. */
+  lineCount: number;
+  onOpenDay: (day: Day) => void;
+};
+
+export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCellProps) {
+  const styles = useStyles();
+  const locale = useLocale();
+  const { day, plannedMs, overlaps } = dayPlan;
+  const isToday = day === locale.today;
+  const hasOverlap = overlaps.length > 0;
+  const isCompact = lineCount === 0;
+  const dateColor = isInMonth ? 'text' : 'secondaryText';
+
+  return (
+    <Touchable
+      label={`${locale.formatDay(day, 'full')}, ${describeDayPlan(dayPlan)}`}
+      onPress={() => onOpenDay(day)}
+      style={[styles.cell, isInMonth && styles.inMonth, isCompact && styles.compactCell]}
+    >
+      <View style={isCompact ? styles.compactHeader : styles.header}>
+        <TileText
+          variant={isInMonth ? 'labelStrong' : 'label'}
+          color={isToday ? 'onPrimary' : dateColor}
+          style={[styles.date, isToday && styles.today, !isCompact && styles.leadingDate]}
+        >
+          {locale.formatDay(day, 'dayOfMonth')}
+        </TileText>
+        {plannedMs > 0 && (
+          <TileText color="secondaryText" numberOfLines={1}>
+            {`${locale.formatNumber(plannedMs / HOUR_MS, 1)} h`}
+          </TileText>
+        )}
+        {hasOverlap && <Icon icon={TriangleAlert} size={14} color="red" />}
+        {isCompact && (
+          <TileText color="link" numberOfLines={1}>
+            {getSummaryText(dayPlan)}
+          </TileText>
+        )}
+      </View>
+      {!isCompact &&
+        listLines(dayPlan, lineCount, locale).map(({ id, text, color }) => (
+          <TileText key={id} color={color} numberOfLines={1}>
+            {text}
+          </TileText>
+        ))}
+      <View
+        style={[
+          styles.load,
+          hasOverlap && styles.overlapLoad,
+          { width: toPercent(Math.min(plannedMs / FULL_LOAD_MS, 1)) },
+        ]}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { flex: 1, overflow: 'hidden', paddingTop: SPACING.small, paddingHorizontal: 8 },
+  compactCell: { paddingTop: 3, paddingHorizontal: 0 },
+  inMonth: { backgroundColor: colors.panel },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 3, marginBottom: 3 },
+  compactHeader: { alignItems: 'center', gap: 2 },
+  date: { paddingVertical: 2, overflow: 'hidden', borderRadius: RADIUS },
+  leadingDate: { marginRight: 'auto', flexShrink: 0 },
+  today: { paddingHorizontal: 8, backgroundColor: colors.primary },
+  load: { position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: colors.outline },
+  overlapLoad: { backgroundColor: colors.red.mark },
+}));

@@ -1,0 +1,89 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Text, type TextProps } from '@/components/common/Text';
+
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
+
+const LINE_HEIGHT = 16;
+const TOP_PADDING = 4;
+
+/** Below this width there is room for the title and an icon only. */
+const MIN_DETAIL_WIDTH = 100;
+
+/** Below this width the title is one clipped line, since wrapping would break up its words. */
+const MIN_WRAP_WIDTH = 40;
+
+type TileContentProps = {
+  title: string;
+  detail: string;
+  overlapText: string | undefined;
+  /** The tile's size, divided by the font scale. */
+  width: number;
+  height: number;
+  isMuted?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Shows as much as fits, in order of importance: the title, the overlap, the detail. */
+export function TileContent({
+  title,
+  detail,
+  overlapText,
+  width,
+  height,
+  isMuted,
+  style,
+}: TileContentProps) {
+  const lineCount = Math.max(Math.floor((height - TOP_PADDING) / LINE_HEIGHT), 1);
+  const isRoomy = width >= MIN_DETAIL_WIDTH;
+  const canWrap = width >= MIN_WRAP_WIDTH;
+  const overlapLineCount = overlapText
+    ? Math.min(lineCount - 1, isRoomy && lineCount > 3 ? 2 : 1)
+    : 0;
+  const detailLineCount = isRoomy
+    ? Math.min(lineCount - overlapLineCount - 1, lineCount > 4 ? 2 : 1)
+    : 0;
+  const titleLineCount = canWrap ? lineCount - overlapLineCount - detailLineCount : 1;
+  const hasOverlapText = isRoomy && overlapLineCount > 0;
+
+  return (
+    <View
+      style={[styles.content, isRoomy && styles.roomy, lineCount === 1 && styles.singleLine, style]}
+    >
+      <TileText
+        variant={isRoomy ? 'captionStrong' : 'smallStrong'}
+        color={isMuted ? 'secondaryText' : 'text'}
+        numberOfLines={titleLineCount}
+        style={canWrap ? styles.title : styles.clippedTitle}
+      >
+        {title}
+        {isRoomy && lineCount === 1 && <TileText color="secondaryText">{`  ${detail}`}</TileText>}
+      </TileText>
+      {detailLineCount > 0 && (
+        <TileText color="secondaryText" numberOfLines={detailLineCount}>
+          {detail}
+        </TileText>
+      )}
+      {hasOverlapText && (
+        <TileText color="red" numberOfLines={overlapLineCount}>
+          {overlapText}
+        </TileText>
+      )}
+      {overlapText && !hasOverlapText ? <Icon icon={TriangleAlert} size={13} color="red" /> : null}
+    </View>
+  );
+}
+
+export function TileText(props: TextProps) {
+  return <Text variant="small" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingTop: TOP_PADDING, paddingHorizontal: 2 },
+  roomy: { paddingLeft: 7 },
+  singleLine: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingTop: 0 },
+  title: { flexShrink: 1, lineHeight: LINE_HEIGHT },
+  clippedTitle: { minWidth: MIN_DETAIL_WIDTH },
+});

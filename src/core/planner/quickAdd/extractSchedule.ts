@@ -1,0 +1,59 @@
+import type { ParsedComponents, ParsedResult } from 'chrono-node';
+import { casual, GB } from 'chrono-node/en';
+
+export type ScheduleOptions = { now: number; languageTag: string };
+
+/** The phrases that name the time and the day, which may be the same phrase, and the other text. */
+type Schedule = { time?: ParsedResult; date?: ParsedResult; remainder: string };
+
+// chrono reads "3-4" and "9.30" as times only after "at".
+const BARE_TIME_PATTERN =
+  /(^|\s)(\d{1,2}(?:\.\d\d)?\s*(?:[-–]|to)\s*\d{1,2}(?:\.\d\d)?|\d{1,2}\.\d\d)(?=\s|$)/;
+
+export function hasDay(components: ParsedComponents): boolean {
+  return components.isCertain('day') || components.isCertain('weekday');
+}
+
+function isDayBeforeMonth(languageTag: string): boolean {
+  const sample = new Date(2000, 10, 22).toLocaleDateString(languageTag);
+  return sample.indexOf('22') < sample.indexOf('11');
+}
+
+function removePhrase(text: string, phrase: ParsedResult | undefined): string {
+  if (!phrase) return text;
+  const textBefore = text.slice(0, phrase.index).replace(/\b(at|on|from)\s+$/i, '');
+  return `${textBefore} ${text.slice(phrase.index + phrase.text.length)}`;
+}
+
+/** Finds the day and time in `text`. Of several candidates the last wins, as titles come first. */
+export function extractSchedule(text: string, { now, languageTag }: ScheduleOptions): Schedule {
+  const parser = isDayBeforeMonth(languageTag) ? GB : casual;
+
+  function listPhrases(source: string): ParsedResult[] {
+    const phrases = parser.parse(source, new Date(now), { forwardDate: true });
+    // A month without a day is part of the title: "Lunch with May at 1pm".
+    const month = phrases.find(({ start }) => start.isCertain('month') && !hasDay(start));
+    if (!month) return phrases;
+    return listPhrases(`${source.slice(0, month.index)}_${source.slice(month.index + 1)}`);
+  }
+
+  const findTime = (source: string) =>
+    listPhrases(source).findLast(({ start }) => start.isCertain('hour'));
+  const findDate = (source: string) => listPhrases(source).findLast(({ start }) => hasDay(start));
+
+  const time = findTime(text);
+  const textWithoutTime = removePhrase(text, time);
+  if (time && hasDay(time.start)) return { time, date: time, remainder: textWithoutTime };
+
+  const date = findDate(textWithoutTime);
+  const remainder = removePhrase(textWithoutTime, date);
+  if (time) return { time, date, remainder };
+
+  const markedText = remainder.replace(BARE_TIME_PATTERN, '$1at $2');
+  const bareTime = findTime(markedText);
+  return {
+    time: bareTime,
+    date,
+    remainder: bareTime ? removePhrase(markedText, bareTime) : remainder,
+  };
+}

@@ -1,0 +1,113 @@
+import type { ParsedComponents, ParsedResult } from 'chrono-node';
+
+import { DEFAULT_BLOCK_DURATION_MS, getDefaultBlockStart } from '@/core/entries/entry';
+import { END_BEFORE_START_MESSAGE, MAX_TITLE_LENGTH } from '@/core/entries/validateEntry';
+import { formatCount } from '@/core/text/formatCount';
+import { HOUR_MS, type TimeRange } from '@/core/time/clock';
+import { getDayRange, toDay, toInstant, type Day } from '@/core/time/days';
+import {
+  fromWallMinutes,
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from '@/core/time/wallClock';
+
+import type { NewBlock } from '../blocks';
+import { extractDuration } from './extractDuration';
+import { extractSchedule, hasDay, type ScheduleOptions } from './extractSchedule';
+
+export type QuickAddOptions = ScheduleOptions & {
+  /** The day of a phrase that names only a time. */
+  defaultDay: Day;
+};
+
+export type QuickAddResult = { block: NewBlock; error?: never } | { block?: never; error: string };
+
+const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
+
+/** Without "am" or a leading zero, the hours from 1 up to this one mean the afternoon. */
+const FIRST_MORNING_HOUR = 7;
+
+const FULL_DAY_MS = 24 * HOUR_MS;
+const MAX_DURATION_MS = 366 * FULL_DAY_MS;
+
+const DAY_PARTS = [
+  { pattern: /morning/i, time: '09:00' },
+  { pattern: /afternoon/i, time: '14:00' },
+  { pattern: /evening|night/i, time: '19:00' },
+];
+
+const TIME_PATTERN = /\b\d{1,2}:\d\d\b|\b\d{1,2}\s?[ap]m\b/i;
+const DATE_PATTERN = /\b\d{1,2}\/\d{1,2}\b|\b\d{4}-\d\d-\d\d\b/;
+
+function getDayOf(components: ParsedComponents): Day {
+  return toDay(components.date());
+}
+
+function getStartMinute({ start, text }: ParsedResult): number {
+  const minute = getMinuteOfDay(start.date().getTime());
+  const hour = Math.floor(minute / MINUTES_PER_HOUR);
+  const isExplicit =
+    start.isCertain('meridiem') || /\d\s?a\.?m\b|morning|(^|\s)0\d[:.]\d\d/i.test(text);
+  return !isExplicit && hour >= 1 && hour < FIRST_MORNING_HOUR ? minute + HALF_DAY_MINUTES : minute;
+}
+
+/** "9 to 5" ends in the afternoon, and "23:00-03:00" on the next day. */
+function getEndAt(time: ParsedResult, end: ParsedComponents, day: Day): number {
+  const endMinute = getMinuteOfDay(end.date().getTime());
+  const spansSeveralDays = end.date().getTime() - time.start.date().getTime() >= FULL_DAY_MS;
+  if (hasDay(end) && spansSeveralDays) return fromWallMinutes(getDayOf(end), endMinute);
+
+  const startMinute = getStartMinute(time);
+  const canBeAfternoon =
+    endMinute < HALF_DAY_MINUTES && !end.isCertain('meridiem') && !/\b0\d[:.]\d\d$/.test(time.text);
+  const offsets = canBeAfternoon ? [0, HALF_DAY_MINUTES] : [0];
+  const offset = offsets.find((minutes) => endMinute + minutes > startMinute) ?? MINUTES_PER_DAY;
+  return fromWallMinutes(day, endMinute + offset);
+}
+
+function getStartAt(day: Day, phrase: ParsedResult | undefined, now: number): number {
+  if (phrase?.start.isCertain('hour')) return fromWallMinutes(day, getStartMinute(phrase));
+  const dayPart = DAY_PARTS.find(({ pattern }) => pattern.test(phrase?.text ?? ''));
+  return dayPart ? toInstant(day, dayPart.time) : getDefaultBlockStart(day, now);
+}
+
+type RangeParts = { time?: ParsedResult; date?: ParsedResult; durationMs?: number };
+
+function resolveRange(
+  { time, date, durationMs }: RangeParts,
+  { defaultDay, now }: QuickAddOptions,
+): TimeRange | null {
+  const startPhrase = time ?? date;
+  if (!startPhrase && durationMs === undefined) return null;
+
+  const day = date ? getDayOf(date.start) : defaultDay;
+  if (!time && date?.end) return getDayRange(day, getDayOf(date.end));
+  const startAt = getStartAt(day, startPhrase, now);
+  if (time?.end) return { startAt, endAt: getEndAt(time, time.end, day) };
+  return { startAt, endAt: startAt + (durationMs ?? DEFAULT_BLOCK_DURATION_MS) };
+}
+
+/** Reads an English phrase such as "Lunch tomorrow 12:30 for 45 min". Errors are for the user. */
+export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddResult {
+  if (text.trim() === '') return { error: 'Type what and when, in plain words.' };
+  if (text.length > MAX_TITLE_LENGTH) {
+    return { error: `Quick add takes up to ${formatCount(MAX_TITLE_LENGTH, 'character')}.` };
+  }
+  const { durationMs, remainder: scheduleText } = extractDuration(text.replace(/\s+/g, ' '));
+  const { remainder, ...phrases } = extractSchedule(scheduleText, options);
+  const title = remainder.replace(/\s+/g, ' ').replace(/^[\s,;:–-]+|[\s,;:@–-]+$/g, '');
+
+  const unreadTime = phrases.time ? undefined : TIME_PATTERN.exec(title)?.[0];
+  const unreadDate = phrases.date ? undefined : DATE_PATTERN.exec(title)?.[0];
+  const unreadText = unreadDate ?? unreadTime;
+  if (unreadText) return { error: `Check the date and time near “${unreadText}”.` };
+
+  const range = resolveRange({ ...phrases, durationMs }, options);
+  if (!range) return { error: 'Add a day or a time, such as “fri 9-10am”.' };
+  if (range.endAt <= range.startAt) return { error: END_BEFORE_START_MESSAGE };
+  if (range.endAt - range.startAt > MAX_DURATION_MS) {
+    return { error: 'Quick add makes blocks of up to a year.' };
+  }
+  return { block: { title, range } };
+}
