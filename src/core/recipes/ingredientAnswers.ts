@@ -6,8 +6,9 @@ import type { Reader, Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
 import { getFoodsByIds } from '@/core/foods/foods';
 
+import { getMeanQuantity } from './amounts/amount';
 import { getIngredientKey } from './amounts/ingredientName';
-import { getLineWeight, getMeanQuantity } from './amounts/ingredientWeight';
+import { getLineWeight } from './amounts/ingredientWeight';
 import { parseIngredientLine, type ParsedIngredient } from './amounts/parseIngredientLine';
 import { getUnitGrams } from './amounts/units';
 import type { Ingredient } from './recipe';

@@ -26,21 +26,20 @@ export function reconcileIngredients(
   current: readonly Ingredient[],
   previous: readonly EditedIngredient[],
 ): EditedIngredient[] {
-  const candidates = previous.map((ingredient) => ({ ingredient, key: getLineKey(ingredient) }));
-  function takeCandidate(isMatch: (candidate: (typeof candidates)[number]) => boolean) {
-    const index = candidates.findIndex(isMatch);
-    return index === -1 ? undefined : candidates.splice(index, 1)[0]?.ingredient;
+  const unclaimed = new Set(previous);
+  function claimIngredient(isMatch: (candidate: EditedIngredient) => boolean) {
+    const match = [...unclaimed].find(isMatch);
+    if (match) unclaimed.delete(match);
+    return match;
   }
 
-  const unchanged = current.map(({ line }) =>
-    takeCandidate(({ ingredient }) => ingredient.line === line),
-  );
+  const unchanged = current.map(({ line }) => claimIngredient((other) => other.line === line));
   return current.map((ingredient, index) => {
     const same = unchanged[index];
     if (same && (same.food || same.isSetAside)) return same;
 
-    const key = getLineKey(ingredient);
-    const earlier = same ?? takeCandidate((candidate) => candidate.key === key);
+    const earlier =
+      same ?? claimIngredient((other) => getLineKey(other) === getLineKey(ingredient));
     const edited = { ...earlier, ...ingredient };
     return earlier?.food ? matchIngredient(edited, earlier.food) : edited;
   });

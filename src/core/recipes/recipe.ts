@@ -18,8 +18,6 @@ export type StoredIngredient = Ingredient & { id: string; sortKey: string };
 /** In the editor, a new line has no `id` or `sortKey` yet. */
 export type EditedIngredient = Ingredient & Partial<StoredIngredient>;
 
-export type IngredientStatus = 'heading' | 'setAside' | 'needsFood' | 'needsWeight' | 'matched';
-
 export type RecipeNutrition = {
   source: 'published' | 'ingredients';
   perServing: NutritionTotal;
@@ -52,14 +50,7 @@ export function isHeadingLine(line: string): boolean {
   return line.length <= MAX_HEADING_LENGTH && /^[^\d¼-¾⅐-⅞.]+:$/.test(line);
 }
 
-export function getIngredientStatus(ingredient: Ingredient): IngredientStatus {
-  if (isHeadingLine(ingredient.line)) return 'heading';
-  if (ingredient.isSetAside) return 'setAside';
-  if (!ingredient.food) return 'needsFood';
-  return ingredient.weight ? 'matched' : 'needsWeight';
-}
-
-export function isIngredientUnresolved(ingredient: Ingredient): boolean {
-  const status = getIngredientStatus(ingredient);
-  return status === 'needsFood' || status === 'needsWeight';
+/** Whether `ingredient` counts towards the nutrition, but still lacks its food or its weight. */
+export function isIngredientUnresolved({ line, food, weight, isSetAside }: Ingredient): boolean {
+  return !isSetAside && !isHeadingLine(line) && (!food || !weight);
 }

@@ -13,12 +13,10 @@ import { recallIngredients } from './ingredientAnswers';
 import { reconcileIngredients } from './ingredientEdits';
 import type { EditedIngredient, Recipe, RecipeNutrition } from './recipe';
 import { getRecipeNutrition } from './recipeNutrition';
-import { splitIngredientLines, splitStepLines } from './recipeLines';
+import { findIngredientLimitError, splitIngredientLines, splitStepLines } from './recipeLines';
 import { getRecipe } from './recipes';
 import { saveRecipe } from './saveRecipe';
 import { findPageUrl } from './sourceUrl';
-
-export const MAX_INGREDIENT_COUNT = 200;
 
 /** The editor's fields as typed. It is stored on each change, until it is saved or discarded. */
 export type RecipeDraft = {
@@ -119,10 +117,8 @@ export async function commitRecipeDraft(
   decimalSeparator: string,
 ): Promise<void> {
   const lines = splitIngredientLines(draft.ingredientText);
-  if (lines.length > MAX_INGREDIENT_COUNT) {
-    const message = `A recipe can have up to ${MAX_INGREDIENT_COUNT} ingredients.`;
-    throw new UserError(message, { field: 'ingredientText' });
-  }
+  const limitError = findIngredientLimitError(lines);
+  if (limitError) throw new UserError(limitError, { field: 'ingredientText' });
   const sourceUrl = draft.sourceUrl.trim() && findPageUrl(draft.sourceUrl);
   if (sourceUrl === null) {
     throw new UserError('Enter a web address, or leave this empty.', { field: 'sourceUrl' });

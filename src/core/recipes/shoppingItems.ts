@@ -3,12 +3,27 @@ import { groupByKey } from '@/core/collections/arrays';
 import { formatQuantity } from './amounts/formatQuantity';
 import { getIngredientKey } from './amounts/ingredientName';
 import { parseIngredientLine } from './amounts/parseIngredientLine';
-import { getUnitGrams, getUnitLabel, getUnitMilliliters } from './amounts/units';
+import {
+  getUnitGrams,
+  getUnitLabel,
+  getUnitMilliliters,
+  isCountUnit,
+  SIZE_WORDS,
+  UNITS,
+} from './amounts/units';
 import { isHeadingLine, type Ingredient, type Recipe } from './recipe';
 
-/** Servings of a recipe, or a weight of a single food. */
-export type ShoppingNeed =
-  { recipe: Recipe; servings: number } | { name: string; foodId: string | null; grams: number };
+type RecipeNeed = { recipe: Recipe; servings: number };
+
+/** `portion` is set if the food was logged by the piece: 2 × "egg". */
+type FoodNeed = {
+  name: string;
+  foodId: string | null;
+  grams: number;
+  portion?: { name: string; count: number };
+};
+
+export type ShoppingNeed = RecipeNeed | FoodNeed;
 
 /** `text` is the whole checklist line: "Red lentils: 450 g". */
 export type ShoppingItem = { name: string; amount: string; text: string };
@@ -28,7 +43,7 @@ export function buildShoppingItems(
     if ('recipe' in need) return [];
     // A food joins the ingredient that is matched to it.
     const match = ingredients.find(({ foodId }) => foodId !== null && foodId === need.foodId);
-    const quantities = [{ quantity: need.grams, unit: 'gram' }];
+    const quantities = [getFoodQuantity(need)];
     return [{ name: match?.name ?? need.name, foodId: need.foodId, quantities }];
   });
 
@@ -45,7 +60,18 @@ export function buildShoppingItems(
     .sort((left, right) => left.name.localeCompare(right.name));
 }
 
-function listPurchases({ recipe, servings }: { recipe: Recipe; servings: number }): Purchase[] {
+/** A count if the portion is a whole piece of the food or a known unit, and otherwise grams. */
+function getFoodQuantity({ name, grams, portion }: FoodNeed): Quantity {
+  if (portion) {
+    const portionKey = getIngredientKey(portion.name);
+    const pieceNames = [...SIZE_WORDS, ...getIngredientKey(name).split(' ')];
+    if (pieceNames.includes(portionKey)) return { quantity: portion.count, unit: null };
+    if (Object.hasOwn(UNITS, portionKey)) return { quantity: portion.count, unit: portionKey };
+  }
+  return { quantity: grams, unit: 'gram' };
+}
+
+function listPurchases({ recipe, servings }: RecipeNeed): Purchase[] {
   return recipe.ingredients
     .filter(({ line }) => !isHeadingLine(line))
     .map((ingredient) => toPurchase(ingredient, servings / recipe.servings));
@@ -96,9 +122,8 @@ function chooseUnit(group: readonly Quantity[], total: number): string | null {
 }
 
 function formatTotal({ quantity, unit, pieceSize }: Quantity, decimalSeparator: string): string {
-  const isCount = getUnitGrams(unit) === null && getUnitMilliliters(unit) === null;
   // Pieces are bought whole. `toFixed` keeps a floating-point error from adding one.
-  const total = isCount ? Math.ceil(Number(quantity.toFixed(6))) : quantity;
+  const total = isCountUnit(unit) ? Math.ceil(Number(quantity.toFixed(6))) : quantity;
   const parts = [
     formatQuantity(total, unit, decimalSeparator),
     pieceSize && `× ${formatTotal(pieceSize, decimalSeparator)}`,

@@ -13,7 +13,7 @@ const DESCRIPTOR_PATTERN = new RegExp(
 
 /** Starts a remark: "onion, diced", "salt to taste". "Boneless, skinless thighs" has none. */
 const REMARK_PATTERN =
-  /(?<!less|bone-in|skin-on)[,;]| [-–—] | (?:to taste|to serve|as needed|for|plus)\b/i;
+  /(?<!less|bone-in|skin-on|crisp|firm|lean|cooked)[,;]| [-–—] | (?:to taste|to serve|as needed|for|plus)\b/i;
 
 /** The ingredient without remarks: "finely chopped red onion, to serve" gives "red onion". */
 export function extractIngredientName(description: string): string {

@@ -1,12 +1,22 @@
 import type { Food } from '@/core/foods/food';
 
+import { getMeanQuantity, type Amount } from './amount';
 import { getIngredientKey } from './ingredientName';
-import type { Amount, ParsedIngredient, SecondaryAmount } from './parseIngredientLine';
+import type { ParsedIngredient } from './parseIngredientLine';
+import type { SecondaryAmount } from './secondaryAmount';
 import { COUNT_UNIT_GRAMS, CUP_GRAMS, PIECE_GRAMS, type WeightTable } from './typicalWeights';
 import { getUnitGrams, getUnitLabel, getUnitMilliliters } from './units';
 import type { IngredientWeight } from '../recipe';
 
 const CUP_MILLILITERS = 236.588;
+
+/** Recipes use these only for liquids, which weigh about 1 g per ml. */
+const LIQUID_UNITS: readonly (string | null)[] = [
+  'milliliter',
+  'centiliter',
+  'liter',
+  'fluid ounce',
+];
 
 /**
  * The weight of a line: exact if the line states one, an estimate for a volume or count of a known
@@ -26,19 +36,15 @@ export function getLineWeight(
       const unitGrams = getUnitGrams(amount.unit) ?? estimateUnitGrams(amount.unit, parsed, food);
       return sum + getMeanQuantity(amount) * (unitGrams ?? NaN);
     }, 0);
-    if (Number.isNaN(grams)) continue;
+    if (!Number.isFinite(grams) || grams === 0) continue;
     const hasRange = amounts.some(({ quantity, maxQuantity }) => maxQuantity > quantity);
     return { grams, source: statedReading && !isAmbiguous && !hasRange ? 'weight' : 'estimate' };
   }
   return null;
 }
 
-export function getMeanQuantity({ quantity, maxQuantity }: Amount): number {
-  return (quantity + maxQuantity) / 2;
-}
-
 /** One way in which a line states its total: the sum of `amounts`. */
-type Reading = { amounts: Amount[]; isAmbiguous: boolean };
+type Reading = { amounts: Amount[]; isAmbiguous?: boolean };
 
 function listReadings({ amount, secondaryAmounts }: ParsedIngredient): Reading[] {
   if (!amount) return [];
@@ -51,7 +57,7 @@ function listReadings({ amount, secondaryAmounts }: ParsedIngredient): Reading[]
   }));
 
   return [
-    { amounts: [amount, ...filterByRole('addition')], isAmbiguous: false },
+    { amounts: [amount, ...filterByRole('addition')] },
     ...[...pieceTotals, ...filterByRole('equivalent')].map((total) => ({
       amounts: [total],
       isAmbiguous: total.isAmbiguous,
@@ -70,10 +76,13 @@ function estimateUnitGrams(
   if (portion) return portion.grams;
 
   const milliliters = getUnitMilliliters(unit);
-  if (milliliters !== null) return findWeight(CUP_GRAMS, key, milliliters / CUP_MILLILITERS);
+  if (milliliters !== null) {
+    const liquidGrams = LIQUID_UNITS.includes(unit) ? milliliters : null;
+    return findWeight(CUP_GRAMS, key, milliliters / CUP_MILLILITERS) ?? liquidGrams;
+  }
   if (unit === null) return findWeight(PIECE_GRAMS, key, getSizeFactor(text));
   if (unit === 'dozen') return findWeight(PIECE_GRAMS, key, 12);
-  return findWeight(COUNT_UNIT_GRAMS[unit] ?? {}, key, 1);
+  return findWeight(COUNT_UNIT_GRAMS[unit], key, 1);
 }
 
 function getSizeFactor(text: string): number {
@@ -87,10 +96,10 @@ function getSizeFactor(text: string): number {
  * Multiplies `factor` by the weight of the longest name that ends `key`. The last word of an
  * English name says what it is: "rice vinegar" is a vinegar.
  */
-function findWeight(table: WeightTable, key: string, factor: number): number | null {
-  const [longestMatch] = Object.entries(table)
-    .flatMap(([names, grams]) => names.split(', ').map((name) => ({ name, grams })))
-    .filter(({ name }) => ` ${key}`.endsWith(` ${getIngredientKey(name)}`))
-    .sort((left, right) => right.name.length - left.name.length);
-  return longestMatch ? longestMatch.grams * factor : null;
+function findWeight(table: WeightTable | undefined, key: string, factor: number): number | null {
+  const grams = key
+    .split(' ')
+    .map((_, index, words) => table?.get(words.slice(index).join(' ')))
+    .find(Boolean);
+  return grams ? grams * factor : null;
 }

@@ -1,8 +1,20 @@
-/** Keys are comma-separated names. Values are rounded, after USDA SR Legacy portion weights. */
-export type WeightTable = Record<string, number>;
+// The values are rounded, and most follow the portion weights of USDA SR Legacy.
+import { getIngredientKey } from './ingredientName';
+
+/** Grams by ingredient key. */
+export type WeightTable = ReadonlyMap<string, number>;
+
+/** Each key of `gramsByNames` is a comma-separated list of names. */
+function createWeightTable(gramsByNames: Record<string, number>): WeightTable {
+  return new Map(
+    Object.entries(gramsByNames).flatMap(([names, grams]) =>
+      names.split(', ').map((name) => [getIngredientKey(name), grams] as const),
+    ),
+  );
+}
 
 /** Grams in one US cup. */
-export const CUP_GRAMS: WeightTable = {
+export const CUP_GRAMS = createWeightTable({
   'water, stock, broth, wine, beer, coffee, vinegar, sherry, sake, cream, half and half': 238,
   'milk, buttermilk, yogurt, yoghurt, juice, passata, puree, applesauce, sauce, egg': 245,
   'rum, brandy, vodka, bourbon, whiskey': 222,
@@ -13,7 +25,7 @@ export const CUP_GRAMS: WeightTable = {
   'sour cream, creme fraiche, cream cheese, mascarpone': 230,
   'ricotta, ricotta cheese, hummus, tahini, pesto, ketchup, mustard, dressing, tofu': 245,
   'peanut butter, almond butter, soy sauce, tamari, hoisin sauce, tomato paste, salsa': 257,
-  'fish sauce, oyster sauce, worcestershire sauce, barbecue sauce, miso, miso paste': 280,
+  'fish sauce, oyster sauce, worcestershire sauce, barbecue sauce, miso, paste': 280,
   'syrup, jam, marmalade, condensed milk': 315,
   'honey, molasses, treacle, corn syrup, golden syrup': 339,
   'ice cream': 135,
@@ -28,9 +40,9 @@ export const CUP_GRAMS: WeightTable = {
   'cocoa, cocoa powder, cacao powder, oat, coconut': 84,
   'chocolate chip, chocolate, chia seed, flaxseed': 168,
   salt: 292,
-  'yeast, cream of tartar, garlic powder, turmeric, sesame seed': 150,
+  'yeast, cream of tartar, garlic powder, turmeric, sesame seed, mustard seed': 150,
   'nutritional yeast, panko, panko breadcrumb, panko bread crumb': 60,
-  'breadcrumb, bread crumb': 108,
+  'breadcrumb, crumb': 108,
   'rice, lentil, barley, split pea, millet': 190,
   'quinoa, couscous': 172,
   'cooked rice, cooked white rice, cooked couscous': 158,
@@ -43,12 +55,12 @@ export const CUP_GRAMS: WeightTable = {
   'almond, peanut, cashew, hazelnut, pine nut, nut, sunflower seed, pumpkin seed': 138,
   'walnut, pecan, pistachio': 115,
   'raisin, sultana, currant, date, dried cranberry': 150,
-  'pepper, peppercorn, paprika, cayenne, nutmeg, onion powder, cinnamon, chilli powder': 115,
+  'pepper, peppercorn, paprika, nutmeg, onion powder, cinnamon, chilli powder': 115,
   'cumin, cumin seed, curry powder, garam masala, allspice, cardamom, ground clove': 100,
-  'ground mustard, dry mustard, mustard powder, fennel seed, spice, ginger, zest': 96,
+  'ground mustard, dry mustard, mustard powder, cayenne, fennel seed, spice, ginger, zest': 96,
   'ground coriander, coriander seed, pepper flake, chilli flake': 84,
-  'oregano, thyme, rosemary, sage, tarragon, chive, italian seasoning, dried basil': 45,
-  'dried dill': 48,
+  'oregano, thyme, thyme leaf, chive, italian seasoning, dried dill': 45,
+  'rosemary, sage, tarragon, dried basil': 34,
   parsley: 60,
   'basil, basil leaf, mint, mint leaf, dried parsley, spinach, kale, arugula, rocket': 25,
   'cilantro, cilantro leaf, coriander leaf': 16,
@@ -64,11 +76,11 @@ export const CUP_GRAMS: WeightTable = {
   'onion, shallot, mango, pineapple': 162,
   tomato: 180,
   'dried tomato': 54,
-  'chicken, cooked chicken, turkey, ham': 140,
-};
+  'chicken, cooked chicken, turkey, chicken breast, ham': 140,
+});
 
 /** Grams in the edible part of one medium piece. */
-export const PIECE_GRAMS: WeightTable = {
+export const PIECE_GRAMS = createWeightTable({
   egg: 50,
   'egg white': 33,
   yolk: 17,
@@ -97,10 +109,12 @@ export const PIECE_GRAMS: WeightTable = {
   'dried apricot, date': 7,
   'medjool date': 24,
   strawberry: 12,
-  'juice of lemon': 48,
-  'juice of lime': 44,
-  'zest of lemon, zest of lime, zest of orange': 5,
+  'juice of lemon, juice from lemon': 48,
+  'juice of lime, juice from lime': 44,
+  'zest of lemon, zest from lemon, zest of lime, zest from lime, zest of orange': 5,
   'bay leaf': 0.2,
+  'basil leaf': 0.5,
+  'cinnamon stick': 3,
   'chicken breast': 200,
   'chicken thigh': 130,
   'salmon fillet': 150,
@@ -108,15 +122,15 @@ export const PIECE_GRAMS: WeightTable = {
   'corn tortilla': 24,
   'pita, pitta': 60,
   bagel: 105,
-};
+});
 
 /** Grams in one of each count unit. */
 export const COUNT_UNIT_GRAMS: Record<string, WeightTable> = {
-  clove: { garlic: 3 },
-  ear: { corn: 102 },
-  head: { garlic: 40, cauliflower: 588, cabbage: 908, lettuce: 450, broccoli: 350 },
-  slice: { 'bread, ham, bacon': 28, 'cheese, cheddar': 24, sourdough: 50 },
-  sprig: { 'parsley, thyme, rosemary, mint, dill, cilantro': 1 },
-  stalk: { celery: 40, rhubarb: 51, 'green onion, spring onion, scallion': 15 },
-  stick: { butter: 113, celery: 40, cinnamon: 3 },
+  clove: createWeightTable({ garlic: 3 }),
+  ear: createWeightTable({ corn: 102 }),
+  head: createWeightTable({ garlic: 40, cauliflower: 588, cabbage: 908, broccoli: 350 }),
+  slice: createWeightTable({ 'bread, ham, bacon': 28, 'cheese, cheddar': 24 }),
+  sprig: createWeightTable({ 'parsley, thyme, rosemary, oregano, mint, dill, cilantro': 1 }),
+  stalk: createWeightTable({ celery: 40, rhubarb: 51, 'green onion, spring onion, scallion': 15 }),
+  stick: createWeightTable({ butter: 113, celery: 40, cinnamon: 3 }),
 };

@@ -1,4 +1,4 @@
-import { convertUnit, unitsOfMeasure, type UnitOfMeasureDefinitions } from 'parse-ingredient';
+import { unitsOfMeasure, type UnitOfMeasureDefinitions } from 'parse-ingredient';
 
 /** Spellings that parse-ingredient lacks, in English and the larger European languages. */
 const EXTRA_SPELLINGS: Record<string, string> = {
@@ -52,13 +52,23 @@ const SMALL_VOLUMES: Record<string, number> = { pinch: 0.31, dash: 0.62, drop: 0
 
 /** The grams in one `unit`, or `null` if it is not a unit of mass. */
 export function getUnitGrams(unit: string | null): number | null {
-  return unit === null ? null : convertUnit(1, unit, 'gram', { additionalUOMs: UNITS });
+  return getConversionFactor(unit, 'mass');
 }
 
 /** The millilitres in one US `unit`, or `null` if it is not a unit of volume. */
 export function getUnitMilliliters(unit: string | null): number | null {
-  if (unit === null) return null;
-  return SMALL_VOLUMES[unit] ?? convertUnit(1, unit, 'milliliter', { additionalUOMs: UNITS });
+  return SMALL_VOLUMES[unit ?? ''] ?? getConversionFactor(unit, 'volume');
+}
+
+function getConversionFactor(unit: string | null, expectedType: 'mass' | 'volume'): number | null {
+  const { type, conversionFactor } = UNITS[unit ?? ''] ?? {};
+  if (type !== expectedType) return null;
+  return (typeof conversionFactor === 'object' ? conversionFactor.us : conversionFactor) ?? null;
+}
+
+/** True for pieces, cans and any other `unit` that is neither a mass nor a volume. */
+export function isCountUnit(unit: string | null): boolean {
+  return getUnitGrams(unit) === null && getUnitMilliliters(unit) === null;
 }
 
 export function isContainerUnit(unit: string | null): boolean {
