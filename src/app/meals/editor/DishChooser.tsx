@@ -1,0 +1,83 @@
+import Search from 'lucide-react-native/icons/search';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
+import { FieldButton } from '@/components/common/FieldButton';
+import { Row } from '@/components/common/Stack';
+import { createQuickDish, getDishKey, type DishValues } from '@/core/meals/dish';
+import type { NewDish } from '@/core/meals/mealDocument';
+import type { SuggestionContext } from '@/core/meals/recentDishes';
+import { UNKNOWN_NUTRITION } from '@/core/nutrition/nutrition';
+
+import { DishFiguresDialog } from '../DishFiguresDialog';
+import { useDishSuggestions } from '../queries';
+import { DishSearchDialog } from './DishSearchDialog';
+import { SuggestionRow } from './SuggestionRow';
+
+type DishChooserProps = {
+  context: SuggestionContext;
+  addedDishes: readonly DishValues[];
+  onAdd: (dishes: readonly NewDish[]) => void;
+};
+
+type ChooserDialog = { type: 'search' } | { type: 'quick'; dish: DishValues };
+
+const MAX_SHOWN_SUGGESTIONS = 6;
+
+/** The ways to add a dish: search, a quick meal, and one tap on a recent dish. */
+export function DishChooser({ context, addedDishes, onAdd }: DishChooserProps) {
+  const { data: suggestions = [] } = useDishSuggestions(context);
+  const [dialog, setDialog] = useState<ChooserDialog | null>(null);
+  const closeDialog = () => setDialog(null);
+
+  const addedKeys = addedDishes.map(getDishKey);
+  const shownSuggestions = suggestions
+    .filter(({ dishes }) => !dishes.some(({ values }) => addedKeys.includes(getDishKey(values))))
+    .slice(0, MAX_SHOWN_SUGGESTIONS);
+
+  function openQuickMeal(name: string) {
+    setDialog({ type: 'quick', dish: createQuickDish(name, UNKNOWN_NUTRITION) });
+  }
+
+  function addFromDialog(dishes: readonly NewDish[]) {
+    closeDialog();
+    onAdd(dishes);
+  }
+
+  return (
+    <>
+      <Row>
+        <FieldButton
+          label="Add food or recipe"
+          icon={Search}
+          onPress={() => setDialog({ type: 'search' })}
+        />
+        <Button label="Quick meal" icon={Zap} onPress={() => openQuickMeal('')} />
+      </Row>
+      {shownSuggestions.length > 0 && <Caption>Recent</Caption>}
+      {shownSuggestions.map(({ key, dishes }) => (
+        <SuggestionRow key={key} dishes={dishes} personId={context.personId} onAdd={onAdd} />
+      ))}
+      {dialog?.type === 'search' && (
+        <DishSearchDialog
+          suggestions={suggestions}
+          personId={context.personId}
+          onAdd={addFromDialog}
+          onQuickMeal={openQuickMeal}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.type === 'quick' && (
+        <DishFiguresDialog
+          dish={dialog.dish}
+          onSubmit={(figures) =>
+            addFromDialog([{ values: { ...dialog.dish, ...figures }, amounts: {} }])
+          }
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

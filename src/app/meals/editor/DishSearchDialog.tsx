@@ -1,0 +1,67 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Zap from 'lucide-react-native/icons/zap';
+
+import { FoodPicker } from '@/app/foods/FoodPicker';
+import { Dialog } from '@/components/common/Dialog';
+import { ListRow } from '@/components/common/ListRow';
+import type { NewDish } from '@/core/meals/mealDocument';
+import { searchSuggestions, suggestFoodDish, type DishSuggestion } from '@/core/meals/recentDishes';
+import { createRecipeDish } from '@/core/meals/dishSources';
+import { Caption } from '@/components/common/Caption';
+
+import { useRecipeMatches } from '../queries';
+import { SuggestionRow } from './SuggestionRow';
+
+type DishResultsProps = {
+  suggestions: readonly DishSuggestion[];
+  personId: string;
+  onAdd: (dishes: readonly NewDish[]) => void;
+  onQuickMeal: (name: string) => void;
+};
+
+/** One search over recent dishes, recipes and foods, in that order. */
+export function DishSearchDialog({
+  onClose,
+  ...props
+}: DishResultsProps & { onClose: () => void }) {
+  return (
+    <Dialog title="Add food or recipe" onClose={onClose}>
+      <FoodPicker
+        placeholder="Food or recipe"
+        renderLeadingResults={(query) => <DishResults {...props} query={query} />}
+        onPick={(food) => props.onAdd([suggestFoodDish(food, props.suggestions)])}
+      />
+    </Dialog>
+  );
+}
+
+function DishResults({
+  query,
+  suggestions,
+  onQuickMeal,
+  ...rowProps
+}: DishResultsProps & { query: string }) {
+  const recentMatches = searchSuggestions(suggestions, query);
+  const { data: recipes = [] } = useRecipeMatches(query);
+  const otherRecipes = recipes.filter(({ id }) => !recentMatches.some(({ key }) => key === id));
+  return (
+    <>
+      {recentMatches.length > 0 && <Caption>Recent</Caption>}
+      {recentMatches.map(({ key, dishes }) => (
+        <SuggestionRow key={key} {...rowProps} dishes={dishes} />
+      ))}
+      {otherRecipes.length > 0 && <Caption>Recipes</Caption>}
+      {otherRecipes.map((recipe) => (
+        <SuggestionRow
+          key={recipe.id}
+          {...rowProps}
+          dishes={[{ values: createRecipeDish(recipe), amounts: {} }]}
+          icon={BookOpen}
+        />
+      ))}
+      {query !== '' && (
+        <ListRow label={`Quick meal: ${query}`} icon={Zap} onPress={() => onQuickMeal(query)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '@/app/data/services';
+import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import type { NewEntryParams } from '@/app/entries/useEntryNavigation';
+import { usePersons } from '@/app/persons/queries';
+import { DateField } from '@/components/common/DateTimeField';
+import { FormRow } from '@/components/common/FormRow';
+import { Panel } from '@/components/common/Panel';
+import { QueryView } from '@/components/common/QueryView';
+import { Column } from '@/components/common/Stack';
+import { getIds } from '@/core/collections/arrays';
+import { createRecipeDish } from '@/core/meals/dishSources';
+import { addDishes, assignPersons, setMealPersons, type NewDish } from '@/core/meals/mealDocument';
+import { sortDishes, type MealParts } from '@/core/meals/mealParts';
+import { getMealSlot, getSlotValues } from '@/core/meals/mealSlots';
+import { listMealShares } from '@/core/meals/mealSummaries';
+import { OWNER_PERSON_ID, type Person } from '@/core/persons/persons';
+import { getRecipe } from '@/core/recipes/recipes';
+import { showErrorToast } from '@/stores/toast';
+
+import { MealFigures } from '../MealFigures';
+import { SlotControl } from '../scheduling/SlotControl';
+import { DishChooser } from './DishChooser';
+import { DishPanel } from './DishPanel';
+import { PersonToggles } from './PersonToggles';
+
+export function MealForm({ draft }: { draft: EntryDraft }) {
+  return (
+    <QueryView query={usePersons()}>
+      {(persons) => <MealFields draft={draft} persons={persons} />}
+    </QueryView>
+  );
+}
+
+function MealFields({ draft, persons }: { draft: EntryDraft; persons: readonly Person[] }) {
+  const { database, generateId } = useServices();
+  const { params } = useRoute<RouteProp<{ EntryEditor: NewEntryParams }>>();
+  const { document, updateDocument, updateEntry } = draft;
+  // A meal without dishes has no portions, so the choice of persons cannot live in the document.
+  const [personIds, setPersonIds] = useState(
+    getInitialPersonIds(document, persons, params.personId),
+  );
+  const selectedPersons = persons.filter(({ id }) => personIds.includes(id));
+  const slot = getMealSlot(document.entry);
+
+  function selectPersons(selectedIds: string[]) {
+    setPersonIds(selectedIds);
+    updateDocument((current) => setMealPersons(current, selectedIds));
+  }
+
+  function appendDishes(dishes: readonly NewDish[]) {
+    const assignedDishes = dishes.map((dish) => assignPersons(dish, personIds));
+    updateDocument((current) => addDishes(current, assignedDishes, generateId));
+  }
+
+  const addLinkedRecipe = useEffectEvent(async () => {
+    if (!params.recipeId || document.dishes.length > 0) return;
+    const { recipeId } = params;
+    const recipe = await database.read((reader) => getRecipe(reader, recipeId));
+    if (recipe) appendDishes([{ values: createRecipeDish(recipe), amounts: {} }]);
+  });
+  useEffect(() => {
+    addLinkedRecipe().catch(showErrorToast);
+  }, []);
+
+  return (
+    <Column gap="large">
+      <Column>
+        <SlotControl value={slot} onChange={(value) => updateEntry(getSlotValues(value))} />
+        <FormRow label="Day">
+          <DateField
+            label="Date"
+            value={document.entry.day}
+            onChange={(day) => updateEntry({ day })}
+          />
+        </FormRow>
+        <PersonToggles persons={persons} selectedIds={personIds} onChange={selectPersons} />
+      </Column>
+      <Column>
+        {sortDishes(document.dishes).map((dish) => (
+          <DishPanel key={dish.id} draft={draft} dish={dish} persons={selectedPersons} />
+        ))}
+        {document.dishes.length > 1 && <MealTotals meal={document} persons={selectedPersons} />}
+        <DishChooser
+          context={{ slot, personId: personIds[0] ?? OWNER_PERSON_ID }}
+          addedDishes={document.dishes}
+          onAdd={appendDishes}
+        />
+      </Column>
+    </Column>
+  );
+}
+
+function MealTotals({ meal, persons }: { meal: MealParts; persons: readonly Person[] }) {
+  return (
+    <Panel gap="medium" role="group" aria-label="Meal total">
+      {listMealShares(meal, persons).map(({ person, nutrition }) => (
+        <MealFigures
+          key={person.id}
+          name={persons.length > 1 ? `Total for ${person.name}` : 'Total'}
+          nutrition={nutrition}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+/** Those who have a portion or, in a new meal, the person whose plan it was started from. */
+function getInitialPersonIds(
+  meal: MealParts,
+  persons: readonly Person[],
+  linkedPersonId: string | undefined,
+): string[] {
+  const allIds = getIds(persons);
+  const portionIds = allIds.filter((id) => meal.portions.some(({ personId }) => personId === id));
+  if (portionIds.length > 0) return portionIds;
+  return [allIds.find((id) => id === linkedPersonId) ?? OWNER_PERSON_ID];
+}

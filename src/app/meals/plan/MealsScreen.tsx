@@ -1,0 +1,60 @@
+import type { ScreenProps } from '@/app/routing/routeTypes';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import type { PersonPlan } from '@/core/meals/mealPlan';
+
+import { useMealPlan } from '../queries';
+import { PersonDayView } from './PersonDayView';
+import { PlanActions } from './PlanActions';
+import { PlanHeader } from './PlanHeader';
+import { PlanWeekStrip } from './PlanWeekStrip';
+import { usePlanView, type MealsParams, type PlanView } from './usePlanView';
+import { WeekGrid } from './WeekGrid';
+
+type PlanScreenProps = { view: PlanView; plans: PersonPlan[] };
+
+export function MealsScreen({ route }: ScreenProps<MealsParams | undefined>) {
+  const view = usePlanView(route.params);
+  const PlanScreen = view.isWeek ? WeekScreen : DayScreen;
+  return (
+    <QueryView query={useMealPlan(view.weekDays)}>
+      {(plans) => <PlanScreen view={view} plans={plans} />}
+    </QueryView>
+  );
+}
+
+function WeekScreen({ view, plans }: PlanScreenProps) {
+  const persons = plans.map((plan) => plan.person);
+  const selectedPlan = plans.find(({ person }) => person.id === view.personId);
+  return (
+    <Screen
+      isFullWidth
+      header={<PlanHeader view={view} personCount={persons.length} person={selectedPlan?.person} />}
+      actions={<PlanActions view={view} persons={persons} person={selectedPlan?.person} />}
+    >
+      <WeekGrid
+        plans={selectedPlan ? [selectedPlan] : plans}
+        onOpenDay={({ day, person }) =>
+          view.updateParams({ day, personId: person.id, view: 'day' })
+        }
+      />
+    </Screen>
+  );
+}
+
+function DayScreen({ view, plans }: PlanScreenProps) {
+  const persons = plans.map((plan) => plan.person);
+  const plan = plans.find(({ person }) => person.id === view.personId) ?? plans[0];
+  if (!plan) return null;
+  // While another week loads, this is still the same weekday of the previous plan.
+  const personDay = plan.days[view.weekDays.indexOf(view.day)];
+  return (
+    <Screen
+      header={<PlanHeader view={view} personCount={persons.length} person={plan.person} />}
+      footer={<PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />}
+      actions={<PlanActions view={view} persons={persons} person={plan.person} />}
+    >
+      {personDay && <PersonDayView personDay={personDay} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Icon } from '@/components/common/Icon';
+import { Column } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { SPACING } from '@/constants/layout';
+import type { MealSlot } from '@/core/database/schema/meals';
+import type { PersonDay } from '@/core/meals/mealPlan';
+import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
+import { formatKcal, formatShortMacros } from '@/core/nutrition/formatNutrition';
+import { MACROS, NUTRIENT_LABELS, type Nutrition } from '@/core/nutrition/nutrition';
+import type { Formatter } from '@/core/time/formatter';
+import { useLocale } from '@/stores/locale';
+import { createThemedStyles } from '@/stores/theme';
+
+import { describeMeal } from './plannedMeals';
+import type { GridActions } from './weekGridTypes';
+
+type SlotCellProps = {
+  personDay: PersonDay;
+  slot: MealSlot;
+  actions: GridActions;
+  isCompact?: boolean;
+};
+
+export function SlotCell({ personDay, slot, actions, isCompact }: SlotCellProps) {
+  const styles = useStyles();
+  const { formatDay, formatNumber } = useLocale();
+  const meals = personDay.meals.filter((meal) => meal.slot === slot);
+  const slotName = MEAL_SLOT_LABELS[slot].toLowerCase();
+  const position = `${slotName} for ${personDay.person.name} on ${formatDay(personDay.day)}`;
+  const formatMacroLine = isCompact ? formatCompactMacros : formatShortMacros;
+
+  return (
+    <Column isFlexible>
+      {meals.length === 0 && (
+        <Touchable
+          label={`Add ${position}`}
+          onPress={() => actions.addMeal(personDay, slot)}
+          style={[styles.empty, isCompact && styles.compactEmpty]}
+        >
+          <Icon icon={Plus} size={18} color="secondaryText" />
+        </Touchable>
+      )}
+      {meals.map((meal, index) => (
+        <Touchable
+          key={index}
+          label={`${describeMeal(meal, formatNumber)}, ${position}`}
+          onPress={() => actions.selectMeal(personDay, meal)}
+          style={[styles.meal, isCompact && styles.compactMeal]}
+        >
+          <Text
+            variant={isCompact ? 'smallStrong' : 'captionStrong'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {meal.name}
+          </Text>
+          <Text variant="small">{formatKcal(meal.nutrition, formatNumber)}</Text>
+          <Text variant="small" color="secondaryText">
+            {formatMacroLine(meal.nutrition, formatNumber)}
+          </Text>
+          {meal.nutrition.isIncomplete && (
+            <Text variant="small" color="amber">
+              Incomplete
+            </Text>
+          )}
+        </Touchable>
+      ))}
+    </Column>
+  );
+}
+
+/** "P34 C72 F24", which fits a quarter of a phone's width. */
+function formatCompactMacros(
+  nutrition: Nutrition,
+  formatNumber: Formatter['formatNumber'],
+): string {
+  const labels = MACROS.map((macro) => {
+    const grams = nutrition[macro];
+    return NUTRIENT_LABELS[macro].charAt(0) + (grams === null ? '?' : formatNumber(grams));
+  });
+  return labels.join(' ');
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  empty: {
+    flexGrow: 1,
+    minHeight: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.hairline,
+  },
+  compactEmpty: { minHeight: 48 },
+  meal: { flexGrow: 1, gap: 2, padding: 8, backgroundColor: colors.panel },
+  compactMeal: { gap: 0, paddingHorizontal: 4, paddingVertical: SPACING.small },
+  name: { flexGrow: 1 },
+}));

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
+import type { PersonDay, PersonPlan, PlannedMeal } from '@/core/meals/mealPlan';
+
+import { MealMenu } from './MealMenu';
+import { showPrivateMealToast } from './plannedMeals';
+import { useAddMeal } from './useAddMeal';
+import type { GridActions } from './weekGridTypes';
+import { WeekList } from './WeekList';
+import { WeekTable } from './WeekTable';
+import { RescheduleMealDialog, type RescheduleMode } from '../scheduling/RescheduleMealDialog';
+
+type WeekGridProps = { plans: readonly PersonPlan[]; onOpenDay: (personDay: PersonDay) => void };
+
+type MealDialog = { type: 'menu' | RescheduleMode; personDay: PersonDay; meal: PlannedMeal };
+
+export function WeekGrid({ plans, onOpenDay }: WeekGridProps) {
+  const { hasTodayPane: hasRoomForTable } = useWindowLayout();
+  const { openEntry } = useEntryNavigation();
+  const addMeal = useAddMeal();
+  const [dialog, setDialog] = useState<MealDialog | null>(null);
+  const closeDialog = () => setDialog(null);
+  const Layout = hasRoomForTable ? WeekTable : WeekList;
+
+  const actions: GridActions = {
+    addMeal: ({ day, person }, slot) => addMeal({ day, slot, personId: person.id }),
+    selectMeal(personDay, meal) {
+      if (meal.access === 'private') showPrivateMealToast();
+      else if (meal.access === 'blurred') openEntry(meal.entryId);
+      else setDialog({ type: 'menu', personDay, meal });
+    },
+    openDay: onOpenDay,
+  };
+
+  return (
+    <>
+      <Layout plans={plans} actions={actions} />
+      {dialog?.type === 'menu' && (
+        <MealMenu
+          meal={dialog.meal}
+          onReschedule={(mode) => setDialog({ ...dialog, type: mode })}
+          onAddAnother={() => actions.addMeal(dialog.personDay, dialog.meal.slot)}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog && dialog.type !== 'menu' && (
+        <RescheduleMealDialog mode={dialog.type} meal={dialog.meal} onClose={closeDialog} />
+      )}
+    </>
+  );
+}

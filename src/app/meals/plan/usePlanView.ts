@@ -1,0 +1,25 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+
+import { useWindowLayout } from '@/components/common/useWindowLayout';
+import { isValidDay, listWeekDays, type Day } from '@/core/time/days';
+import { useLocale } from '@/stores/locale';
+
+export type MealsParams = { day?: string; view?: string; personId?: string };
+
+export type PlanView = ReturnType<typeof usePlanView>;
+
+/** What the Meals screen shows. It is kept in the address, so it survives a reload. */
+export function usePlanView(params: MealsParams = {}) {
+  const navigation = useNavigation<NavigationProp<{ Meals: MealsParams }>>();
+  const { today, firstWeekday } = useLocale();
+  const { isWide } = useWindowLayout();
+  const day = params.day && isValidDay(params.day) ? params.day : today;
+  return {
+    day,
+    weekDays: listWeekDays(day, firstWeekday),
+    isWeek: params.view === undefined ? isWide : params.view === 'week',
+    personId: params.personId,
+    setDay: (value: Day) => navigation.setParams({ day: value }),
+    updateParams: (values: MealsParams) => navigation.setParams(values),
+  };
+}

@@ -1,0 +1,10 @@
+import type { MealSlot } from '@/core/database/schema/meals';
+import type { PersonDay, PersonPlan, PlannedMeal } from '@/core/meals/mealPlan';
+
+export type GridActions = {
+  addMeal: (personDay: PersonDay, slot: MealSlot) => void;
+  selectMeal: (personDay: PersonDay, meal: PlannedMeal) => void;
+  openDay: (personDay: PersonDay) => void;
+};
+
+export type GridLayoutProps = { plans: readonly PersonPlan[]; actions: GridActions };
