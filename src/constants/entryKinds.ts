@@ -6,6 +6,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Utensils from 'lucide-react-native/icons/utensils';
 
 import { getEntryKind, type Entry, type EntryKind } from '@/core/entries/entry';
+import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
 
 type KindPresentation = { label: string; pluralLabel: string; icon: LucideIcon };
 
@@ -21,9 +22,14 @@ export const ENTRY_KIND_NAMES = Object.keys(ENTRY_KINDS) as EntryKind[];
 
 /** What to call `entry` in a list or sentence. It is never empty. */
 export function getEntryName(
-  entry: Pick<Entry, 'access' | 'title' | 'contentKind' | 'startAt'>,
+  entry: Pick<Entry, 'access' | 'title' | 'contentKind' | 'startAt'> &
+    Partial<Pick<Entry, 'mealSlot'>>,
 ): string {
   if (entry.access === 'private') return 'Private';
   if (entry.access === 'blurred') return 'Blurred entry';
-  return entry.title.trim() || ENTRY_KINDS[getEntryKind(entry)].label;
+  const { mealSlot } = entry;
+  const defaultName = mealSlot
+    ? MEAL_SLOT_LABELS[mealSlot]
+    : ENTRY_KINDS[getEntryKind(entry)].label;
+  return entry.title.trim() || defaultName;
 }

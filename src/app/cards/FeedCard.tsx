@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { ChecklistCardContent } from '@/app/checklists/ChecklistCardContent';
 import { useHasRouteParam } from '@/app/routing/useHasRouteParam';
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
+import { getMealCaption, MealCardContent } from '@/app/meals/MealCardContent';
 import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';
@@ -20,7 +21,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
   const { openEntry } = useEntryNavigation();
   const isOpen = useHasRouteParam('entryId', entry.id);
   const kind = ENTRY_KINDS[getEntryKind(entry)];
-  const cardProps = { name: getEntryName(entry), isSelected: isOpen };
+  const cardProps = { name: item.meal?.name ?? getEntryName(entry), isSelected: isOpen };
 
   if (entry.access === 'blurred') {
     return (
@@ -39,7 +40,11 @@ export function FeedCard({ item }: { item: FeedItem }) {
     <Card
       {...cardProps}
       icon={kind.icon}
-      caption={joinLabels(time, kind.label, entry.isHidden === 1 && 'Hidden')}
+      caption={joinLabels(
+        time,
+        item.meal ? getMealCaption(entry, item.meal) : kind.label,
+        entry.isHidden === 1 && 'Hidden',
+      )}
       onPress={() => openEntry(entry.id)}
     >
       <KindContent item={item} />
@@ -49,10 +54,9 @@ export function FeedCard({ item }: { item: FeedItem }) {
 
 function KindContent({ item }: { item: FeedItem }) {
   const { entry } = item;
-  switch (entry.contentKind) {
-    case 'checklist':
-      return <ChecklistCardContent entry={entry} summary={item.checklist} />;
-    default:
-      return <TextCardContent entry={entry} />;
+  if (item.meal) return <MealCardContent summary={item.meal} />;
+  if (entry.contentKind === 'checklist') {
+    return <ChecklistCardContent entry={entry} summary={item.checklist} />;
   }
+  return <TextCardContent entry={entry} />;
 }

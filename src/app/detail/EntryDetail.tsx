@@ -1,4 +1,5 @@
 import { EntryHeader } from '@/app/entries/EntryHeader';
+import { MealDetailContent } from '@/app/meals/entrySlots';
 import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Spacer } from '@/components/common/Spacer';
@@ -37,6 +38,7 @@ export function EntryDetail({ entry }: { entry: Entry }) {
         </>
       }
     >
+      {entry.contentKind === 'meal' && <MealDetailContent entry={entry} />}
       <Text variant="prose" selectable>
         {entry.body}
       </Text>

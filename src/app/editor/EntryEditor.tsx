@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { useEntryDraft } from '@/app/entries/useEntryDraft';
+import { MealDraftFields } from '@/app/meals/entrySlots';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Panel } from '@/components/common/Panel';
@@ -51,6 +52,7 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
       }
     >
       {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
+      {entry.contentKind === 'meal' && <MealDraftFields draft={draft} />}
       <Panel style={styles.body}>
         <PlainInput
           label="Body"
@@ -62,7 +64,9 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
           style={styles.body}
         />
       </Panel>
-      <EntryTimeFields entry={entry} onChange={draft.updateEntry} />
+      {entry.contentKind !== 'meal' && (
+        <EntryTimeFields entry={entry} onChange={draft.updateEntry} />
+      )}
     </ScrollScreen>
   );
 }

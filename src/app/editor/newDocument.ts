@@ -6,6 +6,7 @@ import {
   getDefaultBlockStart,
 } from '@/core/entries/entry';
 import { createDocument, type EntryDocument } from '@/core/entries/entryDocument';
+import { createMealDocument } from '@/core/meals/mealDocument';
 import { isValidDay, toDay } from '@/core/time/days';
 
 /** The initial document of a new entry, or `null` if `params` name no kind. */
@@ -16,6 +17,7 @@ export function createNewDocument(
 ): EntryDocument | null {
   const kind = ENTRY_KIND_NAMES.find((name) => name === params.kind);
   if (!kind) return null;
+  if (kind === 'meal') return createMealDocument(entryId, now, params);
 
   const day = params.day && isValidDay(params.day) ? params.day : toDay(now);
   if (kind !== 'block')

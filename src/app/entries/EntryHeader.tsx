@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ENTRY_KINDS } from '@/constants/entryKinds';
+import { ENTRY_KINDS, getEntryName } from '@/constants/entryKinds';
 import { formatEntryTime, getEntryKind, getLocalDateTime, type Entry } from '@/core/entries/entry';
 import { joinLabels } from '@/core/text/joinLabels';
 import { useLocale } from '@/stores/locale';
@@ -10,11 +10,11 @@ export function EntryHeader({ entry, trailing }: { entry: Entry; trailing?: Reac
   const locale = useLocale();
   const kindLabel = ENTRY_KINDS[getEntryKind(entry)].label;
   const day = locale.formatDay(getLocalDateTime(entry).day, 'shortWithYear');
-  const title = entry.title.trim();
+  const title = getEntryName(entry);
   return (
     <ScreenHeader
-      title={title || kindLabel}
-      subtitle={joinLabels(title && kindLabel, day, formatEntryTime(entry, locale))}
+      title={title}
+      subtitle={joinLabels(title !== kindLabel && kindLabel, day, formatEntryTime(entry, locale))}
       trailing={trailing}
     />
   );

@@ -12,6 +12,8 @@ export type NewEntryParams = {
   slot?: string;
   personId?: string;
   recipeId?: string;
+  /** "back" returns to the previous screen on Save, instead of opening the detail. */
+  afterSave?: string;
 };
 
 export function useEntryNavigation() {

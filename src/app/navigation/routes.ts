@@ -1,3 +1,5 @@
+import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
+import { MEAL_SECTIONS, type MealSectionParams } from '@/app/meals/routes';
 import { RECIPE_ROUTES, type RecipeRouteParams } from '@/app/recipes/routes';
 import { RECIPE_SECTIONS, type RecipeSectionParams } from '@/app/recipes/routes';
 import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
@@ -10,7 +12,11 @@ import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
 import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
 import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
-type FeatureSectionParams = FeedSectionParams & RecipeSectionParams & SettingsSectionParams;
+type FeatureSectionParams = FeedSectionParams &
+  PersonSectionParams &
+  MealSectionParams &
+  RecipeSectionParams &
+  SettingsSectionParams;
 
 type FeatureRouteParams = DetailRouteParams &
   RecipeRouteParams &
@@ -27,7 +33,9 @@ export type StackParams = FeatureRouteParams & { Sections: NavigatorScreenParams
 /** In sidebar order. */
 export const SECTIONS: SectionTable<FeatureSectionParams> = {
   ...FEED_SECTIONS,
+  ...MEAL_SECTIONS,
   ...RECIPE_SECTIONS,
+  ...PERSON_SECTIONS,
   ...SETTINGS_SECTIONS,
 };
 
@@ -42,7 +50,7 @@ export const ROUTES: RouteTable<FeatureRouteParams> = {
 export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 
 /** The sections that have a tab on a phone. The others are listed under More. */
-export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed'];
+export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed', 'Meals'];
 
 declare global {
   namespace ReactNavigation {

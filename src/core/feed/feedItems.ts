@@ -3,11 +3,13 @@ import { getIds } from '@/core/collections/arrays';
 import type { ContentKind } from '@/core/database/schema/entries';
 import type { Reader } from '@/core/database/transaction';
 import type { Entry } from '@/core/entries/entry';
+import { getMealSummaries, type MealSummary } from '@/core/meals/mealSummaries';
 
 /** An entry with everything that its card shows. `entry.body` is cut to an excerpt. */
 export type FeedItem = {
   entry: Entry;
   checklist: ChecklistSummary | undefined;
+  meal: MealSummary | undefined;
 };
 
 const EXCERPT_LENGTH = 500;
@@ -23,9 +25,11 @@ export async function getFeedItems(reader: Reader, entries: readonly Entry[]): P
     getIds(entries.filter((entry) => entry.contentKind === kind));
 
   const checklists = await getChecklistSummaries(reader, getIdsOfKind('checklist'));
+  const meals = await getMealSummaries(reader, getIdsOfKind('meal'));
 
   return entries.map((entry) => ({
     entry: toExcerpt(entry),
     checklist: checklists.get(entry.id),
+    meal: meals.get(entry.id),
   }));
 }
