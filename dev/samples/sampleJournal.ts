@@ -1,3 +1,5 @@
+import { seedCalendar } from './calendar';
+import { seedAttachments } from './attachments';
 import { seedRecipes } from './recipes';
 import { seedChecklists } from './checklists';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
@@ -16,5 +18,7 @@ export async function seedSampleJournal(services: Services): Promise<void> {
     await seedWriting(writer);
     await seedChecklists(writer);
     await seedRecipes(writer);
+    await seedCalendar(writer);
   });
+  await seedAttachments(services);
 }

@@ -4,6 +4,8 @@ import { ChecklistCardContent } from '@/app/checklists/ChecklistCardContent';
 import { useHasRouteParam } from '@/app/routing/useHasRouteParam';
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import { getMealCaption, MealCardContent } from '@/app/meals/MealCardContent';
+import { CardGallery } from '@/app/attachments/CardGallery';
+import { CardFooter } from '@/app/writing/CardFooter';
 import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';
@@ -48,6 +50,8 @@ export function FeedCard({ item }: { item: FeedItem }) {
       onPress={() => openEntry(entry.id)}
     >
       <KindContent item={item} />
+      <CardGallery attachments={item.attachments} />
+      <CardFooter tags={item.tags} replyCount={item.replyCount} />
     </Card>
   );
 }

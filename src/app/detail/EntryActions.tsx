@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { useShareMenuItems } from '@/app/attachments/useShareMenuItems';
 import { useServices } from '@/app/data/services';
 import { useCopyText } from '@/app/data/useCopyText';
 import { useDeleteEntries } from '@/app/entries/queries';
@@ -26,6 +27,7 @@ export function EntryMenuButton({ entry }: { entry: Entry }) {
   const navigation = useNavigation();
   const { device } = useServices();
   const { editEntry } = useEntryNavigation();
+  const shareItems = useShareMenuItems(entry.id);
   const copyText = useCopyText();
   const deleteEntries = useDeleteEntries();
   const [openDialog, setOpenDialog] = useState<'menu' | 'delete' | null>(null);
@@ -35,6 +37,7 @@ export function EntryMenuButton({ entry }: { entry: Entry }) {
 
   const items: MenuItem[] = [
     { label: 'Edit entry', icon: Pencil, onPress: () => editEntry(entry.id) },
+    ...shareItems,
     { label: 'Copy link', icon: Link, onPress: copyLink },
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOpenDialog('delete') },
   ];

@@ -1,9 +1,12 @@
+import { EntryAttachments } from '@/app/attachments/EntryAttachments';
 import { EntryHeader } from '@/app/entries/EntryHeader';
 import { MealDetailContent } from '@/app/meals/entrySlots';
+import { ReplyField } from '@/app/replies/ReplyField';
+import { ReplyThread } from '@/app/replies/ReplyThread';
 import { createLazyScreen } from '@/app/routing/lazyScreen';
+import { EntryTagChips } from '@/app/tags/TagChips';
+import { EntryBody } from '@/app/writing/EntryBody';
 import { ScrollScreen } from '@/components/common/Screen';
-import { Spacer } from '@/components/common/Spacer';
-import { Text } from '@/components/common/Text';
 import { BackButton } from '@/components/ui/BackButton';
 import type { Entry } from '@/core/entries/entry';
 
@@ -15,13 +18,23 @@ const ChecklistDetail = createLazyScreen(
 );
 
 export function EntryDetail({ entry }: { entry: Entry }) {
+  const content = (
+    <>
+      <EntryBody entry={entry} />
+      <EntryAttachments entryId={entry.id} />
+      <EntryTagChips entryId={entry.id} />
+    </>
+  );
+  const replies = <ReplyThread entryId={entry.id} />;
+  const menuButton = <EntryMenuButton entry={entry} />;
+
   if (entry.contentKind === 'checklist') {
     return (
       <ChecklistDetail
         entry={entry}
-        headerContent={null}
-        footerContent={null}
-        entryActions={<EntryMenuButton entry={entry} />}
+        headerContent={content}
+        footerContent={replies}
+        entryActions={menuButton}
       />
     );
   }
@@ -32,16 +45,16 @@ export function EntryDetail({ entry }: { entry: Entry }) {
       actions={
         <>
           <BackButton />
-          <Spacer />
-          <EntryMenuButton entry={entry} />
-          <EditEntryButton entry={entry} />
+          <ReplyField entryId={entry.id}>
+            {menuButton}
+            <EditEntryButton entry={entry} />
+          </ReplyField>
         </>
       }
     >
       {entry.contentKind === 'meal' && <MealDetailContent entry={entry} />}
-      <Text variant="prose" selectable>
-        {entry.body}
-      </Text>
+      {content}
+      {replies}
     </ScrollScreen>
   );
 }

@@ -1,15 +1,21 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { AttachmentButtons } from '@/app/attachments/AttachmentButtons';
+import { DraftAttachments } from '@/app/attachments/DraftAttachments';
+import { useIsAttaching } from '@/app/attachments/useAttachFiles';
 import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { useEntryDraft } from '@/app/entries/useEntryDraft';
 import { MealDraftFields } from '@/app/meals/entrySlots';
+import { TagField } from '@/app/tags/TagField';
+import { FormatBar } from '@/app/writing/FormatBar';
+import { MarkdownEditor } from '@/app/writing/MarkdownEditor';
+import { useMarkdownEditor } from '@/app/writing/useMarkdownEditor';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { Panel } from '@/components/common/Panel';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Spacer } from '@/components/common/Spacer';
-import { PlainInput } from '@/components/common/TextField';
+import { Column } from '@/components/common/Stack';
 import { BackButton } from '@/components/ui/BackButton';
 import type { OpenEdit } from '@/core/drafts/drafts';
 import { describeError, getFieldError } from '@/core/errors/userError';
@@ -22,8 +28,10 @@ import { useSaveEntry } from './useSaveEntry';
 
 export function EntryEditor({ source }: { source: OpenEdit }) {
   const draft = useEntryDraft(source);
-  const { entry } = draft.document;
+  const editor = useMarkdownEditor();
   const save = useSaveEntry(draft);
+  const isAttaching = useIsAttaching(draft);
+  const { entry } = draft.document;
 
   // An invalid time range is already named beside its field.
   const saveError = getFieldError(save.error, 'durationMs') ? null : save.error;
@@ -33,18 +41,26 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
     <ScrollScreen
       header={<EditorHeader draft={draft} />}
       footer={
-        error !== null && <Notice tone="red" icon={TriangleAlert} message={describeError(error)} />
+        <Column>
+          {error !== null && (
+            <Notice tone="red" icon={TriangleAlert} message={describeError(error)} />
+          )}
+          <DraftAttachments draft={draft} />
+          <FormatBar editor={editor}>
+            <AttachmentButtons draft={draft} />
+            <PrivacyButtons draft={draft} />
+          </FormatBar>
+        </Column>
       }
       actions={
         <>
           <BackButton />
           <DiscardButton draft={draft} />
           <Spacer />
-          <PrivacyButtons draft={draft} />
           <Button
             label="Save"
             variant="primary"
-            isDisabled={save.isPending}
+            isDisabled={save.isPending || isAttaching}
             onPress={save.mutate}
             style={styles.save}
           />
@@ -53,25 +69,19 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
     >
       {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
       {entry.contentKind === 'meal' && <MealDraftFields draft={draft} />}
-      <Panel style={styles.body}>
-        <PlainInput
-          label="Body"
-          variant="prose"
-          placeholder="Write something"
-          multiline
-          value={entry.body}
-          onChangeText={(body) => draft.updateEntry({ body })}
-          style={styles.body}
-        />
-      </Panel>
-      {entry.contentKind !== 'meal' && (
-        <EntryTimeFields entry={entry} onChange={draft.updateEntry} />
-      )}
+      <MarkdownEditor
+        editor={editor}
+        value={entry.body}
+        onChange={(body) => draft.updateEntry({ body })}
+      />
+      <Column>
+        <TagField draft={draft} />
+        {entry.contentKind !== 'meal' && (
+          <EntryTimeFields entry={entry} onChange={draft.updateEntry} />
+        )}
+      </Column>
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { flexGrow: 1, minHeight: 120, verticalAlign: 'top' },
-  save: { minWidth: 96 },
-});
+const styles = StyleSheet.create({ save: { minWidth: 96 } });

@@ -1,5 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 
+import { EventDateChip } from '@/app/tags/EventDateChip';
+import { useTagLabel } from '@/app/tags/queries';
 import { Caption } from '@/components/common/Caption';
 import { Chip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Stack';
@@ -11,7 +13,9 @@ type ActiveFiltersProps = { view: FeedView; onChange: (params: FeedParams) => vo
 
 export function ActiveFilters({ view: { filter, startDay }, onChange }: ActiveFiltersProps) {
   const { formatDay } = useLocale();
+  const tagLabel = useTagLabel(filter.tagId);
   const labels: FeedParams = {
+    tag: filter.tagId && (tagLabel ?? 'Tag'),
     kind: KIND_OPTIONS.find((option) => option.value === filter.kind)?.label,
     day: startDay && `${formatDay(startDay)} and earlier`,
   };
@@ -30,6 +34,7 @@ export function ActiveFilters({ view: { filter, startDay }, onChange }: ActiveFi
           />
         ) : null,
       )}
+      {filter.tagId ? <EventDateChip tagId={filter.tagId} /> : null}
     </Row>
   );
 }

@@ -20,9 +20,9 @@ export const KIND_OPTIONS: Option<KindFilter>[] = [
   { value: 'onThisDay', label: 'On this day', icon: CalendarHeart },
 ];
 
-export function parseFeedParams({ kind, day }: FeedParams = {}): FeedView {
+export function parseFeedParams({ kind, day, tag }: FeedParams = {}): FeedView {
   return {
-    filter: { kind: KIND_OPTIONS.find((option) => option.value === kind)?.value },
+    filter: { kind: KIND_OPTIONS.find((option) => option.value === kind)?.value, tagId: tag },
     startDay: day && isValidDay(day) ? day : undefined,
   };
 }

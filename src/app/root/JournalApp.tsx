@@ -1,6 +1,7 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { MediaViewerHost } from '@/app/attachments/MediaViewerHost';
 import { connectQueryClient } from '@/app/data/queryCache';
 import { ServicesContext } from '@/app/data/services';
 import { LockGate } from '@/app/lock/LockGate';
@@ -23,6 +24,7 @@ export function JournalApp({ services, queryClient }: JournalAppProps) {
           <BackgroundTasks />
           <LockGate>
             <RootNavigator />
+            <MediaViewerHost />
             <ToastHost />
           </LockGate>
         </LocaleProvider>

@@ -11,12 +11,16 @@ export class UserError extends Error {
 
 // In a browser, SQLite reports an exceeded quota as an I/O error.
 const STORAGE_FULL_PATTERN =
-  /SQLITE_FULL|SQLITE_IOERR|disk is full|QuotaExceeded|ENOSPC|no space left/i;
+  /SQLITE_FULL|SQLITE_IOERR|disk is full|QuotaExceeded|ENOSPC|no space left|enough space|out of space/i;
+
+export function isStorageFullError(error: unknown): boolean {
+  return STORAGE_FULL_PATTERN.test(String(error));
+}
 
 /** Converts any thrown value to a sentence that is safe to show to the user. */
 export function describeError(error: unknown): string {
   if (error instanceof UserError) return error.message;
-  if (STORAGE_FULL_PATTERN.test(String(error))) {
+  if (isStorageFullError(error)) {
     return 'Not saved: this device seems to be out of storage. Free some space and try again.';
   }
   return 'That did not work, and nothing was changed. Please try again.';

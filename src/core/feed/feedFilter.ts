@@ -1,16 +1,22 @@
 import { toValueList } from '@/core/database/valueList';
 import type { EntryKind } from '@/core/entries/entry';
 import type { EntryQuery } from '@/core/entries/entryAccess';
+import { applyTagFilter } from '@/core/tags/tagQueries';
 import type { Day } from '@/core/time/days';
 
 export type KindFilter = EntryKind | 'openChecklist' | 'onThisDay';
 
-export type FeedFilter = { kind?: KindFilter };
+export type FeedFilter = { kind?: KindFilter; tagId?: string };
 
 const MAX_YEARS_BACK = 80;
 
-export function applyFeedFilter(query: EntryQuery, { kind }: FeedFilter, today: Day): EntryQuery {
-  return kind ? applyKindFilter(query, kind, today) : query;
+export function applyFeedFilter(
+  query: EntryQuery,
+  { kind, tagId }: FeedFilter,
+  today: Day,
+): EntryQuery {
+  const taggedQuery = tagId ? applyTagFilter(query, tagId) : query;
+  return kind ? applyKindFilter(taggedQuery, kind, today) : taggedQuery;
 }
 
 /** False if no entry of `kind` has a time range. */

@@ -3,6 +3,11 @@ import { getIds } from '@/core/collections/arrays';
 import type { ContentKind } from '@/core/database/schema/entries';
 import type { Reader } from '@/core/database/transaction';
 import type { Entry } from '@/core/entries/entry';
+import { getAttachmentsByEntry } from '@/core/attachments/attachments';
+import type { AttachmentRow } from '@/core/database/schema/attachments';
+import { countRepliesByEntry } from '@/core/replies/replies';
+import type { Tag } from '@/core/tags/tagLabel';
+import { getTagsByEntry } from '@/core/tags/tagQueries';
 import { getMealSummaries, type MealSummary } from '@/core/meals/mealSummaries';
 
 /** An entry with everything that its card shows. `entry.body` is cut to an excerpt. */
@@ -10,6 +15,9 @@ export type FeedItem = {
   entry: Entry;
   checklist: ChecklistSummary | undefined;
   meal: MealSummary | undefined;
+  attachments: AttachmentRow[];
+  tags: Tag[];
+  replyCount: number;
 };
 
 const EXCERPT_LENGTH = 500;
@@ -26,10 +34,16 @@ export async function getFeedItems(reader: Reader, entries: readonly Entry[]): P
 
   const checklists = await getChecklistSummaries(reader, getIdsOfKind('checklist'));
   const meals = await getMealSummaries(reader, getIdsOfKind('meal'));
+  const attachments = await getAttachmentsByEntry(reader, getIds(entries));
+  const tags = await getTagsByEntry(reader, getIds(entries));
+  const replyCounts = await countRepliesByEntry(reader, getIds(entries));
 
   return entries.map((entry) => ({
     entry: toExcerpt(entry),
     checklist: checklists.get(entry.id),
     meal: meals.get(entry.id),
+    attachments: attachments.get(entry.id) ?? [],
+    tags: tags.get(entry.id) ?? [],
+    replyCount: replyCounts.get(entry.id) ?? 0,
   }));
 }
