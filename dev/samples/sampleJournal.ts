@@ -1,3 +1,4 @@
+import { seedPlanner } from './planner';
 import { seedCalendar } from './calendar';
 import { seedAttachments } from './attachments';
 import { seedRecipes } from './recipes';
@@ -19,6 +20,7 @@ export async function seedSampleJournal(services: Services): Promise<void> {
     await seedChecklists(writer);
     await seedRecipes(writer);
     await seedCalendar(writer);
+    await seedPlanner(writer);
   });
   await seedAttachments(services);
 }

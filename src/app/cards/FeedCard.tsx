@@ -6,6 +6,7 @@ import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import { getMealCaption, MealCardContent } from '@/app/meals/MealCardContent';
 import { CardGallery } from '@/app/attachments/CardGallery';
 import { CardFooter } from '@/app/writing/CardFooter';
+import { OverlapLine } from '@/app/planner/OverlapLine';
 import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';
@@ -23,7 +24,11 @@ export function FeedCard({ item }: { item: FeedItem }) {
   const { openEntry } = useEntryNavigation();
   const isOpen = useHasRouteParam('entryId', entry.id);
   const kind = ENTRY_KINDS[getEntryKind(entry)];
-  const cardProps = { name: item.meal?.name ?? getEntryName(entry), isSelected: isOpen };
+  const cardProps = {
+    name: item.meal?.name ?? getEntryName(entry),
+    isSelected: isOpen,
+    hasRedEdge: item.overlaps.length > 0,
+  };
 
   if (entry.access === 'blurred') {
     return (
@@ -34,6 +39,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
         onPress={() => revealEntry(entry.id)}
       >
         <BlurredContent />
+        <OverlapLine overlaps={item.overlaps} />
       </Card>
     );
   }
@@ -50,6 +56,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
       onPress={() => openEntry(entry.id)}
     >
       <KindContent item={item} />
+      <OverlapLine overlaps={item.overlaps} />
       <CardGallery attachments={item.attachments} />
       <CardFooter tags={item.tags} replyCount={item.replyCount} />
     </Card>

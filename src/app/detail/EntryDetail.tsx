@@ -8,7 +8,8 @@ import { EntryTagChips } from '@/app/tags/TagChips';
 import { EntryBody } from '@/app/writing/EntryBody';
 import { ScrollScreen } from '@/components/common/Screen';
 import { BackButton } from '@/components/ui/BackButton';
-import type { Entry } from '@/core/entries/entry';
+import { SavedOverlapNotice } from '@/app/planner/SavedOverlapNotice';
+import { getTimeRange, type Entry } from '@/core/entries/entry';
 
 import { EditEntryButton, EntryMenuButton } from './EntryActions';
 
@@ -18,8 +19,10 @@ const ChecklistDetail = createLazyScreen(
 );
 
 export function EntryDetail({ entry }: { entry: Entry }) {
+  const range = getTimeRange(entry);
   const content = (
     <>
+      {range && <SavedOverlapNotice entryId={entry.id} range={range} />}
       <EntryBody entry={entry} />
       <EntryAttachments entryId={entry.id} />
       <EntryTagChips entryId={entry.id} />

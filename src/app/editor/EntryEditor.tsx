@@ -7,6 +7,8 @@ import { useIsAttaching } from '@/app/attachments/useAttachFiles';
 import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { useEntryDraft } from '@/app/entries/useEntryDraft';
 import { MealDraftFields } from '@/app/meals/entrySlots';
+import { OverlapNotice } from '@/app/planner/OverlapNotice';
+import { getTimeRange } from '@/core/entries/entry';
 import { TagField } from '@/app/tags/TagField';
 import { FormatBar } from '@/app/writing/FormatBar';
 import { MarkdownEditor } from '@/app/writing/MarkdownEditor';
@@ -32,6 +34,7 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
   const save = useSaveEntry(draft);
   const isAttaching = useIsAttaching(draft);
   const { entry } = draft.document;
+  const range = getTimeRange(entry);
 
   // An invalid time range is already named beside its field.
   const saveError = getFieldError(save.error, 'durationMs') ? null : save.error;
@@ -44,6 +47,13 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
         <Column>
           {error !== null && (
             <Notice tone="red" icon={TriangleAlert} message={describeError(error)} />
+          )}
+          {range && (
+            <OverlapNotice
+              entryId={entry.id}
+              range={range}
+              onMove={({ startAt }) => draft.updateEntry({ startAt })}
+            />
           )}
           <DraftAttachments draft={draft} />
           <FormatBar editor={editor}>

@@ -2,6 +2,8 @@ import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navig
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createLazyScreen } from '@/app/routing/lazyScreen';
+import { TODAY_PANE_WIDTH } from '@/app/today/paneWidth';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Panel } from '@/components/common/Panel';
 import { DetailPaneContext } from '@/components/common/Screen';
@@ -15,6 +17,8 @@ import { SECTION_NAMES, SECTIONS } from './routes';
 import { ScreenLayer } from './ScreenLayer';
 import { Sidebar } from './Sidebar';
 
+const TodayColumn = createLazyScreen(() => import('./TodayColumn'), 'TodayColumn');
+
 type PaneShellProps = {
   state: NavigationState;
   descriptors: Record<string, { render: () => ReactNode }>;
@@ -22,7 +26,7 @@ type PaneShellProps = {
 
 /** Lays the stack out as panes: the sidebar, the section, and the top screen as its detail. */
 export function PaneShell({ state, descriptors }: PaneShellProps) {
-  const { isWide, hasListPane } = useWindowLayout();
+  const { isWide, hasListPane, hasTodayPane } = useWindowLayout();
   const feedLayout = useFeedLayout();
   const [sectionsRoute, ...detailRoutes] = state.routes;
   if (!sectionsRoute) return null;
@@ -63,6 +67,13 @@ export function PaneShell({ state, descriptors }: PaneShellProps) {
             </Panel>
           )}
         </Row>
+        {hasTodayPane && sectionName === 'Feed' && (
+          <View style={styles.todayPane}>
+            <ScreenLayer isVisible>
+              <TodayColumn />
+            </ScreenLayer>
+          </View>
+        )}
       </Row>
     </WindowFrame>
   );
@@ -72,4 +83,5 @@ const styles = StyleSheet.create({
   panes: { alignItems: 'stretch' },
   listPane: { width: '44%', maxWidth: 480 },
   detailPane: { flex: 1 },
+  todayPane: { width: TODAY_PANE_WIDTH },
 });

@@ -1,3 +1,4 @@
+import { PLANNER_SECTIONS, type PlannerSectionParams } from '@/app/planner/routes';
 import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
 import { MEAL_SECTIONS, type MealSectionParams } from '@/app/meals/routes';
 import { RECIPE_ROUTES, type RecipeRouteParams } from '@/app/recipes/routes';
@@ -13,6 +14,7 @@ import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
 import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
 type FeatureSectionParams = FeedSectionParams &
+  PlannerSectionParams &
   PersonSectionParams &
   MealSectionParams &
   RecipeSectionParams &
@@ -33,6 +35,7 @@ export type StackParams = FeatureRouteParams & { Sections: NavigatorScreenParams
 /** In sidebar order. */
 export const SECTIONS: SectionTable<FeatureSectionParams> = {
   ...FEED_SECTIONS,
+  ...PLANNER_SECTIONS,
   ...MEAL_SECTIONS,
   ...RECIPE_SECTIONS,
   ...PERSON_SECTIONS,
@@ -50,7 +53,7 @@ export const ROUTES: RouteTable<FeatureRouteParams> = {
 export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 
 /** The sections that have a tab on a phone. The others are listed under More. */
-export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed', 'Meals'];
+export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed', 'Planner', 'Meals'];
 
 declare global {
   namespace ReactNavigation {

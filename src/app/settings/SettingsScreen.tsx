@@ -1,3 +1,4 @@
+import { PlannerSettings } from '@/app/planner/PlannerSettings';
 import { FoodSettings } from '@/app/foods/FoodSettings';
 import { CalendarSettings } from '@/app/calendar/CalendarSettings';
 import { PrivacySettings } from '@/app/lock/PrivacySettings';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <Column gap="section">
         <AppearanceSettings />
         <PrivacySettings />
+        <PlannerSettings />
         <CalendarSettings />
         <FoodSettings />
       </Column>

@@ -3,6 +3,8 @@ import { getIds } from '@/core/collections/arrays';
 import type { ContentKind } from '@/core/database/schema/entries';
 import type { Reader } from '@/core/database/transaction';
 import type { Entry } from '@/core/entries/entry';
+import { getOverlapsByEntry } from '@/core/planner/itemOverlaps';
+import type { PlannerItem } from '@/core/planner/plannerItems';
 import { getAttachmentsByEntry } from '@/core/attachments/attachments';
 import type { AttachmentRow } from '@/core/database/schema/attachments';
 import { countRepliesByEntry } from '@/core/replies/replies';
@@ -15,6 +17,7 @@ export type FeedItem = {
   entry: Entry;
   checklist: ChecklistSummary | undefined;
   meal: MealSummary | undefined;
+  overlaps: PlannerItem[];
   attachments: AttachmentRow[];
   tags: Tag[];
   replyCount: number;
@@ -34,6 +37,7 @@ export async function getFeedItems(reader: Reader, entries: readonly Entry[]): P
 
   const checklists = await getChecklistSummaries(reader, getIdsOfKind('checklist'));
   const meals = await getMealSummaries(reader, getIdsOfKind('meal'));
+  const overlaps = await getOverlapsByEntry(reader, entries);
   const attachments = await getAttachmentsByEntry(reader, getIds(entries));
   const tags = await getTagsByEntry(reader, getIds(entries));
   const replyCounts = await countRepliesByEntry(reader, getIds(entries));
@@ -42,6 +46,7 @@ export async function getFeedItems(reader: Reader, entries: readonly Entry[]): P
     entry: toExcerpt(entry),
     checklist: checklists.get(entry.id),
     meal: meals.get(entry.id),
+    overlaps: overlaps.get(entry.id) ?? [],
     attachments: attachments.get(entry.id) ?? [],
     tags: tags.get(entry.id) ?? [],
     replyCount: replyCounts.get(entry.id) ?? 0,
