@@ -5,6 +5,7 @@ import type { MenuItem } from '@/components/common/MenuDialog';
 import { getEntryName } from '@/constants/entryKinds';
 import { sortAttachments } from '@/core/attachments/attachments';
 import { getAttachmentKind } from '@/core/attachments/mediaTypes';
+import type { AttachmentRow } from '@/core/database/schema/attachments';
 import { formatEntryText } from '@/core/sharing/entryText';
 import { formatCount } from '@/core/text/formatCount';
 import { useLocale } from '@/stores/locale';
@@ -18,21 +19,26 @@ export function useShareMenuItems(entryId: string): MenuItem[] {
   const { data: document } = useEntryDocument(entryId);
   if (!document) return [];
 
-  const title = getEntryName({ ...document.entry, access: 'open' });
-  const message = { title, text: formatEntryText(document, locale) };
+  const shareEntry = (sharedAttachments: readonly AttachmentRow[]) =>
+    share.mutate({
+      title: getEntryName({ ...document.entry, access: 'open' }),
+      text: formatEntryText(document, locale),
+      attachments: sharedAttachments,
+    });
+
   const attachments = sortAttachments(document.attachments);
   const hasPhotos = attachments.some((attachment) => getAttachmentKind(attachment) === 'photo');
 
   const textItem: MenuItem = {
     label: 'Share as text',
     icon: Share,
-    onPress: () => share.mutate({ ...message, attachments: [] }),
+    onPress: () => shareEntry([]),
   };
   const filesItem: MenuItem = {
     label: `Share with ${formatCount(attachments.length, 'file')}`,
     description: hasPhotos ? 'Photos are sent without their location' : undefined,
     icon: Paperclip,
-    onPress: () => share.mutate({ ...message, attachments }),
+    onPress: () => shareEntry(attachments),
   };
   return attachments.length > 0 ? [textItem, filesItem] : [textItem];
 }

@@ -2,6 +2,7 @@ import { buildItemTree, isItemCompleted, type ItemNode } from '@/core/checklists
 import { compareStrings } from '@/core/collections/arrays';
 import { formatEntryTime, getLocalDateTime } from '@/core/entries/entry';
 import type { EntryDocument } from '@/core/entries/entryDocument';
+import { toPlainText } from '@/core/markdown/plainText';
 import type { Formatter } from '@/core/time/formatter';
 
 const INDENT = '  ';
@@ -15,9 +16,9 @@ function formatItem({ item, depth }: ItemNode, { formatDay }: Formatter): string
     .join('\n');
 }
 
-/** An entry as a message to someone else: title, date, body, items and dishes. */
+/** An entry as a message to someone else: title, date, body, items, dishes and tag chips. */
 export function formatEntryText(document: EntryDocument, formatter: Formatter): string {
-  const { entry, checklistItems, dishes } = document;
+  const { entry, checklistItems, dishes, entryTags } = document;
   const day = formatter.formatDay(getLocalDateTime(entry).day, 'full');
   const itemNodes = [...buildItemTree(checklistItems).nodesById.values()];
   const sortedDishes = [...dishes].sort((left, right) =>
@@ -26,9 +27,10 @@ export function formatEntryText(document: EntryDocument, formatter: Formatter): 
 
   const paragraphs = [
     [entry.title.trim(), `${day}, ${formatEntryTime(entry, formatter)}`],
-    [entry.body.trim()],
+    [toPlainText(entry.body, { keepsStructure: true })],
     itemNodes.map((node) => formatItem(node, formatter)),
     sortedDishes.map((dish) => `- ${dish.name}`),
+    [entryTags.map((chip) => chip.label).join(', ')],
   ];
   return paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))
