@@ -1,4 +1,4 @@
-import { UserError } from '@/core/errors/userError';
+import { isStorageFullError, UserError } from '@/core/errors/userError';
 import type { LocalFile, PickedFile } from '@/core/files/file';
 import { sanitizeFileName } from '@/core/files/fileNames';
 import { formatCount } from '@/core/text/formatCount';
@@ -94,5 +94,7 @@ function createFailureError({ fileName, error }: Failure, otherCount: number): U
 
 function describeCause(error: unknown): string {
   if (error instanceof UserError) return error.message;
-  return 'Check that it is a file that opens on this device, and try again.';
+  return isStorageFullError(error)
+    ? 'This device is out of storage. Free some space and try again.'
+    : 'Check that it is a file that opens on this device, and try again.';
 }
