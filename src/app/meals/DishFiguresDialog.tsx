@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Caption } from '@/components/common/Caption';
-import { Dialog } from '@/components/common/Dialog';
+import { FormDialog } from '@/components/common/FormDialog';
 import { FormRow } from '@/components/common/FormRow';
 import { TextField } from '@/components/common/TextField';
 import { NutritionFields } from '@/components/ui/NutritionFields';
@@ -22,12 +22,13 @@ type DishFiguresDialogProps = {
 export function DishFiguresDialog({ dish, onSubmit, onClose }: DishFiguresDialogProps) {
   const { decimalSeparator } = useLocale();
   const [error, setError] = useState<unknown>(null);
-  const [input, setInput] = useState(
+  const [initialInput] = useState(
     extractKcalFromName({
       name: dish.name,
       nutrition: formatNutritionInput(dish, decimalSeparator),
     }),
   );
+  const [input, setInput] = useState(initialInput);
   const basis = dish.unitGrams === null ? 'one serving' : '100 g';
 
   function submitFigures() {
@@ -41,7 +42,8 @@ export function DishFiguresDialog({ dish, onSubmit, onClose }: DishFiguresDialog
   }
 
   return (
-    <Dialog
+    <FormDialog
+      hasChanges={input !== initialInput}
       title={hasDishSource(dish) ? 'Figures' : 'Quick meal'}
       onClose={onClose}
       actions={<Button label="Done" variant="primary" isFlexible onPress={submitFigures} />}
@@ -65,6 +67,6 @@ export function DishFiguresDialog({ dish, onSubmit, onClose }: DishFiguresDialog
         error={error}
         onChange={(nutrition) => setInput({ ...input, nutrition })}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,15 +1,14 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
 
+import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { LoadingIndicator } from '@/components/common/LoadingIndicator';
 import type { Entry } from '@/core/entries/entry';
 
 // The editor and the detail load at startup, and their meal parts only when a meal is opened.
-const MealForm = lazy(async () => ({ default: (await import('./editor/MealForm')).MealForm }));
-const MealDetail = lazy(async () => ({
-  default: (await import('./detail/MealDetail')).MealDetail,
-}));
+const MealForm = createLazyScreen(() => import('./editor/MealForm'), 'MealForm');
+const MealDetail = createLazyScreen(() => import('./detail/MealDetail'), 'MealDetail');
 
 export function MealDraftFields({ draft }: { draft: EntryDraft }) {
   return (

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useServices } from '@/app/data/services';
 import { Button, IconButton } from '@/components/common/Button';
 import { Caption } from '@/components/common/Caption';
-import { Dialog } from '@/components/common/Dialog';
+import { FormDialog } from '@/components/common/FormDialog';
 import { FormRow } from '@/components/common/FormRow';
 import { TextField } from '@/components/common/TextField';
 import { NutritionFields } from '@/components/ui/NutritionFields';
@@ -28,10 +28,11 @@ export function PersonDialog({ person, onSaved, onClose }: PersonDialogProps) {
   const { generateId } = useServices();
   const { decimalSeparator } = useLocale();
   const savePerson = useSavePerson();
-  const [name, setName] = useState(person?.name ?? '');
-  const [targets, setTargets] = useState(
-    formatTargetInput(person?.targets ?? NO_TARGETS, decimalSeparator),
-  );
+  const [initialInput] = useState({
+    name: person?.name ?? '',
+    targets: formatTargetInput(person?.targets ?? NO_TARGETS, decimalSeparator),
+  });
+  const [input, setInput] = useState(initialInput);
   const [isDeleting, setIsDeleting] = useState(false);
 
   function submitPerson() {
@@ -40,11 +41,12 @@ export function PersonDialog({ person, onSaved, onClose }: PersonDialogProps) {
       onClose();
       onSaved?.(id);
     }
-    savePerson.mutate({ id, name, targets }, { onSuccess: handleSuccess });
+    savePerson.mutate({ id, ...input }, { onSuccess: handleSuccess });
   }
 
   return (
-    <Dialog
+    <FormDialog
+      hasChanges={input !== initialInput}
       title={person ? 'Name and targets' : 'New person'}
       onClose={onClose}
       actions={
@@ -67,19 +69,19 @@ export function PersonDialog({ person, onSaved, onClose }: PersonDialogProps) {
           label="Name"
           autoFocus={!person}
           autoCapitalize="words"
-          value={name}
+          value={input.name}
           error={getFieldError(savePerson.error, 'name')}
           isFlexible
-          onChangeText={setName}
+          onChangeText={(name) => setInput({ ...input, name })}
           onSubmitEditing={submitPerson}
         />
       </FormRow>
       <Caption>Daily targets. Leave any of them empty.</Caption>
       <NutritionFields
-        value={targets}
+        value={input.targets}
         placeholder="No target"
         error={savePerson.error}
-        onChange={setTargets}
+        onChange={(targets) => setInput({ ...input, targets })}
       />
       {person && isDeleting && (
         <DeletePersonDialog
@@ -88,7 +90,7 @@ export function PersonDialog({ person, onSaved, onClose }: PersonDialogProps) {
           onClose={() => setIsDeleting(false)}
         />
       )}
-    </Dialog>
+    </FormDialog>
   );
 }
 

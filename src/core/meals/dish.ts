@@ -1,9 +1,8 @@
-import { toFlag } from '@/core/database/schema/columns';
 import type { DishRow } from '@/core/database/schema/meals';
 import type { Food, FoodPortion } from '@/core/foods/food';
 import {
   getNutritionForGrams,
-  isNutritionIncomplete,
+  NUTRIENTS,
   pickNutrition,
   scaleNutrition,
   type Nutrient,
@@ -51,7 +50,7 @@ export function createQuickDish(name: string, perServing: Nutrition): DishValues
     foodId: null,
     recipeId: null,
     ...pickNutrition(perServing),
-    isPartial: toFlag(false),
+    partialNutrients: '',
     ...SERVING_UNIT,
   };
 }
@@ -66,11 +65,11 @@ export function getDishNutrition(dish: DishValues, amount: number): NutritionTot
 }
 
 export function isDishIncomplete(dish: DishValues): boolean {
-  return dish.isPartial === 1 || isNutritionIncomplete(dish);
+  return !NUTRIENTS.every((nutrient) => isNutrientKnown(dish, nutrient));
 }
 
 export function isNutrientKnown(dish: DishValues, nutrient: Nutrient): boolean {
-  return dish.isPartial === 0 && dish[nutrient] !== null;
+  return dish[nutrient] !== null && !dish.partialNutrients.split(',').includes(nutrient);
 }
 
 export function hasDishSource(dish: DishValues): boolean {

@@ -1,7 +1,7 @@
-import { toFlag } from '@/core/database/schema/columns';
 import type { Reader } from '@/core/database/transaction';
 import type { Food } from '@/core/foods/food';
 import { getFoodsByIds } from '@/core/foods/foods';
+import { listUnknownNutrients, NUTRIENTS, type Nutrient } from '@/core/nutrition/nutrition';
 import type { Recipe } from '@/core/recipes/recipe';
 import { getRecipesByIds } from '@/core/recipes/recipes';
 
@@ -22,13 +22,11 @@ export async function getDishSources(
   };
 }
 
-export function createRecipeDish({ id, title, nutrition }: Recipe): DishValues {
-  // A published value is exact even if the page omits another one.
-  const isPartial = nutrition.source === 'ingredients' && nutrition.perServing.isIncomplete;
+export function createRecipeDish(recipe: Recipe): DishValues {
   return {
-    ...createQuickDish(title, nutrition.perServing),
-    recipeId: id,
-    isPartial: toFlag(isPartial),
+    ...createQuickDish(recipe.title, recipe.nutrition.perServing),
+    recipeId: recipe.id,
+    partialNutrients: listPartialNutrients(recipe).join(','),
   };
 }
 
@@ -41,4 +39,11 @@ export function getCurrentValues(dish: DishValues, sources: DishSources): DishVa
   if (!food) return null;
   const portion = food.portions.find(({ id }) => id === dish.foodPortionId);
   return createFoodDish(food, portion ? toDishUnit(portion) : dish);
+}
+
+function listPartialNutrients({ ingredients, nutrition }: Recipe): readonly Nutrient[] {
+  if (nutrition.source === 'published') return [];
+  if (nutrition.unresolvedCount > 0) return NUTRIENTS;
+  const included = ingredients.filter(({ isSetAside }) => !isSetAside);
+  return listUnknownNutrients(included.flatMap(({ food }) => food?.per100g ?? []));
 }

@@ -6,6 +6,7 @@ import { UserError } from '@/core/errors/userError';
 import { listPersons } from '@/core/persons/persons';
 
 import { isAmountValid } from './amounts';
+import { refreshMealDocuments } from './refreshDishes';
 
 /** Validates a meal on Save and drops its empty portions. Other documents pass through. */
 export async function prepareMealDocument(
@@ -20,7 +21,9 @@ export async function prepareMealDocument(
     ({ personId, amount }) => amount !== 0 && personIds.includes(personId),
   );
   for (const dish of document.dishes) validatePortions(dish, portions);
-  return { ...document, portions };
+  // A food or recipe can have been edited while the meal was a draft.
+  const [refreshed = document] = await refreshMealDocuments(reader, [document]);
+  return { ...refreshed, portions };
 }
 
 function validatePortions(dish: DishRow, portions: readonly PortionRow[]): void {

@@ -38,7 +38,7 @@ export async function updatePastMeals(writer: Writer, source: DishSource): Promi
   await updateDishes(writer, await listOutdatedDishes(writer, toSourceIds(source), 'past'));
 }
 
-/** Gives new copies of meals their current figures, unless they are dated before today. */
+/** Gives unsaved meals their current figures, unless they are dated before today. */
 export async function refreshMealDocuments(
   reader: Reader,
   documents: readonly EntryDocument[],

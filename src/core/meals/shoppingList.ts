@@ -55,8 +55,11 @@ export async function saveShoppingList(
 }
 
 function toShoppingNeed({ dish, amount }: DishAmount, sources: DishSources): ShoppingNeed | null {
-  const { name, foodId, recipeId, unitGrams } = dish;
-  if (unitGrams !== null) return { name, foodId, grams: amount * unitGrams };
+  const { name, foodId, recipeId, unitName, unitGrams } = dish;
+  if (unitGrams !== null) {
+    const portion = unitName === null ? undefined : { name: unitName, count: amount };
+    return { name, foodId, grams: amount * unitGrams, portion };
+  }
   const recipe = sources.recipes.get(recipeId ?? '');
   return recipe ? { recipe, servings: amount } : null;
 }

@@ -52,7 +52,7 @@ export function IncompleteDishNotice({ dish }: { dish: DishRow }) {
 }
 
 function describeGap(dish: DishRow): string {
-  if (dish.isPartial) return 'Some of its ingredients have no figures.';
+  if (dish.partialNutrients !== '') return 'Some of its ingredients lack figures.';
   const names = listUnknownNutrients([dish]).map((name) => NUTRIENT_LABELS[name].toLowerCase());
   return `Unknown: ${names.join(', ')}.`;
 }

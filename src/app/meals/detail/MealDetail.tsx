@@ -12,6 +12,7 @@ import type { Entry } from '@/core/entries/entry';
 import { formatAmount } from '@/core/meals/amounts';
 import type { DishAmount } from '@/core/meals/mealParts';
 import { getMealSlot } from '@/core/meals/mealSlots';
+import { formatNumberInput } from '@/core/text/parseNumber';
 import { useLocale } from '@/stores/locale';
 
 import { useCurrentDishValues, useMealSummary } from '../queries';
@@ -63,7 +64,9 @@ function RecipeLink({ dish, amount }: DishAmount) {
       label={`Recipe: ${dish.name}`}
       description={`${formatAmount(amount, dish, formatNumber)} in all`}
       icon={BookOpen}
-      onPress={() => navigation.navigate('Recipe', { recipeId })}
+      onPress={() =>
+        navigation.navigate('Recipe', { recipeId, servings: formatNumberInput(amount) })
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Zap from 'lucide-react-native/icons/zap';
+import { StyleSheet, View } from 'react-native';
 
 import { FoodPicker } from '@/app/foods/FoodPicker';
 import { Dialog } from '@/components/common/Dialog';
@@ -26,11 +27,13 @@ export function DishSearchDialog({
 }: DishResultsProps & { onClose: () => void }) {
   return (
     <Dialog title="Add food or recipe" onClose={onClose}>
-      <FoodPicker
-        placeholder="Food or recipe"
-        renderLeadingResults={(query) => <DishResults {...props} query={query} />}
-        onPick={(food) => props.onAdd([suggestFoodDish(food, props.suggestions)])}
-      />
+      <View style={styles.picker}>
+        <FoodPicker
+          placeholder="Food or recipe"
+          renderLeadingResults={(query) => <DishResults {...props} query={query} />}
+          onPick={(food) => props.onAdd([suggestFoodDish(food, props.suggestions)])}
+        />
+      </View>
     </Dialog>
   );
 }
@@ -65,3 +68,6 @@ function DishResults({
     </>
   );
 }
+
+// A steady height keeps the search field from moving as its results change.
+const styles = StyleSheet.create({ picker: { minHeight: 720 } });

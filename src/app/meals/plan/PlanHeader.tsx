@@ -4,7 +4,6 @@ import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { Person } from '@/core/persons/persons';
 import { formatCount } from '@/core/text/formatCount';
 import { joinLabels } from '@/core/text/joinLabels';
-import { getWeekStart } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
 
 import { formatWeek } from '../scheduling/formatDays';
@@ -16,13 +15,23 @@ type PlanHeaderProps = { view: PlanView; personCount: number; person: Person | u
 
 export function PlanHeader({ view, personCount, person }: PlanHeaderProps) {
   const locale = useLocale();
-  const { hasListPane: hasWideActionBar } = useWindowLayout();
-  const weekStart = locale.formatDay(getWeekStart(view.day, locale.firstWeekday), 'dayAndMonth');
-  const period = view.isWeek ? formatWeek(view.day, locale) : locale.formatDay(view.day);
+  const { isWide, hasListPane: hasWideActionBar } = useWindowLayout();
+  const week = formatWeek(view.day, locale);
+  const year = view.day.slice(0, 4);
+  // On a phone, the title has no room for a week beside the buttons.
+  const isWeekInTitle = view.isWeek && isWide;
   return (
     <ScreenHeader
-      title={joinLabels('Meals', period)}
-      subtitle={view.isWeek ? formatCount(personCount, 'person') : `Week of ${weekStart}`}
+      title={joinLabels(
+        'Meals',
+        isWeekInTitle && week,
+        !view.isWeek && locale.formatDay(view.day, 'short'),
+      )}
+      subtitle={joinLabels(
+        !isWeekInTitle && `Week of ${week}`,
+        !locale.today.startsWith(year) && year,
+        view.isWeek && formatCount(personCount, 'person'),
+      )}
       trailing={
         <Row gap="none">
           {!hasWideActionBar && (

@@ -3,6 +3,7 @@ import Apple from 'lucide-react-native/icons/apple';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
@@ -16,17 +17,21 @@ import { useLocale } from '@/stores/locale';
 
 import { CopyDayDialog } from '../scheduling/CopyDayDialog';
 import { CopyWeekDialog } from '../scheduling/CopyWeekDialog';
+import { GoToDateDialog } from './GoToDateDialog';
 import type { PlanView } from './usePlanView';
 
 export function PlanMenuButton({ view, person }: { view: PlanView; person: Person | undefined }) {
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const { today, formatDay } = useLocale();
-  const [openDialog, setOpenDialog] = useState<'menu' | 'copyDay' | 'copyWeek' | null>(null);
+  const [openDialog, setOpenDialog] = useState<'menu' | 'date' | 'copyDay' | 'copyWeek' | null>(
+    null,
+  );
   const closeDialog = () => setOpenDialog(null);
 
   const items: MenuItem[] = [
     { label: 'Go to today', icon: CalendarCheck, onPress: () => view.setDay(today) },
+    { label: 'Go to date', icon: CalendarSearch, onPress: () => setOpenDialog('date') },
     {
       label: 'Copy day',
       description: formatDay(view.day),
@@ -48,6 +53,9 @@ export function PlanMenuButton({ view, person }: { view: PlanView; person: Perso
         onPress={() => setOpenDialog('menu')}
       />
       {openDialog === 'menu' && <MenuDialog title="Meals" items={items} onClose={closeDialog} />}
+      {openDialog === 'date' && (
+        <GoToDateDialog initialDay={view.day} onSelect={view.setDay} onClose={closeDialog} />
+      )}
       {openDialog === 'copyDay' && (
         <CopyDayDialog day={view.day} person={person} onClose={closeDialog} />
       )}

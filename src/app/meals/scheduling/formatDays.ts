@@ -10,7 +10,16 @@ export function formatWeek(day: Day, locale: Locale): string {
 
 export function formatDayRange(firstDay: Day, lastDay: Day, { formatDay }: Locale): string {
   if (firstDay === lastDay) return formatDay(firstDay);
-  return `${formatDay(firstDay, 'dayAndMonth')} – ${formatDay(lastDay, 'dayAndMonth')}`;
+  const start = formatDay(firstDay, 'dayAndMonth');
+  const end = formatDay(lastDay, 'dayAndMonth');
+  if (formatDay(firstDay, 'monthAndYear') !== formatDay(lastDay, 'monthAndYear'))
+    return `${start} – ${end}`;
+
+  // The month is named once, on the side where the locale puts it.
+  const startNumber = formatDay(firstDay, 'dayOfMonth');
+  return start.startsWith(startNumber)
+    ? `${startNumber} – ${end}`
+    : `${start} – ${formatDay(lastDay, 'dayOfMonth')}`;
 }
 
 export function formatCopyLabel(dayCount: number): string {

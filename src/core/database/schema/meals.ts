@@ -1,4 +1,4 @@
-import { referenceTable, type Flag } from './columns';
+import { referenceTable } from './columns';
 
 export type MealSlot = 'breakfast' | 'lunch' | 'dinner' | 'snack';
 
@@ -28,8 +28,8 @@ export type DishRow = {
   protein: number | null;
   carbs: number | null;
   fat: number | null;
-  /** Set if the figures are lower bounds, because they omit an ingredient. */
-  isPartial: Flag;
+  /** The comma-separated names of the figures that omit an ingredient, and so are lower bounds. */
+  partialNutrients: string;
   /** With `unitName`, the named portion of the food that amounts count, such as "egg". */
   foodPortionId: string | null;
   unitName: string | null;
@@ -68,7 +68,7 @@ export const MEALS_SCHEMA = [
     protein real,
     carbs real,
     fat real,
-    isPartial integer not null,
+    partialNutrients text not null,
     foodPortionId text,
     unitName text,
     unitGrams real
