@@ -1,7 +1,12 @@
 import type { LaunchOptions } from '@playwright/test';
 import { sync as findExecutable } from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Uses `$CHROMIUM`, then a Chromium on the PATH, then Chrome in its standard location. */
 export function getLaunchOptions(): LaunchOptions & { args: string[] } {
