@@ -56,6 +56,7 @@ describe('weights', () => {
     ['3 large eggs', 150],
     ['2-3 cloves garlic', 7.5],
     ['2 garlic cloves, minced', 6],
+    ['1 cup (120 g) flour, plus 2 tbsp', 120],
     ['200-300 g beef', 250],
     ['2 chicken breasts (about 1 lb)', 453.6],
     ['2 cans (400 g) beans', 800],

@@ -11,6 +11,7 @@ test('empty recipe list and import', async ({ page, openApp }) => {
   await getTextbox(page, 'Page source').fill('<h1>About us</h1>');
   await captureScreen(page, 'recipe-import');
   await pressButton(page, 'Enter manually');
+  await getTextbox(page, 'Title').waitFor();
   await captureScreen(page, 'recipe-editor-empty');
 });
 

@@ -20,6 +20,9 @@ export function useRecipeNavigation() {
     openRecipe: (recipeId: string) => navigation.navigate('Recipe', { recipeId }, { pop: true }),
     editRecipe: (recipeId: string, tab?: RecipeEditorTab) =>
       navigation.navigate('RecipeEditor', { recipeId, tab }),
+    /** Returns to an open editor, so that two editors never hold the same draft. */
+    resumeDraft: (recipeId: string) =>
+      navigation.navigate('RecipeEditor', { recipeId }, { pop: true }),
     createRecipe: () => navigation.navigate('RecipeEditor', { recipeId: generateId() }),
     /** Opens the import screen with `link` filled in. Nothing is fetched until the user asks. */
     importRecipe(link = '') {

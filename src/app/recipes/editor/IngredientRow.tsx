@@ -10,7 +10,7 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { formatKcal } from '@/core/nutrition/formatNutrition';
 import { getNutritionForGrams } from '@/core/nutrition/nutrition';
 import { isIngredientUnresolved, type Ingredient } from '@/core/recipes/recipe';
@@ -35,7 +35,7 @@ export function IngredientRow({ ingredient, onOpen, onSetAside }: IngredientRowP
         </Row>
       </Touchable>
       {isIngredientUnresolved(ingredient) && (
-        <Button label="Set aside" variant="plain" onPress={onSetAside} />
+        <Button label="Set aside" onPress={onSetAside} style={styles.setAside} />
       )}
     </Row>
   );
@@ -62,5 +62,6 @@ function describeMatch({ food, weight, isSetAside }: Ingredient, { formatNumber 
 
 const useStyles = createThemedStyles((colors) => ({
   row: { borderRadius: RADIUS, backgroundColor: colors.panel },
+  setAside: { minHeight: MIN_TOUCH_SIZE, marginRight: 8, borderColor: colors.hairline },
   summary: { flex: 1, paddingHorizontal: SPACING.medium, paddingVertical: 8 },
 }));

@@ -93,7 +93,7 @@ export function RecipeImportScreen() {
       >
         <ListRow
           label="Choose a saved page"
-          description="Save the recipe from your browser as an HTML file"
+          description="An HTML file saved from your browser"
           icon={FileUp}
           isDisabled={isPending}
           onPress={() => void importSavedPage().catch(showErrorToast)}
@@ -108,7 +108,7 @@ export function RecipeImportScreen() {
           value=""
           onChangeText={(html) => startImport({ type: 'html', html })}
         />
-        <Caption>Choose View Page Source on the recipe, then select all and copy.</Caption>
+        <Caption>Use View Page Source, then select all and copy.</Caption>
       </Section>
     </ScrollScreen>
   );

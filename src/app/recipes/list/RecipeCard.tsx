@@ -55,7 +55,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
 }
 
 export function RecipeDraftCard({ draft }: { draft: RecipeDraft }) {
-  const { editRecipe } = useRecipeNavigation();
+  const { resumeDraft } = useRecipeNavigation();
   const title = draft.title.trim() || 'Untitled recipe';
   return (
     <View style={styles.row}>
@@ -64,7 +64,7 @@ export function RecipeDraftCard({ draft }: { draft: RecipeDraft }) {
         name={`Draft: ${title}`}
         caption={joinLabels('Draft', draft.base ? 'Unsaved changes' : 'New recipe')}
         isDashed
-        onPress={() => editRecipe(draft.id)}
+        onPress={() => resumeDraft(draft.id)}
       >
         <Text variant="heading" numberOfLines={2}>
           {title}

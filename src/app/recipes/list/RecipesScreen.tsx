@@ -107,7 +107,7 @@ function NoRecipes({ isSearching }: { isSearching: boolean }) {
   return (
     <EmptyState
       icon={BookOpen}
-      message="No recipes yet — import one from a website, or tap + to write your own."
+      message="No recipes yet — import one from a website, or write your own."
     >
       <Button label="Import a recipe" onPress={importRecipe} />
     </EmptyState>

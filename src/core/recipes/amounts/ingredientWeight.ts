@@ -27,20 +27,32 @@ export function getLineWeight(
   food: Food | null,
 ): IngredientWeight | null {
   const readings = listReadings(parsed);
-  const statedReading = readings.find(({ amounts }) =>
-    amounts.every(({ unit }) => getUnitGrams(unit) !== null),
-  );
-
-  for (const { amounts, isAmbiguous } of statedReading ? [statedReading] : readings) {
-    const grams = amounts.reduce((sum, amount) => {
-      const unitGrams = getUnitGrams(amount.unit) ?? estimateUnitGrams(amount.unit, parsed, food);
-      return sum + getMeanQuantity(amount) * (unitGrams ?? NaN);
-    }, 0);
-    if (!Number.isFinite(grams) || grams === 0) continue;
+  for (const { amounts, isAmbiguous } of readings) {
+    const grams = sumGrams(amounts, getUnitGrams);
+    if (grams === null) continue;
     const hasRange = amounts.some(({ quantity, maxQuantity }) => maxQuantity > quantity);
-    return { grams, source: statedReading && !isAmbiguous && !hasRange ? 'weight' : 'estimate' };
+    const hasUnreadAmount = parsed.secondaryAmounts.some(({ role }) => role === 'other');
+    return { grams, source: isAmbiguous || hasRange || hasUnreadAmount ? 'estimate' : 'weight' };
+  }
+  for (const { amounts } of readings) {
+    const grams = sumGrams(amounts, (unit) => estimateUnitGrams(unit, parsed, food));
+    if (grams !== null) return { grams, source: 'estimate' };
   }
   return null;
+}
+
+/** Returns `null` if `getGramsPerUnit` does so for any of `amounts`. A range counts as its mean. */
+function sumGrams(
+  amounts: readonly Amount[],
+  getGramsPerUnit: (unit: string | null) => number | null,
+): number | null {
+  let grams = 0;
+  for (const amount of amounts) {
+    const gramsPerUnit = getGramsPerUnit(amount.unit);
+    if (gramsPerUnit === null) return null;
+    grams += getMeanQuantity(amount) * gramsPerUnit;
+  }
+  return grams > 0 && Number.isFinite(grams) ? grams : null;
 }
 
 /** One way in which a line states its total: the sum of `amounts`. */

@@ -1,7 +1,7 @@
 import { UserError } from '@/core/errors/userError';
 import type { Nutrition } from '@/core/nutrition/nutrition';
+import { extractTextLines } from '@/core/text/htmlText';
 
-import { extractTextLines } from './htmlText';
 import { MAX_PAGE_BYTES, PAGE_TOO_LARGE_MESSAGE } from './pageFetcher';
 import { parsePublishedNutrition } from './publishedNutrition';
 import { getValues, isDataNode, listDataNodes, type DataNode } from './structuredData';
