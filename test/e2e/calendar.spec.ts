@@ -72,7 +72,10 @@ test('a hidden series can be brought back in Settings', async ({ page, openApp }
   await expect(getPlannerItem(page, 'Team call')).toHaveCount(1);
 });
 
-test('a newer copy replaces the old and keeps the overrides @desktop', async ({ page, openApp }) => {
+test('a newer copy replaces the old and keeps the overrides @desktop', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: WEEK_PATH, seed: seedOverlap });
   await overrideEvent(page, 'Team call', 'Hidden');
   await page.goto('/settings/calendars');
@@ -113,15 +116,22 @@ for (const { timezoneId, day, expectedTime } of ZONE_CASES) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('events appear once, at local time, on the day the clocks change', async ({ page, openApp }) => {
+    test('events appear once, at local time, on the day the clocks change', async ({
+      page,
+      openApp,
+    }) => {
       const dailyAllDay = ['SUMMARY:On call', 'DTSTART;VALUE=DATE:20270101', 'RRULE:FREQ=DAILY'];
       const seed = (services) => addCalendarFile(services, createIcs([TEAM_CALL, dailyAllDay]));
       await openApp({ path: `/planner/day/${day}`, seed });
 
-      await expect(getPlannerItem(page, 'Team call')).toHaveAccessibleName(new RegExp(expectedTime));
+      await expect(getPlannerItem(page, 'Team call')).toHaveAccessibleName(
+        new RegExp(expectedTime),
+      );
       await page.getByRole('button', { name: 'On call' }).tap();
       const dayOfMonth = Number(day.slice(-2));
-      await expect(page.getByRole('dialog')).toContainText(new RegExp(`Sun ${dayOfMonth} \\w+ \\| All day`));
+      await expect(page.getByRole('dialog')).toContainText(
+        new RegExp(`Sun ${dayOfMonth} \\w+ \\| All day`),
+      );
     });
   });
 }

@@ -9,7 +9,9 @@ export function getPlannerItem(page, title) {
 export async function openCalendarFile(page, name, text) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Open calendar file');
-  await (await fileChooser).setFiles({ name, mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'text/calendar', buffer: Buffer.from(text) });
 }
 
 /** Opens the event called `title`, selects each of `optionNames` and saves. */
