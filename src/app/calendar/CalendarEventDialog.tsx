@@ -63,8 +63,11 @@ export function CalendarEventDialog({ event, onClose }: CalendarEventDialogProps
       }
     >
       <EventSummary event={event} />
-      <Caption style={styles.hint}>In Daystrand only. Your calendar is never changed.</Caption>
+      <Caption style={styles.hint}>In Daystrand only, treat it as:</Caption>
       <SegmentedControl label="Show as" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <Caption aria-live="polite" style={styles.hint}>
+        {OVERRIDE_MODES[mode].effect}
+      </Caption>
       {event.occurrenceKey !== null && (
         <SegmentedControl
           label="Apply to"
@@ -73,13 +76,10 @@ export function CalendarEventDialog({ event, onClose }: CalendarEventDialogProps
           onChange={setScope}
         />
       )}
-      <Caption aria-live="polite" style={styles.hint}>
-        {OVERRIDE_MODES[mode].effect}
-      </Caption>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SPACING.small, paddingTop: SPACING.small },
+  hint: { padding: SPACING.small },
 });

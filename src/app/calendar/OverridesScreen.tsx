@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import { StyleSheet } from 'react-native';
 
+import { useOpenSection } from '@/app/routing/useOpenSection';
 import { Button } from '@/components/common/Button';
 import { Caption } from '@/components/common/Caption';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -23,6 +24,7 @@ import { useOverrides, useRemoveOverride } from './overrideQueries';
 
 export function OverridesScreen() {
   const overridesQuery = useOverrides();
+  const openSection = useOpenSection();
   return (
     <Screen
       header={
@@ -39,7 +41,12 @@ export function OverridesScreen() {
             <EmptyState
               icon={CalendarCog}
               message="No overrides. Open a calendar event in the planner to hide it, or to mark it busy or free."
-            />
+            >
+              <Button
+                label="Go to the planner"
+                onPress={() => openSection({ screen: 'Planner' })}
+              />
+            </EmptyState>
           ) : (
             <FlashList
               data={overrides}
