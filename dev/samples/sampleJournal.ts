@@ -1,11 +1,12 @@
-import { seedPlanner } from './planner';
-import { seedCalendar } from './calendar';
-import { seedAttachments } from './attachments';
-import { seedRecipes } from './recipes';
-import { seedChecklists } from './checklists';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import type { Services } from '@/core/services/services';
 
+import { seedAttachments } from './attachments';
+import { seedCalendar } from './calendar';
+import { seedChecklists } from './checklists';
+import { seedMeals } from './meals';
+import { seedPlanner } from './planner';
+import { seedRecipes } from './recipes';
 import { seedWriting } from './writing';
 
 /** Fills an empty journal with sample data, dated relative to today. */
@@ -21,6 +22,7 @@ export async function seedSampleJournal(services: Services): Promise<void> {
     await seedRecipes(writer);
     await seedCalendar(writer);
     await seedPlanner(writer);
+    await seedMeals(writer);
   });
   await seedAttachments(services);
 }

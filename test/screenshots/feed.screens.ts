@@ -2,6 +2,7 @@ import { captureScreen } from './capture';
 import { RIDGE_ENTRY_ID } from '../../dev/samples/writing';
 import { openSection, pressButton, startEntry } from '../e2e/support/actions';
 import { test } from '../e2e/support/fixtures';
+import { enterPasscode, seedPasscode } from '../e2e/support/lock';
 
 test('empty feed and editor', async ({ page, openApp }) => {
   await openApp();
@@ -26,4 +27,16 @@ test('feed, entry and settings', async ({ page, openApp }) => {
   await captureScreen(page, 'entry');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'editor');
+});
+
+test('waterfall, lock and blur', async ({ page, openApp }) => {
+  await openApp({ withSamples: true, seed: (services) => seedPasscode(services, { isLockOn: 1 }) });
+  await captureScreen(page, 'lock');
+  await enterPasscode(page);
+  await page.getByRole('switch', { name: 'Waterfall layout' }).click();
+  await captureScreen(page, 'feed-waterfall');
+  await page.getByRole('switch', { name: 'Waterfall layout' }).click();
+  await pressButton(page, 'Filter');
+  await page.getByRole('radio', { name: 'Journal entries' }).click();
+  await captureScreen(page, 'feed-journal');
 });

@@ -1,6 +1,7 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
+import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';
 import { ENTRY_KINDS, getEntryName } from '@/constants/entryKinds';
@@ -22,7 +23,7 @@ export function DraftCard({ draft: { entry, isNewEntry, updatedAt } }: { draft: 
       isDashed
       onPress={() => editEntry(entry.id)}
     >
-      <TextCardContent entry={toExcerpt(entry)} />
+      {entry.access === 'open' ? <TextCardContent entry={toExcerpt(entry)} /> : <BlurredContent />}
     </Card>
   );
 }

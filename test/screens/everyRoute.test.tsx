@@ -1,0 +1,67 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { ROUTES, SECTIONS } from '@/app/navigation/routes';
+import { unlockViewer } from '@/stores/viewer';
+
+import { seedSampleJournal } from '../../dev/samples/sampleJournal';
+import { TEST_DAY } from '../fakes/fakeClock';
+import { createTestServices } from '../fakes/testServices';
+import { addSensitiveEntries, MARKER } from '../support/sensitiveEntries';
+import { renderApp } from './support/renderApp';
+
+const PATH_PATTERNS = Object.values({ ...SECTIONS, ...ROUTES }).map((route) => route.path);
+
+let services, parameterValues;
+beforeAll(async () => {
+  services = await createTestServices();
+  await seedSampleJournal(services);
+  const hiddenEntry = await addSensitiveEntries(services, { isHidden: 1 });
+  const blurredEntry = await addSensitiveEntries(services, { isBlurred: 1 });
+  const selectFirstId = (tableName) =>
+    services.connection.prepare(`select id from ${tableName} limit 1`).pluck().all();
+  parameterValues = {
+    day: [TEST_DAY],
+    entryId: [hiddenEntry.id, blurredEntry.id],
+    foodId: selectFirstId('foods'),
+    recipeId: selectFirstId('recipes'),
+    view: ['day', 'week', 'month'],
+  };
+});
+
+/** Every address that `pattern` gives with `parameterValues`. */
+function expandPath(pattern) {
+  const [placeholder, name] = /:(\w+)\??/.exec(pattern) ?? [];
+  if (!placeholder) return [pattern];
+  if (!parameterValues[name]?.length) throw new Error(`parameterValues.${name} is empty.`);
+  return parameterValues[name].flatMap((value) => expandPath(pattern.replace(placeholder, value)));
+}
+
+/** Returns every text and string prop of the screen at `path`, covered screens included. */
+async function renderToText(path) {
+  renderApp(services, { path });
+  await screen.findAllByRole('button');
+  await waitFor(() => expect(screen.UNSAFE_queryAllByProps({ 'aria-busy': true })).toHaveLength(0));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  const elements = screen.UNSAFE_root.findAll((element) => typeof element.type === 'string');
+  const values = elements.flatMap((element) => [
+    ...Object.values(element.props),
+    ...element.children,
+  ]);
+  screen.unmount();
+  return values.filter((value) => typeof value === 'string').join('\n');
+}
+
+test.each(PATH_PATTERNS)('/%s renders without any hidden or blurred text', async (pattern) => {
+  for (const path of expandPath(pattern)) {
+    const text = await renderToText(path);
+
+    expect(text).not.toContain('This could not be shown');
+    expect(text.toLowerCase()).not.toContain(MARKER);
+  }
+});
+
+test('the same check finds the marker once hidden entries are shown', async () => {
+  unlockViewer({ canSeeHidden: true });
+
+  expect(await renderToText(`planner/day/${TEST_DAY}`)).toContain(MARKER);
+});
