@@ -74,6 +74,11 @@ function FormatButtons({ editor, children }: FormatBarProps) {
 
   return (
     <>
+      {isExpanded && (
+        <Row gap="none" isWrapping>
+          {buttons.slice(visibleCount)}
+        </Row>
+      )}
       <Row gap="none">
         <Row
           gap="none"
@@ -97,11 +102,6 @@ function FormatButtons({ editor, children }: FormatBarProps) {
         </Row>
         {children}
       </Row>
-      {isExpanded && (
-        <Row gap="none" isWrapping>
-          {buttons.slice(visibleCount)}
-        </Row>
-      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ export function Markdown({ source, onChangeTask }: MarkdownProps) {
     onOpenTag: (label) => openTag(getTagId(label)),
   };
   return (
-    <Column gap="medium">
+    <Column gap="large">
       <MarkdownBlocks blocks={parseBlocks(source)} actions={actions} />
     </Column>
   );

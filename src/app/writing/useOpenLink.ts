@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
 import { useServices } from '@/app/data/services';
@@ -8,11 +8,19 @@ import { showToast } from '@/stores/toast';
 /** Returns a function that opens a Daystrand link in the app, and any other outside it. */
 export function useOpenLink() {
   const { device } = useServices();
+  const navigation = useNavigation();
   const linkTo = useLinkTo();
+
+  function openPath(path: string): void {
+    const entryId = /^entry\/([\w-]+)$/.exec(path)?.[1];
+    // Navigating would replace the entry that has the link, and Back would not return to it.
+    if (entryId) navigation.dispatch(StackActions.push('Entry', { entryId }));
+    else linkTo(`/${path}`);
+  }
 
   async function openUrl(url: string): Promise<void> {
     const appPrefix = [APP_LINK_PREFIX, device.linkPrefix].find((prefix) => url.startsWith(prefix));
-    if (appPrefix) linkTo(`/${url.slice(appPrefix.length)}`);
+    if (appPrefix) openPath(url.slice(appPrefix.length));
     else await Linking.openURL(url);
   }
 

@@ -45,7 +45,7 @@ function restyleLine(line: Line, style: SpanStyle): Line {
 }
 
 function joinLines(lines: readonly Line[], separator: string): Line {
-  return lines.flatMap((line, index) =>
+  return lines.filter((line) => line.length > 0).flatMap((line, index) =>
     index === 0 ? line : [createSpan(separator, 'mark'), ...line],
   );
 }

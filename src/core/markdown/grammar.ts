@@ -2,12 +2,14 @@ import { TreeFragment, type SyntaxNode, type Tree } from '@lezer/common';
 import { GFM, parser } from '@lezer/markdown';
 
 import { BARE_URL_EXTENSION } from './linkSyntax';
+import { PLAIN_RUN_EXTENSION } from './plainRunSyntax';
 import { TAG_EXTENSION } from './tagSyntax';
 import { findTextChange } from './textChange';
 
 /** The one grammar behind live styling, rendering, tags and plain text. */
 export const markdownParser = parser.configure([
   GFM,
+  PLAIN_RUN_EXTENSION,
   BARE_URL_EXTENSION,
   TAG_EXTENSION,
   // The first two would hide typed text. The last makes a heading of the line above a new list.

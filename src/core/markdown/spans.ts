@@ -27,7 +27,6 @@ export type Span = SpanFormat & { from: number; text: string };
 export const MAX_NESTING_DEPTH = 32;
 
 const NODE_STYLES: Partial<Record<string, SpanStyle>> = {
-  ATXHeading1: 'heading1',
   ATXHeading2: 'heading2',
   ATXHeading3: 'heading3',
   ATXHeading4: 'heading3',
@@ -118,6 +117,9 @@ function describeNode(
     case 'Escape':
     case 'HardBreak':
       return { content: { from: node.to - 1, to: node.to }, format };
+    case 'ATXHeading1':
+      // A lone `#` is as likely to become a tag, so it keeps its size.
+      return { content: node, format: node.to - node.from > 1 ? addStyle(format, 'heading1') : format };
     case 'Tag':
       return { content: node, format: format.url ? format : addStyle(format, 'tag') };
     default:

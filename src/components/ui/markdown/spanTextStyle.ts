@@ -11,7 +11,7 @@ export type SpanTextStyle = {
   fontFamily?: string;
   fontSize?: number;
   lineHeight?: number;
-  textDecorationLine?: 'underline' | 'line-through';
+  textDecorationLine?: 'none' | 'underline' | 'line-through';
 };
 
 export const CODE_TEXT_STYLE = {
@@ -40,6 +40,6 @@ export function getSpanTextStyle(styles: readonly SpanStyle[], colors: Colors): 
     ...(hasStyle('tag') && { color: colors.link }),
     ...(hasStyle('link') && { color: colors.link, textDecorationLine: 'underline' }),
     ...(hasStyle('strike') && { textDecorationLine: 'line-through' }),
-    ...(hasStyle('mark') && { color: colors.secondaryText }),
+    ...(hasStyle('mark') && { color: colors.secondaryText, textDecorationLine: 'none' }),
   };
 }

@@ -5,7 +5,7 @@ import { toSafeUrl } from '../linkSyntax';
 import { createCaret, type TextChange, type TextRange } from '../textChange';
 import type { EditorSnapshot, TextEdit } from './editCommand';
 import { createEdit } from './lineFormats';
-import { listSelectedLines } from './linePrefix';
+import { listSelectedLines, readLine } from './linePrefix';
 
 const INLINE_SYNTAX = {
   bold: { mark: '**', nodeName: 'StrongEmphasis' },
@@ -24,26 +24,50 @@ export function hasInlineFormat(snapshot: EditorSnapshot, format: InlineFormat):
 
 /** Adds or removes `format` on the selection, the word around the caret, or what is typed next. */
 export function toggleInlineFormat(snapshot: EditorSnapshot, format: InlineFormat): TextEdit {
+  const { selection } = snapshot;
+  if (selection.from === selection.to) return toggleAtCaret(snapshot, format);
+
+  const { mark } = INLINE_SYNTAX[format];
+  const enclosingNode = findFormatNode(snapshot, format);
+  if (enclosingNode) return removeMarks([enclosingNode], mark, selection);
+
+  const ranges = listSelectedContent(snapshot);
+  const nodes = ranges.map((range) => findFormatNode({ ...snapshot, selection: range }, format));
+  const plainRanges = ranges.filter((_, index) => !nodes[index]);
+  if (plainRanges.length > 0) return addMarks(plainRanges, mark, selection);
+  const distinctNodes = nodes.flatMap((node, index) =>
+    node && node.from !== nodes[index - 1]?.from ? [node] : [],
+  );
+  return removeMarks(distinctNodes, mark, selection);
+}
+
+function toggleAtCaret(snapshot: EditorSnapshot, format: InlineFormat): TextEdit {
   const { text, selection } = snapshot;
   const { mark } = INLINE_SYNTAX[format];
+  const caret = selection.to;
   const node = findFormatNode(snapshot, format);
-  const isCaret = selection.from === selection.to;
-
-  if (node) {
-    const isAtEnd = isCaret && selection.to === node.to - mark.length;
-    return isAtEnd
-      ? { changes: [], selection: createCaret(node.to) }
-      : removeMarks(node, mark, selection);
+  if (node && caret !== node.to - mark.length) return removeMarks([node], mark, selection);
+  if (!node && !isBeforeClosingMark(text, caret, mark)) {
+    return addMarks([getWordAround(snapshot)], mark, selection);
   }
-  if (!isCaret) return addMarks(listSelectedContent(snapshot), mark, selection);
 
-  const pair = { from: selection.from - mark.length, to: selection.to + mark.length };
-  const isInEmptyPair = pair.from >= 0 && text.slice(pair.from, pair.to) === mark + mark;
-  // In `**|**`, the inner asterisks are not an italic pair.
-  const isHalfOfBold = format === 'italic' && countAsterisksAfter(text, selection.to) === 2;
-  return isInEmptyPair && !isHalfOfBold
-    ? removeMarks(pair, mark, selection)
-    : addMarks([getWordAround(snapshot)], mark, selection);
+  const markEnd = caret + mark.length;
+  if (!node && text.endsWith(mark, caret)) {
+    return removeMarks([{ from: caret - mark.length, to: markEnd }], mark, selection);
+  }
+  // Steps out of the format. A space before the closing mark would break it, so that moves too.
+  const from = text.slice(0, caret).trimEnd().length;
+  const insert = text.slice(caret, markEnd) + text.slice(from, caret);
+  return { changes: [{ from, to: markEnd, insert }], selection: createCaret(markEnd) };
+}
+
+/** Whether `mark` closes a pair that does not parse yet, because it is empty or ends in a space. */
+function isBeforeClosingMark(text: string, caret: number, mark: string): boolean {
+  const line = readLine(text, caret);
+  const markRun = /^[*~`]+(?![*~`\p{L}\p{N}])/u.exec(text.slice(caret, line.to))?.[0] ?? '';
+  const isHalfOfBold = mark === '*' && markRun === '**';
+  const isOpened = text.slice(line.contentFrom, caret).includes(mark);
+  return markRun.startsWith(mark) && isOpened && !isHalfOfBold;
 }
 
 /** Makes the selection the label or the address of a link, with the caret in the other part. */
@@ -61,11 +85,11 @@ function findFormatNode({ tree, selection }: EditorSnapshot, format: InlineForma
   return listNodesAt(tree, selection.from, selection.from === selection.to ? 0 : 1).find(isMatch);
 }
 
-function removeMarks({ from, to }: TextRange, mark: string, selection: TextRange): TextEdit {
-  const changes = [
+function removeMarks(ranges: readonly TextRange[], mark: string, selection: TextRange): TextEdit {
+  const changes = ranges.flatMap(({ from, to }) => [
     { from, to: from + mark.length, insert: '' },
     { from: to - mark.length, to, insert: '' },
-  ];
+  ]);
   return createEdit(changes, selection);
 }
 
@@ -102,10 +126,4 @@ function getWordAround({ text, tree, selection }: EditorSnapshot): TextRange {
   while (WORD_CHARACTER_PATTERN.test(text.charAt(from - 1))) from--;
   while (WORD_CHARACTER_PATTERN.test(text.charAt(to))) to++;
   return to > selection.to ? { from, to } : selection;
-}
-
-function countAsterisksAfter(text: string, position: number): number {
-  let count = 0;
-  while (text[position + count] === '*') count++;
-  return count;
 }

@@ -38,39 +38,56 @@ export function continueListAfterInput(
 
 /** Nests the selected items under the item above them. */
 export function indentListItems(snapshot: EditorSnapshot): TextEdit | null {
-  const previousItem = listItemNodes(snapshot)[0]?.prevSibling;
-  if (previousItem?.name !== 'ListItem') return null;
-  const { indent, marker } = readLine(snapshot.text, previousItem.from);
-  return setIndent(snapshot, indent.length + marker.indexOf(' ') + 1);
+  const line = readLine(snapshot.text, snapshot.selection.from);
+  const sibling = findItemAbove(snapshot.text, line, line.indent.length);
+  if (sibling?.indent !== line.indent) return null;
+
+  const width = sibling.indent.length + sibling.marker.indexOf(' ') + 1;
+  return setIndent(snapshot, sibling.indent.padEnd(width));
 }
 
 /** Moves the selected items out to the level of their parent. */
 export function outdentListItems(snapshot: EditorSnapshot): TextEdit | null {
-  const { text, selection } = snapshot;
-  const line = readLine(text, selection.from);
-  const parentLine = listItemNodes(snapshot)
-    .map((item) => readLine(text, item.from))
-    .find(({ indent }) => indent.length < line.indent.length);
-  return parentLine ? setIndent(snapshot, parentLine.indent.length) : null;
+  const line = readLine(snapshot.text, snapshot.selection.from);
+  const parent = findItemAbove(snapshot.text, line, line.indent.length - 1);
+  return parent && setIndent(snapshot, parent.indent);
 }
 
-/** The list items around the selection's first line, innermost first. */
-function listItemNodes({ text, tree, selection }: EditorSnapshot) {
-  const line = readLine(text, selection.from);
-  if (!isListItem(line)) return [];
-  return listNodesAt(tree, line.markerFrom, 1).filter((node) => node.name === 'ListItem');
+/** Reads lines and not the tree, in which an empty nested item is not yet an item. */
+function findItemAbove(text: string, item: Line, maxIndentLength: number): Line | null {
+  if (!isListItem(item)) return null;
+  let line = item;
+  while (line.from > 0) {
+    line = readLine(text, line.from - 1);
+    if (isListItem(line) && line.indent.length <= maxIndentLength) return line;
+    if (line.indent === '' && line.content.trim() !== '') break;
+  }
+  return null;
 }
 
-/** Indents the first selected line by `width`, and shifts the others with it. */
-function setIndent({ text, selection }: EditorSnapshot, width: number): TextEdit {
-  const shift = width - readLine(text, selection.from).indent.length;
-  const changes = listSelectedLines(text, selection).map((line, index) => {
-    // A nested list is only recognised if it starts at 1.
-    const marker = shift > 0 ? line.marker.replace(/^\d+/, String(index + 1)) : line.marker;
-    const insert = ' '.repeat(Math.max(0, line.indent.length + shift)) + marker;
-    return { from: line.markerFrom - line.indent.length, to: line.contentFrom, insert };
-  });
+/** Gives the first selected line `indent`, and shifts the others with it. */
+function setIndent({ text, selection }: EditorSnapshot, indent: string): TextEdit {
+  const firstLine = readLine(text, selection.from);
+  const itemAbove = findItemAbove(text, firstLine, indent.length);
+  let previousMarker = itemAbove?.indent === indent ? itemAbove.marker : null;
+
+  const changes = listSelectedLines(text, selection)
+    .filter((line) => line.indent.startsWith(firstLine.indent))
+    .map((line) => {
+      const from = line.markerFrom - line.indent.length;
+      const to = from + firstLine.indent.length;
+      if (line.indent !== firstLine.indent || !isListItem(line)) return { from, to, insert: indent };
+      previousMarker = getMovedMarker(line.marker, previousMarker);
+      return { from, to: line.contentFrom, insert: indent + previousMarker };
+    });
   return createEdit(changes, selection);
+}
+
+/** A moved item continues the list that it joins, or starts one, and keeps its own task box. */
+function getMovedMarker(marker: string, previousMarker: string | null): string {
+  if (previousMarker === null) return marker.replace(/^\d+/, '1');
+  const [listMark = ''] = getNextMarker(previousMarker).split(' ');
+  return marker.replace(/^\S+/, listMark);
 }
 
 /** Leaves a blank line, without which the next paragraph would belong to the last item. */
@@ -89,11 +106,12 @@ function getNextMarker(marker: string): string {
 }
 
 /** Makes room for a new item, for as long as the following numbers are consecutive. */
-function renumberNextItems(snapshot: EditorSnapshot): TextChange[] {
-  const { text, selection } = snapshot;
+function renumberNextItems({ text, tree, selection }: EditorSnapshot): TextChange[] {
+  const line = readLine(text, selection.from);
+  const currentItem = listNodesAt(tree, line.markerFrom, 1).find(({ name }) => name === 'ListItem');
   const changes: TextChange[] = [];
-  let number = parseInt(readLine(text, selection.from).marker, 10) + 1;
-  for (let item = listItemNodes(snapshot)[0]?.nextSibling; item; item = item.nextSibling) {
+  let number = parseInt(line.marker, 10) + 1;
+  for (let item = currentItem?.nextSibling; item; item = item.nextSibling) {
     const mark = item.getChild('ListMark');
     if (!mark || mark.from < selection.to) continue;
     if (text.slice(mark.from, mark.to - 1) !== String(number)) break;
