@@ -80,11 +80,18 @@ export async function seedWriting(writer: Writer): Promise<void> {
 }
 
 async function seedReplies(writer: Writer): Promise<void> {
-  const backdateWriter = (minutes: number) => ({ ...writer, now: writer.now - minutes * MINUTE_MS });
+  const backdateWriter = (minutes: number) => ({
+    ...writer,
+    now: writer.now - minutes * MINUTE_MS,
+  });
   const entryId = RIDGE_ENTRY_ID;
   const parentReplyId = await addReply(backdateWriter(220), {
     entryId,
     body: 'Next time, take a flask and the **long** way down.',
   });
-  await addReply(backdateWriter(30), { entryId, parentReplyId, body: 'Found the flask in the shed.' });
+  await addReply(backdateWriter(30), {
+    entryId,
+    parentReplyId,
+    body: 'Found the flask in the shed.',
+  });
 }

@@ -42,7 +42,9 @@ describe('spans', () => {
     ['> word', ['quote']],
     ['[word](https://example.com)', ['link']],
   ])('%s is styled as %j', (source, expected) => {
-    expect(listSourceSpans(source).find(({ text }) => text.includes('word')).styles).toEqual(expected);
+    expect(listSourceSpans(source).find(({ text }) => text.includes('word')).styles).toEqual(
+      expected,
+    );
   });
 
   test('together are exactly the source', () => {
@@ -205,13 +207,17 @@ describe('tasks', () => {
   test('ticking one changes a single character of the body', async () => {
     const services = await createTestServices();
     const { id: entryId } = await addEntry(services, { body: BODY });
-    await services.database.write((writer) => updateEntryTask(writer, { entryId, task: secondTask() }));
+    await services.database.write((writer) =>
+      updateEntryTask(writer, { entryId, task: secondTask() }),
+    );
 
     const entry = await services.database.read((reader) => getEntry(reader, entryId));
     expect(entry.body).toBe('* [ ] Milk  \r\n* [x] Milk\n');
   });
 
   test('ticking is refused once another task is at that offset', () => {
-    expect(() => writeTask('* [ ] Milk  \r\n* [ ] Eggs\n', secondTask())).toThrow('changed elsewhere');
+    expect(() => writeTask('* [ ] Milk  \r\n* [ ] Eggs\n', secondTask())).toThrow(
+      'changed elsewhere',
+    );
   });
 });

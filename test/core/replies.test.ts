@@ -22,7 +22,8 @@ beforeEach(async () => {
 
 const read = (run, input) => services.database.read((reader) => run(reader, input));
 const write = (run, input) => services.database.write((writer) => run(writer, input));
-const writeReply = (body, parentReplyId = null) => write(addReply, { entryId, parentReplyId, body });
+const writeReply = (body, parentReplyId = null) =>
+  write(addReply, { entryId, parentReplyId, body });
 const formatThread = (thread) => thread.map(({ depth, body }) => '>'.repeat(depth) + body);
 const readThread = async () => formatThread(await read(listReplies, entryId));
 
@@ -95,12 +96,15 @@ test('deleting the entry erases its replies and their drafts', async () => {
   expect(services.connection.serialize().includes('zanzibar')).toBe(false);
 });
 
-test.each([{ isHidden: 1 }, { isBlurred: 1 }])('an entry with %j shows no reply', async (values) => {
-  await writeReply('secret');
-  await write(storeReplyDraft, { id: entryId, entryId, body: 'secret' });
-  await services.database.write((writer) => writer.updateRows('entries', [entryId], values));
+test.each([{ isHidden: 1 }, { isBlurred: 1 }])(
+  'an entry with %j shows no reply',
+  async (values) => {
+    await writeReply('secret');
+    await write(storeReplyDraft, { id: entryId, entryId, body: 'secret' });
+    await services.database.write((writer) => writer.updateRows('entries', [entryId], values));
 
-  expect(await readThread()).toEqual([]);
-  expect(await read(listReplyDrafts, entryId)).toEqual([]);
-  expect(await read(countRepliesByEntry, [entryId])).toEqual(new Map());
-});
+    expect(await readThread()).toEqual([]);
+    expect(await read(listReplyDrafts, entryId)).toEqual([]);
+    expect(await read(countRepliesByEntry, [entryId])).toEqual(new Map());
+  },
+);

@@ -8,7 +8,7 @@ const getReplies = (page) => page.getByRole('list', { name: 'Replies' }).getByRo
 
 test.beforeEach(async ({ openApp }) => {
   async function seed(services) {
-    const { id: entryId } = await addEntry(services, { title: 'Ridge' });
+    const { id: entryId } = await addEntry(services, { body: 'A long entry\n'.repeat(80) });
     for (const body of ['First', 'Second']) {
       await services.database.write((writer) => addReply(writer, { entryId, body }));
     }
@@ -26,6 +26,13 @@ test('an unsent reply to a reply can be sent after a reload', async ({ page }) =
 
   await expect(getReplies(page)).toContainText(['First', 'Answer', 'Second']);
   await expect(getTextbox(page, 'Write a reply')).toHaveValue('');
+});
+
+test('a sent reply scrolls into view', async ({ page }) => {
+  await getTextbox(page, 'Write a reply').fill('Third');
+  await page.keyboard.press('ControlOrMeta+Enter');
+
+  await expect(getReplies(page).filter({ hasText: 'Third' })).toBeInViewport();
 });
 
 test('deleting a reply can be undone', async ({ page }) => {

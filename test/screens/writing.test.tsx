@@ -23,7 +23,9 @@ async function openEditor(body) {
 
 test('the format bar styles the selection', async () => {
   await openEditor('a big day');
-  fireEvent(getBodyInput(), 'selectionChange', { nativeEvent: { selection: { start: 2, end: 5 } } });
+  fireEvent(getBodyInput(), 'selectionChange', {
+    nativeEvent: { selection: { start: 2, end: 5 } },
+  });
   await pressButton('More formats');
   await pressButton('Bold');
 

@@ -2,13 +2,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Markdown } from '@/app/writing/Markdown';
 import { IconButton } from '@/components/common/Button';
 import { Caption } from '@/components/common/Caption';
 import { MenuDialog, type MenuItem } from '@/components/common/MenuDialog';
+import { useScrollIntoView } from '@/components/common/ScrollArea';
 import { Row } from '@/components/common/Stack';
 import { SPACING } from '@/constants/layout';
 import type { ThreadReply } from '@/core/replies/thread';
@@ -27,18 +28,33 @@ type ReplyItemProps = {
   reply: ThreadReply;
   /** Set while the reply is being edited. */
   draftBody: string | undefined;
+  /** A new reply scrolls into view. */
+  isNew: boolean;
   isReplyTarget: boolean;
 };
 
-export function ReplyItem({ reply, draftBody, isReplyTarget }: ReplyItemProps) {
+export function ReplyItem({ reply, draftBody, isNew, isReplyTarget }: ReplyItemProps) {
+  const viewRef = useRef<View>(null);
+  const hasLayoutRef = useRef(false);
+  const scrollIntoView = useScrollIntoView();
   const styles = useStyles();
   const { formatInstant } = useLocale();
   const { mutate: updateTask } = useUpdateReplyTask();
   const time = formatInstant(reply.createdAt);
   const marginLeft = Math.min(reply.depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
 
+  function handleLayout() {
+    if (isNew && !hasLayoutRef.current && viewRef.current) scrollIntoView(viewRef.current);
+    hasLayoutRef.current = true;
+  }
+
   return (
-    <View role="listitem" style={[styles.reply, isReplyTarget && styles.target, { marginLeft }]}>
+    <View
+      ref={viewRef}
+      onLayout={handleLayout}
+      role="listitem"
+      style={[styles.reply, isReplyTarget && styles.target, { marginLeft }]}
+    >
       <Row gap="none" style={styles.header}>
         <Caption isFlexible>
           {joinLabels(

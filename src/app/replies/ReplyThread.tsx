@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useServices } from '@/app/data/services';
 import { Section } from '@/components/common/Section';
 import { indexById } from '@/core/collections/arrays';
 import { formatCount } from '@/core/text/formatCount';
@@ -8,6 +10,7 @@ import { useReplies, useReplyDrafts } from './queries';
 import { ReplyItem } from './ReplyItem';
 
 export function ReplyThread({ entryId }: { entryId: string }) {
+  const [mountedAt] = useState(useServices().clock.now);
   const { data: replies = [] } = useReplies(entryId);
   const { data: drafts = [] } = useReplyDrafts(entryId);
   if (replies.length === 0) return null;
@@ -20,6 +23,7 @@ export function ReplyThread({ entryId }: { entryId: string }) {
           <ReplyItem
             key={reply.id}
             reply={reply}
+            isNew={reply.createdAt > mountedAt}
             draftBody={draftsById.get(reply.id)?.body}
             isReplyTarget={draftsById.get(entryId)?.parentReplyId === reply.id}
           />

@@ -32,6 +32,7 @@ export function FormatBar({ editor, children }: FormatBarProps) {
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
+          style={StyleSheet.absoluteFill}
           contentContainerStyle={styles.suggestions}
         >
           {suggestions.map((tag) => (
@@ -39,7 +40,13 @@ export function FormatBar({ editor, children }: FormatBarProps) {
           ))}
         </ScrollView>
       )}
-      <Column gap="none" role="toolbar" aria-label="Format" style={hasSuggestions && styles.hidden}>
+      <Column
+        gap="none"
+        role="toolbar"
+        aria-label="Format"
+        aria-hidden={hasSuggestions}
+        style={hasSuggestions && styles.hidden}
+      >
         <FormatButtons editor={editor}>{children}</FormatButtons>
       </Column>
     </Column>
@@ -107,13 +114,18 @@ function FormatButtons({ editor, children }: FormatBarProps) {
 }
 
 function FormatButton({ editor, action }: { editor: EditorStore; action: FormatAction }) {
-  const isActive = useStore(editor, ({ snapshot }) => snapshot && action.isActive?.(snapshot));
+  const isActive = useStore(
+    editor,
+    ({ snapshot }) => action.isActive && snapshot !== null && action.isActive(snapshot),
+  );
   return (
     <IconButton
       icon={action.icon}
       label={action.label}
       variant="plain"
-      isActive={Boolean(isActive)}
+      isActive={isActive}
+      aria-pressed={isActive}
+      accessibilityState={{ selected: isActive }}
       onPress={() => editor.getState().input?.runCommand(action.command)}
     />
   );
@@ -122,5 +134,6 @@ function FormatButton({ editor, action }: { editor: EditorStore; action: FormatA
 const styles = StyleSheet.create({
   suggestions: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', gap: SPACING.small },
   formats: { minWidth: MIN_TOUCH_SIZE },
-  hidden: { display: 'none' },
+  // The buttons keep their space, so that the text above does not jump.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

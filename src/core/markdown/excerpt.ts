@@ -45,9 +45,9 @@ function restyleLine(line: Line, style: SpanStyle): Line {
 }
 
 function joinLines(lines: readonly Line[], separator: string): Line {
-  return lines.filter((line) => line.length > 0).flatMap((line, index) =>
-    index === 0 ? line : [createSpan(separator, 'mark'), ...line],
-  );
+  return lines
+    .filter((line) => line.length > 0)
+    .flatMap((line, index) => (index === 0 ? line : [createSpan(separator, 'mark'), ...line]));
 }
 
 function isTagOrSpace({ styles, text }: Span): boolean {

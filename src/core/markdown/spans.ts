@@ -119,7 +119,10 @@ function describeNode(
       return { content: { from: node.to - 1, to: node.to }, format };
     case 'ATXHeading1':
       // A lone `#` is as likely to become a tag, so it keeps its size.
-      return { content: node, format: node.to - node.from > 1 ? addStyle(format, 'heading1') : format };
+      return {
+        content: node,
+        format: node.to - node.from > 1 ? addStyle(format, 'heading1') : format,
+      };
     case 'Tag':
       return { content: node, format: format.url ? format : addStyle(format, 'tag') };
     default:

@@ -76,7 +76,8 @@ function setIndent({ text, selection }: EditorSnapshot, indent: string): TextEdi
     .map((line) => {
       const from = line.markerFrom - line.indent.length;
       const to = from + firstLine.indent.length;
-      if (line.indent !== firstLine.indent || !isListItem(line)) return { from, to, insert: indent };
+      if (line.indent !== firstLine.indent || !isListItem(line))
+        return { from, to, insert: indent };
       previousMarker = getMovedMarker(line.marker, previousMarker);
       return { from, to: line.contentFrom, insert: indent + previousMarker };
     });
