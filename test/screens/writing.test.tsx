@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, TextInput } from 'react-native';
 
 import { FONTS } from '@/constants/typography';
 
@@ -10,6 +10,8 @@ import { pressButton, renderApp } from './support/renderApp';
 let services;
 beforeEach(async () => {
   services = await createTestServices();
+  // React Native's mock lacks this method of the real input.
+  TextInput.prototype.setSelection = jest.fn();
 });
 
 const getBodyInput = () => screen.getByLabelText('Body');
@@ -38,6 +40,7 @@ test('Enter continues a list', async () => {
   fireEvent.changeText(getBodyInput(), '1. Milk\n');
 
   expectBody('1. Milk\n2. ');
+  await waitFor(() => expect(TextInput.prototype.setSelection).toHaveBeenCalledWith(11, 11));
 });
 
 test('undo restores deleted text', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, Text, type TextInput } from 'react-native';
 
 import { useServices } from '@/app/data/services';
 import { PlainInput } from '@/components/common/TextField';
@@ -18,6 +18,9 @@ import {
 } from '@/core/markdown/textChange';
 
 import { publishSnapshot, type EditorInput, type MarkdownInputProps } from '../useMarkdownEditor';
+
+/** Android runs a view command before the text update of the same frame, which then moves the caret. */
+const SELECTION_DELAY_MS = 50;
 
 /** The system's text input with styled children, which keeps its spellcheck and input methods. */
 export function MarkdownInput({ editor, value, onChange, ...props }: MarkdownInputProps) {
@@ -55,6 +58,7 @@ export function MarkdownInput({ editor, value, onChange, ...props }: MarkdownInp
     if (listEdit) return applyEdit(listEdit);
     history.recordText(text, clock.now());
     onChange(text);
+    setRequestedSelection(null);
     // The selection event comes later, and the next snapshot needs a caret that fits its text.
     setReportedSelection(getCaretAfterChange(value, text));
   }
@@ -70,11 +74,13 @@ export function MarkdownInput({ editor, value, onChange, ...props }: MarkdownInp
     publishSnapshot(editor, isFocused ? snapshot : null);
   });
   useEffect(() => history.recordText(value), [history, value]);
-  // The input can only take a selection once it has the text that the selection refers to.
+
   useEffect(() => {
     if (!requestedSelection) return;
     inputRef.current?.focus();
-    inputRef.current?.setSelection(requestedSelection.from, requestedSelection.to);
+    const { from, to } = requestedSelection;
+    const timer = setTimeout(() => inputRef.current?.setSelection(from, to), SELECTION_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [requestedSelection]);
 
   return (
@@ -92,7 +98,9 @@ export function MarkdownInput({ editor, value, onChange, ...props }: MarkdownInp
       onBlur={() => setIsFocused(false)}
       style={styles.input}
     >
-      <Spans spans={listSpans(value, tree.topNode, { from: 0, to: value.length })} />
+      <Text>
+        <Spans spans={listSpans(value, tree.topNode, { from: 0, to: value.length })} />
+      </Text>
     </PlainInput>
   );
 }
