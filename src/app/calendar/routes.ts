@@ -7,11 +7,13 @@ export const CALENDAR_ROUTES: RouteTable<CalendarRouteParams> = {
   Calendars: {
     path: 'settings/calendars',
     title: 'Calendars',
+    section: 'Settings',
     component: createLazyScreen(() => import('./CalendarsScreen'), 'CalendarsScreen'),
   },
   CalendarOverrides: {
     path: 'settings/calendar-overrides',
     title: 'Calendar overrides',
+    section: 'Settings',
     component: createLazyScreen(() => import('./OverridesScreen'), 'OverridesScreen'),
   },
 };
