@@ -13,6 +13,7 @@ import { Icon } from '@/components/common/Icon';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+import { clampNumber, findDropTarget } from '@/core/checklists/dragGeometry';
 import { findNode, type ItemPosition, type ItemTree } from '@/core/checklists/itemTree';
 import { getDropPosition, type DropTarget } from '@/core/checklists/movePositions';
 import type { OutlineRow } from '@/core/checklists/outlineRows';
@@ -22,7 +23,6 @@ import { getItemName } from '../itemLabels';
 import { ItemText } from '../ItemText';
 import { ROW_GAP } from '../rowLayout';
 import type { Outline } from '../useOutline';
-import { clampNumber, findDropTarget } from './dragGeometry';
 import { useAutoScroll } from './useAutoScroll';
 import type { ItemDrag, ListRef } from './useItemDrag';
 

@@ -3,8 +3,8 @@ import type { ScrollView } from 'react-native';
 import { scrollTo, useAnimatedRef, useFrameCallback } from 'react-native-reanimated';
 
 import { CONTROL_HEIGHT } from '@/constants/layout';
+import { clampNumber, getAutoScrollSpeed } from '@/core/checklists/dragGeometry';
 
-import { clampNumber, getAutoScrollSpeed } from './dragGeometry';
 import type { ItemDrag, ListRef } from './useItemDrag';
 
 /** The space below the last row, where a drop goes to the end of the list. */
