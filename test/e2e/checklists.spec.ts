@@ -99,6 +99,17 @@ test('an outline typed with Enter, Tab and Alt+arrows is stored @desktop', async
   await expectLines(page, ['[x] Leave', 'Pack bags', '  Torch', '  Socks']);
 });
 
+test('typing items past the bottom of the list loses no text', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 390, height: 420 });
+  await openChecklist({ page, openApp }, { lines: ['A'] });
+
+  await pressButton(page, 'Edit A');
+  await page.keyboard.type('\nB\nC\nD\nE\nF\nG\nH\nI\nJ\nK\nL\nM');
+
+  await expect(page.getByText('0 of 13').last()).toBeVisible();
+  await expect(getItemCheckbox(page, 'M')).toBeInViewport();
+});
+
 test('Tab follows the visible order after a move @desktop', async ({ page, openApp }) => {
   await openChecklist({ page, openApp }, { lines: ['Pack', 'Leave', 'Arrive'] });
 

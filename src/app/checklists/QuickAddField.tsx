@@ -1,6 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
-import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type TextInput,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 
 import { IconButton, type ButtonProps } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
@@ -16,10 +22,13 @@ type QuickAddFieldProps = {
 };
 
 const MAX_VISIBLE_LINE_COUNT = 6;
+const LONG_PLACEHOLDER_MIN_WINDOW_WIDTH = 360;
 
 /** A field and its button, for use in a row. The field keeps focus after each submit. */
 export function QuickAddField({ text, buttonVariant, onChangeText, onSubmit }: QuickAddFieldProps) {
   const inputRef = useRef<TextInput>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < LONG_PLACEHOLDER_MIN_WINDOW_WIDTH;
 
   function submitText() {
     if (text.trim() !== '') onSubmit();
@@ -37,7 +46,7 @@ export function QuickAddField({ text, buttonVariant, onChangeText, onSubmit }: Q
       <TextField
         ref={inputRef}
         label="New items"
-        placeholder="Add items, one per line"
+        placeholder={isNarrow ? 'Add items' : 'Add items, one per line'}
         isFlexible
         multiline
         submitBehavior="submit"

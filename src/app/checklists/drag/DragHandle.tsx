@@ -1,7 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/common/Icon';
@@ -9,24 +8,21 @@ import { Touchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 
-import type { RunItemCommand } from '../itemCommands';
 import { getDetailsLabel } from '../itemLabels';
 import type { ItemDrag } from './useItemDrag';
 
 type DragHandleProps = {
   item: ChecklistItemRow;
   controls: ItemDrag['controls'];
-  onCommand: RunItemCommand;
 };
 
 // Less than the distance at which the list starts to scroll, so that the drag wins.
 const ACTIVATION_DISTANCE = 5;
 
 /** Dragging the handle moves the item, and pressing it opens the item's details. */
-export function DragHandle({ item, controls, onCommand }: DragHandleProps) {
-  const { pointerOrigin, translation, startDrag, endDrag } = controls;
+export function DragHandle({ item, controls }: DragHandleProps) {
+  const { pointerOrigin, translation, startDrag, endDrag, openDetails } = controls;
   const itemId = item.id;
-  const hasDragged = useSharedValue(false);
 
   // Window coordinates stay valid when the list recycles this row during the drag.
   const pan = Gesture.Pan()
@@ -38,7 +34,6 @@ export function DragHandle({ item, controls, onCommand }: DragHandleProps) {
       translation.set({ x: 0, y: 0 });
     })
     .onStart(() => {
-      hasDragged.set(true);
       scheduleOnRN(startDrag, itemId, pointerOrigin.get().rowY);
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
@@ -47,18 +42,12 @@ export function DragHandle({ item, controls, onCommand }: DragHandleProps) {
     })
     .onEnd((_, isDropped) => scheduleOnRN(endDrag, isDropped));
 
-  function openDetails() {
-    // A browser also reports the end of a mouse drag as a click.
-    if (!hasDragged.get()) onCommand(itemId, 'openDetails');
-  }
-
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} style={styles.container}>
         <Touchable
           label={getDetailsLabel(item)}
-          onPressIn={() => hasDragged.set(false)}
-          onPress={openDetails}
+          onPress={() => openDetails(itemId)}
           style={styles.handle}
         >
           <Icon icon={GripVertical} size={20} color="secondaryText" />

@@ -31,6 +31,7 @@ export function useItemDrag({ rows, cursor, moveItem, runCommand }: Outline, lis
   const [draggedItemId, setDraggedItemId] = useState<string>();
   // A quick drag can end before the state above has rendered.
   const activeDrag = useRef<ActiveDrag | null>(null);
+  const isPressSuppressed = useRef(false);
   const pointerOrigin = useSharedValue({ x: 0, y: 0, rowY: 0 });
   const translation = useSharedValue<Point>({ x: 0, y: 0 });
   const scrollOffset = useSharedValue(0);
@@ -65,6 +66,12 @@ export function useItemDrag({ rows, cursor, moveItem, runCommand }: Outline, lis
   });
 
   const endDrag = useStableCallback((isDropped: boolean) => {
+    // A browser also reports the end of a mouse drag as a click, in the same task.
+    isPressSuppressed.current = true;
+    setTimeout(() => {
+      isPressSuppressed.current = false;
+    });
+
     const finalGeometry = measureGeometry();
     activeDrag.current = null;
     setDraggedItemId(undefined);
@@ -77,6 +84,10 @@ export function useItemDrag({ rows, cursor, moveItem, runCommand }: Outline, lis
     if (hasMoved) moveItem(node, getDropPosition(rows, node, target));
   });
 
+  const openDetails = useStableCallback((itemId: string) => {
+    if (!isPressSuppressed.current) runCommand(itemId, 'openDetails');
+  });
+
   /** Rows have estimated heights until they are first shown, so scrolling changes the geometry. */
   function refreshGeometry() {
     if (activeDrag.current) geometry.set(measureGeometry());
@@ -87,6 +98,6 @@ export function useItemDrag({ rows, cursor, moveItem, runCommand }: Outline, lis
     geometry,
     scrollOffset,
     refreshGeometry,
-    controls: { pointerOrigin, translation, startDrag, endDrag },
+    controls: { pointerOrigin, translation, startDrag, endDrag, openDetails },
   };
 }
