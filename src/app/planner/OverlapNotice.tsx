@@ -1,6 +1,6 @@
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import type { Placement } from '@/core/planner/itemOverlaps';
+import type { OverlapReport, Placement } from '@/core/planner/itemOverlaps';
 import type { TimeRange } from '@/core/time/clock';
 import { toDay } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
@@ -8,18 +8,23 @@ import { useLocale } from '@/stores/locale';
 import { formatOverlaps } from './itemLabels';
 import { useOverlapReport } from './queries';
 
-type OverlapNoticeProps = Placement & {
-  /** The block's name, for screens that show more than one block. */
-  subjectName?: string;
-  onMove: (freeRange: TimeRange) => void;
-};
+type OverlapNoticeProps = Placement & { onMove: (freeRange: TimeRange) => void };
 
 /** Names what `range` overlaps and offers the next free slot. Renders nothing if it is free. */
-export function OverlapNotice({ entryId, range, subjectName, onMove }: OverlapNoticeProps) {
-  const { formatTime, formatInstant } = useLocale();
+export function OverlapNotice({ entryId, range, onMove }: OverlapNoticeProps) {
   const report = useOverlapReport({ entryId, range }).data;
   if (!report || report.overlaps.length === 0) return null;
+  return <OverlapReportNotice report={report} range={range} onMove={onMove} />;
+}
 
+type OverlapReportNoticeProps = Omit<OverlapNoticeProps, 'entryId'> & {
+  report: OverlapReport;
+  /** The block's name, for screens that show more than one block. */
+  subjectName?: string;
+};
+
+export function OverlapReportNotice({ report, range, subjectName, onMove }: OverlapReportNoticeProps) {
+  const { formatTime, formatInstant } = useLocale();
   const { overlaps, freeRange } = report;
   const formatStart = ({ startAt }: TimeRange) =>
     toDay(startAt) === toDay(range.startAt) ? formatTime(startAt) : formatInstant(startAt);

@@ -1,14 +1,14 @@
 import { WeekStrip, type WeekStripDay } from '@/components/ui/WeekStrip';
-import { isInPeriod, type Period } from '@/core/planner/periods';
-import { countAgendaItems, findBlockToMove, type DayPlan, type Plan } from '@/core/planner/plan';
+import type { PeriodPlan } from '@/core/planner/periodPlan';
+import { countAgendaItems, type DayPlan } from '@/core/planner/plan';
 import type { Day } from '@/core/time/days';
-import { useCurrentMinute } from '@/stores/locale';
 
 import { getItemName } from './itemLabels';
 import { describeDayPlan } from './planLabels';
-import { SavedOverlapNotice } from './SavedOverlapNotice';
+import { OverlapReportNotice } from './OverlapNotice';
+import { useRescheduleBlock } from './queries';
 
-type PlannerFooterProps = { period: Period; plan: Plan; onSelectDay: (day: Day) => void };
+type PlannerFooterProps = PeriodPlan & { onSelectDay: (day: Day) => void };
 
 function getDayMarker(dayPlan: DayPlan): WeekStripDay['marker'] {
   if (dayPlan.overlaps.length > 0) return 'red';
@@ -19,20 +19,16 @@ function toStripDay(dayPlan: DayPlan): WeekStripDay {
   return { day: dayPlan.day, marker: getDayMarker(dayPlan), description: describeDayPlan(dayPlan) };
 }
 
-export function PlannerFooter({ period, plan, onSelectDay }: PlannerFooterProps) {
-  const now = useCurrentMinute();
-  if (period.view === 'month') return null;
-
-  const shownDays = plan.days.filter(({ day }) => isInPeriod(period, day));
-  const block = findBlockToMove(shownDays, now);
+export function PlannerFooter({ period, plan, suggestion, onSelectDay }: PlannerFooterProps) {
+  const reschedule = useRescheduleBlock();
   return (
     <>
-      {block && (
-        <SavedOverlapNotice
-          key={block.id}
-          entryId={block.id}
-          range={block}
-          subjectName={getItemName(block)}
+      {suggestion && (
+        <OverlapReportNotice
+          report={suggestion}
+          range={suggestion.item}
+          subjectName={getItemName(suggestion.item)}
+          onMove={(range) => reschedule.mutate({ entryId: suggestion.item.id, getRange: () => range })}
         />
       )}
       {period.view === 'day' && (

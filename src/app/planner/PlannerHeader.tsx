@@ -5,8 +5,8 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Column, Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { SPACING } from '@/constants/layout';
-import { isInPeriod, type Period } from '@/core/planner/periods';
-import { getPlanTotals, type Plan } from '@/core/planner/plan';
+import type { Period } from '@/core/planner/periods';
+import type { PlanTotals } from '@/core/planner/periodPlan';
 import { formatCount } from '@/core/text/formatCount';
 import { useLocale } from '@/stores/locale';
 
@@ -14,12 +14,11 @@ import { PeriodStepper } from './PeriodStepper';
 import { formatPeriod, formatPlannedTime } from './planLabels';
 import type { PeriodNavigation } from './usePeriodNavigation';
 
-type PlannerHeaderProps = { period: Period; plan: Plan | undefined; navigation: PeriodNavigation };
+type PlannerHeaderProps = { period: Period; totals: PlanTotals | undefined; navigation: PeriodNavigation };
 
-export function PlannerHeader({ period, plan, navigation }: PlannerHeaderProps) {
+export function PlannerHeader({ period, totals, navigation }: PlannerHeaderProps) {
   const locale = useLocale();
   const { isWide } = useWindowLayout();
-  const totals = plan && getPlanTotals(plan.days.filter(({ day }) => isInPeriod(period, day)));
 
   return (
     <Column gap="none">

@@ -30,7 +30,7 @@ export function PlannerScreen({ route }: ScreenProps<PlannerParams | undefined>)
       header={
         <PlannerHeader
           period={query.data?.period ?? navigation.period}
-          plan={query.data?.plan}
+          totals={query.data?.totals}
           navigation={navigation}
         />
       }

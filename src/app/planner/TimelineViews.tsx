@@ -1,16 +1,18 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/common/Caption';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Panel } from '@/components/common/Panel';
 import { Section } from '@/components/common/Section';
 import { Column, Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
+import { ENTRY_KINDS } from '@/constants/entryKinds';
 import { SPACING } from '@/constants/layout';
-import { countAgendaItems, selectDay } from '@/core/planner/plan';
+import { countAgendaItems, listPlanItems, selectDay } from '@/core/planner/plan';
 
 import { DayAgenda } from './agenda/DayAgenda';
 import { WeekHeader } from './agenda/WeekHeader';
-import { EditableTimeline } from './drag/EditableTimeline';
+import { EditableTimeline, type EditableTimelineProps } from './drag/EditableTimeline';
 import type { PeriodViewProps } from './viewProps';
 
 const AGENDA_PANEL_WIDTH = 280;
@@ -20,7 +22,7 @@ export function WeekView({ plan, size, onCreate, onShowDay, onOpenDay }: PeriodV
   return (
     <Frame isFlexible>
       <WeekHeader days={plan.days} onOpenDay={onOpenDay} />
-      <EditableTimeline plan={plan} width={size.width} onCreate={onCreate} onShowDay={onShowDay} />
+      <Timeline plan={plan} width={size.width} onCreate={onCreate} onShowDay={onShowDay} />
     </Frame>
   );
 }
@@ -32,7 +34,7 @@ export function DayView({ period, plan: weekPlan, size, onCreate, onShowDay }: P
   const agenda = dayPlan && countAgendaItems(dayPlan) > 0 && <DayAgenda dayPlan={dayPlan} />;
   const width = hasListPane ? size.width - AGENDA_PANEL_WIDTH : size.width;
   const timeline = (
-    <EditableTimeline plan={plan} width={width} onCreate={onCreate} onShowDay={onShowDay} />
+    <Timeline plan={plan} width={width} onCreate={onCreate} onShowDay={onShowDay} />
   );
 
   if (!hasListPane) {
@@ -59,6 +61,21 @@ export function DayView({ period, plan: weekPlan, size, onCreate, onShowDay }: P
         </ScrollView>
       </Panel>
     </Row>
+  );
+}
+
+/** The empty state lies behind the grid, which still takes presses. */
+function Timeline(props: EditableTimelineProps) {
+  const isEmpty = listPlanItems(props.plan).every((item) => item.isAllDay);
+  return (
+    <Column isFlexible>
+      {isEmpty && (
+        <Column style={StyleSheet.absoluteFill}>
+          <EmptyState icon={ENTRY_KINDS.block.icon} message="Tap a time, or +, to plan a block." />
+        </Column>
+      )}
+      <EditableTimeline {...props} />
+    </Column>
   );
 }
 

@@ -4,7 +4,7 @@ import { useWrite } from '@/app/data/useWrite';
 import { createBlock, rescheduleBlock } from '@/core/planner/blocks';
 import { getOverlapReport, type Placement } from '@/core/planner/itemOverlaps';
 import { getGridDays, type Period } from '@/core/planner/periods';
-import { getPlan } from '@/core/planner/plan';
+import { getPeriodPlan } from '@/core/planner/periodPlan';
 import type { TimeRange } from '@/core/time/clock';
 import { getDayRange, toDay } from '@/core/time/days';
 import type { Formatter } from '@/core/time/formatter';
@@ -12,11 +12,12 @@ import { useLocale } from '@/stores/locale';
 
 /** The data names its own period, since the previous period stays on screen while the next loads. */
 export function usePeriodPlan(period: Period) {
-  const gridDays = getGridDays(period, useLocale().firstWeekday);
-  useCalendarRange(getDayRange(gridDays.firstDay, gridDays.lastDay));
+  const { firstWeekday } = useLocale();
+  const { firstDay, lastDay } = getGridDays(period, firstWeekday);
+  useCalendarRange(getDayRange(firstDay, lastDay));
   return useRead(
-    ['periodPlan', period, gridDays],
-    async (reader) => ({ period, plan: await getPlan(reader, gridDays) }),
+    ['periodPlan', period, firstWeekday],
+    (reader) => getPeriodPlan(reader, period, firstWeekday),
     { keepsPreviousData: true },
   );
 }

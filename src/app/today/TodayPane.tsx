@@ -55,9 +55,7 @@ export function TodayPane({ children }: { children?: ReactNode }) {
 function TodayTimeline({ plan }: { plan: Plan }) {
   const scrollRef = useRef<ScrollView>(null);
   const { gutterWidth } = useGridMetrics();
-  const initialScroll = useInitialScroll(plan, (y) =>
-    scrollRef.current?.scrollTo({ y, animated: false }),
-  );
+  const handleFirstLayout = useInitialScroll(plan, scrollRef);
   const tiles = listGridTiles(plan, TODAY_PANE_WIDTH - 2 * SPACING.medium - gutterWidth);
 
   return (
@@ -65,7 +63,7 @@ function TodayTimeline({ plan }: { plan: Plan }) {
       ref={scrollRef}
       tabIndex={0}
       showsVerticalScrollIndicator={false}
-      {...initialScroll}
+      onLayout={handleFirstLayout}
     >
       <TimeGrid plan={plan}>
         <TileLayer tiles={tiles} overlapsByItemId={plan.overlapsByItemId} />

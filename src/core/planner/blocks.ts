@@ -1,5 +1,6 @@
 import { sql, type NotNull } from 'kysely';
 
+import { indexById } from '@/core/collections/arrays';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { createEntryRow, getTimeRange, type Entry } from '@/core/entries/entry';
 import { getEntry, selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
@@ -27,14 +28,14 @@ export async function listBlocks(reader: Reader, ranges: readonly TimeRange[]): 
     .$narrowType<{ startAt: NotNull }>();
 
   // Short blocks are found by their start and the few long ones by their duration, so that neither
-  // lookup scans the past. `cross join` fixes the join order.
+  // lookup scans the past. `cross join` and `union all` keep SQLite to those indexes.
   const { rows } = await sql<Block>`
     select block.* from ${bounds} as bounds cross join ${blocks} as block
     where block.startAt > bounds.startAt - ${MAX_SHORT_BLOCK_MS} and ${isOverlapping}
-    union
+    union all
     select block.* from ${blocks} as block cross join ${bounds} as bounds
     where block.durationMs > ${MAX_SHORT_BLOCK_MS} and ${isOverlapping}`.execute(reader.db);
-  return rows;
+  return [...indexById(rows).values()];
 }
 
 function toColumns({ startAt, endAt }: TimeRange) {

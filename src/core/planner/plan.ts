@@ -9,7 +9,7 @@ import { countDaysBetween, getDayRange, listDays, toDay, type Day } from '@/core
 
 import { areRangesOverlapping, getCoveredDuration, listOverlappingPairs } from './overlaps';
 
-import { canMoveItem, listPlannerItems, type PlannerItem } from './plannerItems';
+import { listPlannerItems, type PlannerItem } from './plannerItems';
 
 /** The time that two busy items share. The item that starts later is second. */
 export type Overlap = TimeRange & { id: string; items: [PlannerItem, PlannerItem] };
@@ -102,25 +102,6 @@ export function selectDay(plan: Plan, day: Day): Plan {
 /** Each item of `plan` once, however many days it spans. */
 export function listPlanItems(plan: Plan): PlannerItem[] {
   return [...indexById(plan.days.flatMap(({ items }) => items)).values()];
-}
-
-export type PlanTotals = { plannedMs: number; overlapCount: number };
-
-/** An overlap that continues past midnight counts once. */
-export function getPlanTotals(days: readonly DayPlan[]): PlanTotals {
-  return {
-    plannedMs: days.reduce((total, { plannedMs }) => total + plannedMs, 0),
-    overlapCount: indexById(days.flatMap(({ overlaps }) => overlaps)).size,
-  };
-}
-
-/** The block to offer a move for: the later one of the next overlap, or else of a past one. */
-export function findBlockToMove(days: readonly DayPlan[], now: number): PlannerItem | undefined {
-  const overlaps = days
-    .flatMap((day) => day.overlaps)
-    .filter(({ items }) => items.some(canMoveItem));
-  const overlap = overlaps.find(({ endAt }) => endAt > now) ?? overlaps[0];
-  return overlap?.items.findLast(canMoveItem);
 }
 
 /** Items that last a whole day or longer. They are named above the time grid. */

@@ -20,7 +20,7 @@ import { useItemOpener } from '../useItemOpener';
 
 const MAX_ROW_COUNT = 2;
 
-type AgendaRow = { id: string; name: string; prefix?: string; onPress: () => void };
+type AgendaRow = { id: string; name: string; fullName?: string; onPress: () => void };
 
 /** A day's agenda in the width of a week column. Due items and the overflow open in a dialog. */
 export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
@@ -42,30 +42,27 @@ export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
     ...dayPlan.dueItems.map((item) => ({
       id: item.id,
       name: getDueItemName(item),
-      prefix: item.completedAt === null ? 'Due' : 'Done',
+      fullName: joinLabels(item.completedAt === null ? 'Due' : 'Done', getDueItemName(item)),
       onPress: openDialog,
     })),
   ];
-  const overflowRow = {
-    id: 'more',
-    name: `+${rows.length - MAX_ROW_COUNT + 1} more`,
-    onPress: openDialog,
-  };
+  const overflowText = `+${rows.length - MAX_ROW_COUNT + 1}`;
+  const overflowRow = { id: 'more', name: overflowText, fullName: `${overflowText} more`, onPress: openDialog };
   const shownRows: AgendaRow[] =
     rows.length > MAX_ROW_COUNT ? [...rows.slice(0, MAX_ROW_COUNT - 1), overflowRow] : rows;
 
   return (
     <>
-      {shownRows.map(({ id, name, prefix, onPress }) => (
+      {shownRows.map(({ id, name, fullName = name, onPress }) => (
         <Touchable
           key={id}
-          label={joinLabels(prefix, name)}
+          label={fullName}
           hitSlop={{ top: SPACING.medium, bottom: SPACING.medium }}
           onPress={onPress}
           style={[styles.row, hasListPane && styles.wideRow]}
         >
           <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-            {joinLabels(hasListPane && prefix, name)}
+            {hasListPane ? fullName : name}
           </Text>
         </Touchable>
       ))}

@@ -14,6 +14,7 @@ import { filterOverlaps } from '@/core/planner/itemOverlaps';
 import { listPlanItems, type Plan } from '@/core/planner/plan';
 import { applyDrop, toNewRange, type GridSpan } from '@/core/planner/timeGrid';
 import { MINUTES_PER_DAY } from '@/core/time/wallClock';
+import { useLocale } from '@/stores/locale';
 import { createThemedStyles } from '@/stores/theme';
 
 import { DragLabel } from './DragLabel';
@@ -33,6 +34,7 @@ type DragPreviewProps = {
 /** Where a dragged block will land. It moves on the UI thread; only its text is rendered anew. */
 export function DragPreview({ plan, drag, draggedSpan, scrollOffset }: DragPreviewProps) {
   const styles = useStyles();
+  const { formatTimeRange } = useLocale();
   const { firstDay, days } = plan;
   const [span, setSpan] = useState(drag.span);
 
@@ -59,6 +61,7 @@ export function DragPreview({ plan, drag, draggedSpan, scrollOffset }: DragPrevi
           dayIndex={dayIndex}
           dayCount={days.length}
           name={item ? getItemName(item) : 'New block'}
+          time={formatTimeRange(range)}
           hasOverlap={overlaps.length > 0}
           draggedSpan={draggedSpan}
         />
@@ -72,6 +75,7 @@ type PreviewSegmentProps = Pick<DragPreviewProps, 'draggedSpan'> & {
   dayIndex: number;
   dayCount: number;
   name: string;
+  time: string;
   hasOverlap: boolean;
 };
 
@@ -79,8 +83,7 @@ type PreviewSegmentProps = Pick<DragPreviewProps, 'draggedSpan'> & {
 function PreviewSegment({
   dayIndex,
   dayCount,
-  name,
-  hasOverlap,
+  name, time, hasOverlap,
   draggedSpan,
 }: PreviewSegmentProps) {
   const styles = useStyles();
@@ -110,17 +113,18 @@ function PreviewSegment({
         position,
       ]}
     >
-      <TileText variant="smallStrong">{name}</TileText>
+      <TileText variant="smallStrong" numberOfLines={1} style={styles.line}>{name}</TileText>
+      <TileText style={styles.line}>{time}</TileText>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  line: { flexShrink: 0 },
   segment: {
     paddingHorizontal: SPACING.small,
     paddingTop: 1,
-    backgroundColor: colors.surface,
     boxShadow: `0 4px 16px ${colors.scrim}`,
   },
 }));

@@ -43,9 +43,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
     drag !== null,
     contentHeight,
   );
-  const initialScroll = useInitialScroll(plan, (y) =>
-    scrollRef.current?.scrollTo({ y, animated: false }),
-  );
+  const handleFirstLayout = useInitialScroll(plan, scrollRef);
 
   const endDrag = () => setDrag(null);
 
@@ -94,7 +92,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
 
   function handleViewportLayout(event: LayoutChangeEvent) {
     viewportHeight.set(event.nativeEvent.layout.height);
-    initialScroll.onLayout(event);
+    handleFirstLayout(event);
   }
 
   return (
@@ -106,7 +104,6 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
       // A scroll bar would take width from the columns, which must line up with their header.
       showsVerticalScrollIndicator={false}
       onLayout={handleViewportLayout}
-      style={initialScroll.style}
     >
       <TimeGrid plan={plan}>
         <View ref={gridRef} style={StyleSheet.absoluteFill}>

@@ -81,6 +81,7 @@ export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCel
   const isToday = day === locale.today;
   const hasOverlap = overlaps.length > 0;
   const isCompact = lineCount === 0;
+  const loadWidth = toPercent(Math.min(plannedMs / FULL_LOAD_MS, 1));
   const dateColor = isInMonth ? 'text' : 'secondaryText';
 
   return (
@@ -115,13 +116,11 @@ export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCel
             {text}
           </TileText>
         ))}
-      <View
-        style={[
-          styles.load,
-          hasOverlap && styles.overlapLoad,
-          { width: toPercent(Math.min(plannedMs / FULL_LOAD_MS, 1)) },
-        ]}
-      />
+      {plannedMs > 0 && (
+        <View style={styles.loadTrack}>
+          <View style={[styles.load, hasOverlap && styles.overlapLoad, { width: loadWidth }]} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -135,6 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
   date: { paddingVertical: 2, overflow: 'hidden', borderRadius: RADIUS },
   leadingDate: { marginRight: 'auto', flexShrink: 0 },
   today: { paddingHorizontal: 8, backgroundColor: colors.primary },
-  load: { position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: colors.outline },
+  loadTrack: { position: 'absolute', left: 8, right: 8, bottom: 6, borderRadius: RADIUS, backgroundColor: colors.field },
+  load: { height: 4, minWidth: 4, borderRadius: RADIUS, backgroundColor: colors.outline },
   overlapLoad: { backgroundColor: colors.red.mark },
 }));

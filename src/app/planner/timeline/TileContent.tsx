@@ -12,8 +12,8 @@ const TOP_PADDING = 4;
 /** Below this width there is room for the title and an icon only. */
 const MIN_DETAIL_WIDTH = 100;
 
-/** Below this width the title is one clipped line, since wrapping would break up its words. */
-const MIN_WRAP_WIDTH = 40;
+/** Below this width each word is one clipped line, since wrapping would break words apart. */
+const MIN_WRAP_WIDTH = 72;
 
 type TileContentProps = {
   title: string;
@@ -45,7 +45,7 @@ export function TileContent({
   const detailLineCount = isRoomy
     ? Math.min(lineCount - overlapLineCount - 1, lineCount > 4 ? 2 : 1)
     : 0;
-  const titleLineCount = canWrap ? lineCount - overlapLineCount - detailLineCount : 1;
+  const titleLineCount = lineCount - overlapLineCount - detailLineCount;
   const hasOverlapText = isRoomy && overlapLineCount > 0;
 
   return (
@@ -58,7 +58,7 @@ export function TileContent({
         numberOfLines={titleLineCount}
         style={canWrap ? styles.title : styles.clippedTitle}
       >
-        {title}
+        {canWrap || titleLineCount === 1 ? title : title.replaceAll(' ', '\n')}
         {isRoomy && lineCount === 1 && <TileText color="secondaryText">{`  ${detail}`}</TileText>}
       </TileText>
       {detailLineCount > 0 && (

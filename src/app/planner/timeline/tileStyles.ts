@@ -24,10 +24,10 @@ export const useTileStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     borderRadius: RADIUS,
     // Opaque, so that hour lines do not run through the text.
-    backgroundColor: colors.backgroundStart,
+    backgroundColor: colors.surface,
   },
   tinted: { backgroundColor: colors.field },
-  outlined: { borderStyle: 'dashed' },
+  outlined: { borderStyle: 'dashed', backgroundColor: colors.backgroundStart },
   overlapping: {
     borderLeftWidth: 4,
     borderColor: colors.red.mark,

@@ -10,11 +10,16 @@ type Schedule = { time?: ParsedResult; date?: ParsedResult; remainder: string };
 const BARE_TIME_PATTERN =
   /(^|\s)(\d{1,2}(?:\.\d\d)?\s*(?:[-–]|to)\s*\d{1,2}(?:\.\d\d)?|\d{1,2}\.\d\d)(?=\s|$)/;
 
+const NUMERIC_DATE_PATTERN = /\d\/\d|\d([.-])\d{1,2}\1\d/;
+const DAY_THEN_MONTH_PATTERN = /(^|[\s-])\d{1,2}(st|nd|rd|th)? (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+
 export function hasDay(components: ParsedComponents): boolean {
   return components.isCertain('day') || components.isCertain('weekday');
 }
 
-function isDayBeforeMonth(languageTag: string): boolean {
+/** The locale decides for a numeric date. With a month name, `text` shows its own order. */
+function isDayBeforeMonth(text: string, languageTag: string): boolean {
+  if (!NUMERIC_DATE_PATTERN.test(text)) return DAY_THEN_MONTH_PATTERN.test(text);
   const sample = new Date(2000, 10, 22).toLocaleDateString(languageTag);
   return sample.indexOf('22') < sample.indexOf('11');
 }
@@ -27,7 +32,7 @@ function removePhrase(text: string, phrase: ParsedResult | undefined): string {
 
 /** Finds the day and time in `text`. Of several candidates the last wins, as titles come first. */
 export function extractSchedule(text: string, { now, languageTag }: ScheduleOptions): Schedule {
-  const parser = isDayBeforeMonth(languageTag) ? GB : casual;
+  const parser = isDayBeforeMonth(text, languageTag) ? GB : casual;
 
   function listPhrases(source: string): ParsedResult[] {
     const phrases = parser.parse(source, new Date(now), { forwardDate: true });
