@@ -1,6 +1,24 @@
-import { getButton, getCard, getTextbox, getVisibleText, openSection, pressButton, saveEntry, startEntry } from './support/actions';
+import {
+  getButton,
+  getCard,
+  getTextbox,
+  getVisibleText,
+  openSection,
+  pressButton,
+  saveEntry,
+  startEntry,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { flickTouch, getCenter, getDragLabel, getTile, getTimeline, HOUR_HEIGHT, selectView, startDrag } from './support/planner';
+import {
+  flickTouch,
+  getCenter,
+  getDragLabel,
+  getTile,
+  getTimeline,
+  HOUR_HEIGHT,
+  selectView,
+  startDrag,
+} from './support/planner';
 import { addBlock } from '../support/entries';
 import { addDueItem, addOverlappingBlocks } from '../support/planner';
 
@@ -18,7 +36,10 @@ async function getColumnWidth(page) {
   return (await page.getByTestId('timeGrid').boundingBox()).width / 7;
 }
 
-test('acceptance 2: two overlapping blocks both show the overlap marker in the Day view @both', async ({ page, openApp }) => {
+test('acceptance 2: two overlapping blocks both show the overlap marker in the Day view @both', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ seed: addOverlappingBlocks });
   await openSection(page, 'Planner');
   await selectView(page, 'Day');
@@ -30,7 +51,10 @@ test('acceptance 2: two overlapping blocks both show the overlap marker in the D
   }
 });
 
-test('an overlap is named in the editor, in the detail and on the card', async ({ page, openApp }) => {
+test('an overlap is named in the editor, in the detail and on the card', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ seed: addAfternoon });
   await startEntry(page, 'Time block');
   await getTextbox(page, 'Title').fill('Call');
@@ -52,7 +76,11 @@ test('the notice moves a block to the next free slot', async ({ page, openApp })
   await expect(page.getByText('2 h planned', { exact: true })).toBeVisible();
 });
 
-test('a drag shows the new time and its overlap, moves the block and can be undone @both', async ({ page, openApp, hasTouch }) => {
+test('a drag shows the new time and its overlap, moves the block and can be undone @both', async ({
+  page,
+  openApp,
+  hasTouch,
+}) => {
   await openApp({ path: DAY_PATH, seed: addAfternoon });
   const drag = await startDrag(page, await getCenter(getTile(page, 'Walk')), { hasTouch });
   await drag.moveBy(0, 1.3 * HOUR_HEIGHT);
@@ -84,7 +112,11 @@ test('a tap on empty time makes a block', async ({ page, openApp }) => {
   await expect(getTile(page, 'Plan for Friday')).toHaveAccessibleName(/16:30 – 17:30/);
 });
 
-test('a drag over empty time makes a block of that length @both', async ({ page, openApp, hasTouch }) => {
+test('a drag over empty time makes a block of that length @both', async ({
+  page,
+  openApp,
+  hasTouch,
+}) => {
   await openApp({ path: WEEK_PATH, seed: addAfternoon });
   const { x, y } = await getCenter(getTile(page, 'Walk'));
   const drag = await startDrag(page, { x: x + (await getColumnWidth(page)), y }, { hasTouch });
@@ -109,7 +141,10 @@ test('a drag to the edge scrolls, and Escape cancels it @desktop', async ({ page
   await expect(getTile(page, 'Proposal')).toHaveAccessibleName('Proposal, 15:00 – 16:00');
 });
 
-test('a touch that moves at once scrolls or swipes, and never moves a block', async ({ page, openApp }) => {
+test('a touch that moves at once scrolls or swipes, and never moves a block', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: DAY_PATH, seed: addAfternoon });
   await flickTouch(page, await getCenter(getTile(page, 'Walk')), { y: 2 * HOUR_HEIGHT });
   await expect(getTimeline(page).getByText('11:00', { exact: true })).toBeInViewport();
@@ -133,7 +168,11 @@ test('a keyboard moves, resizes and opens a block @desktop', async ({ page, open
   await expect(getTitle(page)).toHaveText('Walk');
 });
 
-test('quick add shows what it understood and the overlap before saving @both', async ({ page, openApp, hasTouch }) => {
+test('quick add shows what it understood and the overlap before saving @both', async ({
+  page,
+  openApp,
+  hasTouch,
+}) => {
   await openApp({ path: DAY_PATH, seed: addAfternoon });
   if (hasTouch) await pressButton(page, 'Add');
   await getTextbox(page, 'Quick add').fill('Lunch today 13:30 for 45 min');
@@ -145,17 +184,25 @@ test('quick add shows what it understood and the overlap before saving @both', a
   await expect(getTile(page, 'Lunch')).toHaveAccessibleName('Lunch, 14:00 – 14:45');
 });
 
-test('the month shows load and overlaps, leads to the day, and Back returns', async ({ page, openApp }) => {
+test('the month shows load and overlaps, leads to the day, and Back returns', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: '/planner/month/2026-12-20', seed: addOverlappingBlocks });
   await pressButton(page, 'Next month');
-  await page.getByRole('button', { name: / 7 January 2027, 1 h 30 min planned, 1 overlap/ }).click();
+  await page
+    .getByRole('button', { name: / 7 January 2027, 1 h 30 min planned, 1 overlap/ })
+    .click();
   await expect(page).toHaveURL(DAY_PATH);
 
   await page.goBack();
   await expect(getTitle(page)).toHaveText('January 2027');
 });
 
-test('the Today pane shows blocks, and an overdue item can be ticked there @desktop', async ({ page, openApp }) => {
+test('the Today pane shows blocks, and an overdue item can be ticked there @desktop', async ({
+  page,
+  openApp,
+}) => {
   await openApp({
     async seed(services) {
       await addAfternoon(services);
@@ -169,7 +216,11 @@ test('the Today pane shows blocks, and an overdue item can be ticked there @desk
   await expect(pane.getByRole('checkbox', { name: 'Return the drill' })).toBeChecked();
 });
 
-test('a copied link opens its block until the block is deleted', async ({ page, context, openApp }) => {
+test('a copied link opens its block until the block is deleted', async ({
+  page,
+  context,
+  openApp,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openApp({ path: DAY_PATH, seed: addAfternoon });
   await getTile(page, 'Walk').tap();
@@ -196,10 +247,14 @@ for (const [timezoneId, saturday] of [
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('a block dragged onto the day the clocks change keeps its time and length @desktop', async ({ page, openApp }) => {
+    test('a block dragged onto the day the clocks change keeps its time and length @desktop', async ({
+      page,
+      openApp,
+    }) => {
       await openApp({
         path: `/planner/week/${saturday}`,
-        seed: (services) => addBlock(services, { title: 'Swim', day: saturday, start: '09:00', end: '10:00' }),
+        seed: (services) =>
+          addBlock(services, { title: 'Swim', day: saturday, start: '09:00', end: '10:00' }),
       });
       const drag = await startDrag(page, await getCenter(getTile(page, 'Swim')));
       await drag.moveBy(await getColumnWidth(page), 0);

@@ -18,12 +18,15 @@ beforeEach(async () => {
   useLocalePreferences.setState({ firstWeekday: null });
 });
 
-const addWalk = (values = {}) => addBlock(services, { title: 'Walk', start: '13:00', end: '14:00', ...values });
+const addWalk = (values = {}) =>
+  addBlock(services, { title: 'Walk', start: '13:00', end: '14:00', ...values });
 
 test('a long press and drag moves a block', async () => {
   await addWalk();
   renderApp(services, { path: 'planner/day/2027-01-07' });
-  fireEvent(await screen.findByTestId('timeGrid'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(await screen.findByTestId('timeGrid'), 'layout', {
+    nativeEvent: { layout: { width: 300 } },
+  });
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId('plannerTouchDrag'), [
@@ -62,7 +65,9 @@ test('an overdue item can be ticked under today', async () => {
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Return the drill' }));
 
-  expect(await screen.findByRole('checkbox', { name: 'Return the drill', checked: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('checkbox', { name: 'Return the drill', checked: true }),
+  ).toBeOnTheScreen();
 });
 
 test('the week begins on the chosen weekday', async () => {

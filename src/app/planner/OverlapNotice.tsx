@@ -23,7 +23,12 @@ type OverlapReportNoticeProps = Omit<OverlapNoticeProps, 'entryId'> & {
   subjectName?: string;
 };
 
-export function OverlapReportNotice({ report, range, subjectName, onMove }: OverlapReportNoticeProps) {
+export function OverlapReportNotice({
+  report,
+  range,
+  subjectName,
+  onMove,
+}: OverlapReportNoticeProps) {
   const { formatTime, formatInstant } = useLocale();
   const { overlaps, freeRange } = report;
   const formatStart = ({ startAt }: TimeRange) =>

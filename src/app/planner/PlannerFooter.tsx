@@ -4,8 +4,8 @@ import { countAgendaItems, type DayPlan } from '@/core/planner/plan';
 import type { Day } from '@/core/time/days';
 
 import { getItemName } from './itemLabels';
-import { describeDayPlan } from './planLabels';
 import { OverlapReportNotice } from './OverlapNotice';
+import { describeDayPlan } from './planLabels';
 import { useRescheduleBlock } from './queries';
 
 type PlannerFooterProps = PeriodPlan & { onSelectDay: (day: Day) => void };
@@ -28,7 +28,9 @@ export function PlannerFooter({ period, plan, suggestion, onSelectDay }: Planner
           report={suggestion}
           range={suggestion.item}
           subjectName={getItemName(suggestion.item)}
-          onMove={(range) => reschedule.mutate({ entryId: suggestion.item.id, getRange: () => range })}
+          onMove={(range) =>
+            reschedule.mutate({ entryId: suggestion.item.id, getRange: () => range })
+          }
         />
       )}
       {period.view === 'day' && (

@@ -5,8 +5,8 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Column, Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { SPACING } from '@/constants/layout';
-import type { Period } from '@/core/planner/periods';
 import type { PlanTotals } from '@/core/planner/periodPlan';
+import type { Period } from '@/core/planner/periods';
 import { formatCount } from '@/core/text/formatCount';
 import { useLocale } from '@/stores/locale';
 
@@ -14,7 +14,11 @@ import { PeriodStepper } from './PeriodStepper';
 import { formatPeriod, formatPlannedTime } from './planLabels';
 import type { PeriodNavigation } from './usePeriodNavigation';
 
-type PlannerHeaderProps = { period: Period; totals: PlanTotals | undefined; navigation: PeriodNavigation };
+type PlannerHeaderProps = {
+  period: Period;
+  totals: PlanTotals | undefined;
+  navigation: PeriodNavigation;
+};
 
 export function PlannerHeader({ period, totals, navigation }: PlannerHeaderProps) {
   const locale = useLocale();

@@ -33,9 +33,7 @@ export function DayView({ period, plan: weekPlan, size, onCreate, onShowDay }: P
   const [dayPlan] = plan.days;
   const agenda = dayPlan && countAgendaItems(dayPlan) > 0 && <DayAgenda dayPlan={dayPlan} />;
   const width = hasListPane ? size.width - AGENDA_PANEL_WIDTH : size.width;
-  const timeline = (
-    <Timeline plan={plan} width={width} onCreate={onCreate} onShowDay={onShowDay} />
-  );
+  const timeline = <Timeline plan={plan} width={width} onCreate={onCreate} onShowDay={onShowDay} />;
 
   if (!hasListPane) {
     return (

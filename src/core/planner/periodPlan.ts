@@ -29,16 +29,28 @@ function findBlockToMove(days: readonly DayPlan[], now: number): PlannerItem | u
 export type MoveSuggestion = OverlapReport & { item: PlannerItem };
 
 /** How to resolve one of the overlaps on `days`, or `null` if no block can be moved for that. */
-export async function getMoveSuggestion(reader: Reader, days: readonly DayPlan[]): Promise<MoveSuggestion | null> {
+export async function getMoveSuggestion(
+  reader: Reader,
+  days: readonly DayPlan[],
+): Promise<MoveSuggestion | null> {
   const item = findBlockToMove(days, reader.now);
   if (!item) return null;
   return { item, ...(await getOverlapReport(reader, { entryId: item.id, range: item })) };
 }
 
 /** `plan` covers whole weeks, while `totals` and `suggestion` are for `period` alone. */
-export type PeriodPlan = { period: Period; plan: Plan; totals: PlanTotals; suggestion: MoveSuggestion | null };
+export type PeriodPlan = {
+  period: Period;
+  plan: Plan;
+  totals: PlanTotals;
+  suggestion: MoveSuggestion | null;
+};
 
-export async function getPeriodPlan(reader: Reader, period: Period, firstWeekday: Weekday): Promise<PeriodPlan> {
+export async function getPeriodPlan(
+  reader: Reader,
+  period: Period,
+  firstWeekday: Weekday,
+): Promise<PeriodPlan> {
   const plan = await getPlan(reader, getGridDays(period, firstWeekday));
   const days = plan.days.filter(({ day }) => isInPeriod(period, day));
   const suggestion = period.view === 'month' ? null : await getMoveSuggestion(reader, days);

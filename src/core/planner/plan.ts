@@ -8,7 +8,6 @@ import { HOUR_MS, type TimeRange } from '@/core/time/clock';
 import { countDaysBetween, getDayRange, listDays, toDay, type Day } from '@/core/time/days';
 
 import { areRangesOverlapping, getCoveredDuration, listOverlappingPairs } from './overlaps';
-
 import { listPlannerItems, type PlannerItem } from './plannerItems';
 
 /** The time that two busy items share. The item that starts later is second. */

@@ -163,10 +163,12 @@ describe('next free slot', () => {
     await addOverlappingBlocks(services);
     const { days } = await readPlan(services);
 
-    expect(await services.database.read((reader) => getMoveSuggestion(reader, days))).toMatchObject({
-      item: { block: { title: 'Dentist' } },
-      freeRange: createRange('10:00', '11:00'),
-    });
+    expect(await services.database.read((reader) => getMoveSuggestion(reader, days))).toMatchObject(
+      {
+        item: { block: { title: 'Dentist' } },
+        freeRange: createRange('10:00', '11:00'),
+      },
+    );
   });
 
   test('a gap that is too short is skipped', async () => {

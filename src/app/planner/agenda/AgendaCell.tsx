@@ -47,7 +47,12 @@ export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
     })),
   ];
   const overflowText = `+${rows.length - MAX_ROW_COUNT + 1}`;
-  const overflowRow = { id: 'more', name: overflowText, fullName: `${overflowText} more`, onPress: openDialog };
+  const overflowRow = {
+    id: 'more',
+    name: overflowText,
+    fullName: `${overflowText} more`,
+    onPress: openDialog,
+  };
   const shownRows: AgendaRow[] =
     rows.length > MAX_ROW_COUNT ? [...rows.slice(0, MAX_ROW_COUNT - 1), overflowRow] : rows;
 

@@ -83,7 +83,9 @@ type PreviewSegmentProps = Pick<DragPreviewProps, 'draggedSpan'> & {
 function PreviewSegment({
   dayIndex,
   dayCount,
-  name, time, hasOverlap,
+  name,
+  time,
+  hasOverlap,
   draggedSpan,
 }: PreviewSegmentProps) {
   const styles = useStyles();
@@ -113,7 +115,9 @@ function PreviewSegment({
         position,
       ]}
     >
-      <TileText variant="smallStrong" numberOfLines={1} style={styles.line}>{name}</TileText>
+      <TileText variant="smallStrong" numberOfLines={1} style={styles.line}>
+        {name}
+      </TileText>
       <TileText style={styles.line}>{time}</TileText>
     </Animated.View>
   );

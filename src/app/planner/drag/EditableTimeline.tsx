@@ -24,7 +24,7 @@ import { TimeGrid } from '../timeline/TimeGrid';
 import { useInitialScroll } from '../timeline/useInitialScroll';
 import type { PeriodViewProps } from '../viewProps';
 
-type EditableTimelineProps = Pick<PeriodViewProps, 'onCreate' | 'onShowDay'> & {
+export type EditableTimelineProps = Pick<PeriodViewProps, 'onCreate' | 'onShowDay'> & {
   plan: Plan;
   width: number;
 };
@@ -39,7 +39,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
   const tiles = listGridTiles(plan, width - gutterWidth);
 
   const contentHeight = MINUTES_PER_DAY * minuteHeight + 2 * GRID_PADDING;
-  const { scrollRef, scrollOffset, viewportHeight, pointerY } = useEdgeScroll(
+  const { scrollRef, onScroll, scrollOffset, viewportHeight, pointerY } = useEdgeScroll(
     drag !== null,
     contentHeight,
   );
@@ -104,6 +104,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
       // A scroll bar would take width from the columns, which must line up with their header.
       showsVerticalScrollIndicator={false}
       onLayout={handleViewportLayout}
+      onScroll={onScroll}
     >
       <TimeGrid plan={plan}>
         <View ref={gridRef} style={StyleSheet.absoluteFill}>

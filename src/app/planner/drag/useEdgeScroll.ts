@@ -4,8 +4,8 @@ import {
   clamp,
   scrollTo,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 
@@ -15,7 +15,10 @@ const MAX_PIXELS_PER_MS = 0.7;
 /** Scrolls while `isActive` and `pointerY`, measured from the viewport's top, is near an edge. */
 export function useEdgeScroll(isActive: boolean, contentHeight: number) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
   const viewportHeight = useSharedValue(0);
   const pointerY = useSharedValue<number | null>(null);
 
@@ -39,5 +42,5 @@ export function useEdgeScroll(isActive: boolean, contentHeight: number) {
 
   useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
 
-  return { scrollRef, scrollOffset, viewportHeight, pointerY };
+  return { scrollRef, onScroll, scrollOffset, viewportHeight, pointerY };
 }

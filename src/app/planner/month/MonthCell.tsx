@@ -134,7 +134,14 @@ const useStyles = createThemedStyles((colors) => ({
   date: { paddingVertical: 2, overflow: 'hidden', borderRadius: RADIUS },
   leadingDate: { marginRight: 'auto', flexShrink: 0 },
   today: { paddingHorizontal: 8, backgroundColor: colors.primary },
-  loadTrack: { position: 'absolute', left: 8, right: 8, bottom: 6, borderRadius: RADIUS, backgroundColor: colors.field },
+  loadTrack: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    bottom: 6,
+    borderRadius: RADIUS,
+    backgroundColor: colors.field,
+  },
   load: { height: 4, minWidth: 4, borderRadius: RADIUS, backgroundColor: colors.outline },
   overlapLoad: { backgroundColor: colors.red.mark },
 }));

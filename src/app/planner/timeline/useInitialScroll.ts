@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
+import { Platform, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { listPlanItems, type Plan } from '@/core/planner/plan';
 import { getInitialScrollMinute } from '@/core/planner/scrollPosition';
@@ -7,31 +7,37 @@ import { toInstant } from '@/core/time/days';
 import { getMinuteOfDay } from '@/core/time/wallClock';
 import { useCurrentMinute, useLocale } from '@/stores/locale';
 
-import { GRID_PADDING, useGridMetrics } from './gridMetrics';
+import { useGridMetrics } from './gridMetrics';
 
-/**
- * Scrolls a timeline to what matters at its first layout. Returns props for the scroll view, which
- * stays transparent until then so that it never shows midnight for a frame.
- */
-export function useInitialScroll(plan: Plan, scrollToOffset: (offset: number) => void) {
+/** Scrolls a new timeline to what matters. Returns the `onLayout` handler of its scroll view. */
+export function useInitialScroll(plan: Plan, scrollRef: RefObject<ScrollView | null>) {
   const { minuteHeight } = useGridMetrics();
   const { today } = useLocale();
   const now = useCurrentMinute();
-  const [isPositioned, setIsPositioned] = useState(false);
+  const hasScrolledRef = useRef(false);
 
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (isPositioned || layout.height === 0) return;
+  function scrollOnce(viewportHeight: number) {
+    if (hasScrolledRef.current || viewportHeight === 0) return;
+    hasScrolledRef.current = true;
     const planStartAt = toInstant(plan.firstDay);
     const minute = getInitialScrollMinute({
       startMinutes: listPlanItems(plan)
         .filter((item) => !item.isAllDay)
         .map((item) => getMinuteOfDay(Math.max(item.startAt, planStartAt))),
       currentMinute: plan.days.some(({ day }) => day === today) ? getMinuteOfDay(now) : null,
-      visibleMinutes: layout.height / minuteHeight,
+      visibleMinutes: viewportHeight / minuteHeight,
     });
-    scrollToOffset(minute > 0 ? GRID_PADDING + minute * minuteHeight : 0);
-    setIsPositioned(true);
+    scrollRef.current?.scrollTo({ y: minute * minuteHeight, animated: false });
   }
 
-  return { onLayout, style: { opacity: isPositioned ? 1 : 0 } };
+  // A browser calls `onLayout` only after painting, which would show midnight for a frame.
+  const scrollBeforePaint = useEffectEvent(() => {
+    const node: unknown = scrollRef.current?.getScrollableNode();
+    if (node instanceof HTMLElement) scrollOnce(node.clientHeight);
+  });
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') scrollBeforePaint();
+  }, []);
+
+  return (event: LayoutChangeEvent) => scrollOnce(event.nativeEvent.layout.height);
 }

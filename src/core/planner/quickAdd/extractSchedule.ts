@@ -11,7 +11,12 @@ const BARE_TIME_PATTERN =
   /(^|\s)(\d{1,2}(?:\.\d\d)?\s*(?:[-–]|to)\s*\d{1,2}(?:\.\d\d)?|\d{1,2}\.\d\d)(?=\s|$)/;
 
 const NUMERIC_DATE_PATTERN = /\d\/\d|\d([.-])\d{1,2}\1\d/;
-const DAY_THEN_MONTH_PATTERN = /(^|[\s-])\d{1,2}(st|nd|rd|th)? (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+const DAY_THEN_MONTH_PATTERN =
+  /(^|[\s-])\d{1,2}(st|nd|rd|th)? (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/i;
+const DATE_BEFORE_HOURS_PATTERN = new RegExp(
+  String.raw`${DAY_THEN_MONTH_PATTERN.source}(?= \d\d? ?[-–] ?\d\d?$)`,
+  'i',
+);
 
 export function hasDay(components: ParsedComponents): boolean {
   return components.isCertain('day') || components.isCertain('weekday');
@@ -31,7 +36,12 @@ function removePhrase(text: string, phrase: ParsedResult | undefined): string {
 }
 
 /** Finds the day and time in `text`. Of several candidates the last wins, as titles come first. */
-export function extractSchedule(text: string, { now, languageTag }: ScheduleOptions): Schedule {
+export function extractSchedule(
+  typedText: string,
+  { now, languageTag }: ScheduleOptions,
+): Schedule {
+  // Without "at", chrono would read "15 jan 9-10" as 9 to 10 January.
+  const text = typedText.trim().replace(DATE_BEFORE_HOURS_PATTERN, '$& at');
   const parser = isDayBeforeMonth(text, languageTag) ? GB : casual;
 
   function listPhrases(source: string): ParsedResult[] {
