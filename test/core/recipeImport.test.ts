@@ -29,6 +29,8 @@ describe('readRecipe', () => {
       'with several types',
       buildJsonLdPage([{ ...DAL_RECIPE_DATA, '@type': ['Article', 'Recipe'] }]),
     ],
+    ['with a padded type', buildJsonLdPage({ ...DAL_RECIPE_DATA, '@type': ' recipe ' })],
+    ['with a control character', buildJsonLdPage({ ...DAL_RECIPE_DATA, name: 'Weeknight dal\0' })],
     ['after a teaser', buildJsonLdPage([{ '@type': 'Recipe', name: 'Naan' }, DAL_RECIPE_DATA])],
     ['after a broken block', `<script type="application/ld+json">{]]:</script>${DAL_PAGE}`],
     [

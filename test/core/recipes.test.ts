@@ -235,6 +235,7 @@ describe('shopping items', () => {
   test.each([
     [['600 g flour', '1 lb flour'], 'Flour: 1.05 kg'],
     [['2 tbsp olive oil', '3 tsp olive oil'], 'Olive oil: 3 tbsp'],
+    [['1 cup milk', '5 tbsp milk'], 'Milk: 1½ cups'],
     [['2 onions, diced', '½ large onion'], 'Onions: 3'],
     [['2 garlic cloves', '1 clove garlic'], 'Garlic: 3 cloves'],
     [

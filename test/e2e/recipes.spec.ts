@@ -1,3 +1,5 @@
+import { createRecipeDish } from '@/core/meals/dishSources';
+
 import {
   getButton,
   getCard,
@@ -7,6 +9,7 @@ import {
   pressButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { addMeal, addRecipe, buildDish, buildNutrition } from '../support/meals';
 import { addDalRecipe, addRecipeFoods, buildJsonLdPage, DAL_RECIPE_DATA } from '../support/recipes';
 
 const DAL_URL = 'https://recipes.example/dal';
@@ -122,6 +125,27 @@ test('discarding changes asks first and restores the saved recipe', async ({ pag
   await pressButton(page, 'Edit');
 
   await expect(getTextbox(page, 'Title')).toHaveValue('Weeknight dal');
+});
+
+test('saving an edited recipe asks before it changes a past meal', async ({ page, openApp }) => {
+  async function addPastMeal(services) {
+    const recipe = await addRecipe(services, {
+      title: 'Soup',
+      servings: 2,
+      publishedNutrition: buildNutrition(300),
+    });
+    await addMeal(services, [buildDish(createRecipeDish(recipe))], { day: '2026-12-01' });
+    return recipe.id;
+  }
+  await openApp({
+    path: (recipeId) => `/recipe/${recipeId}/edit?tab=nutrition`,
+    seed: addPastMeal,
+  });
+  await getTextbox(page, 'Calories').fill('350');
+  await pressButton(page, 'Save');
+  await pressButton(page.getByRole('dialog', { name: 'Update past meals too?' }), 'Keep as logged');
+
+  await expect(getCard(page, 'Soup')).toContainText('350 kcal');
 });
 
 test('the list is searched by ingredient', async ({ page, openApp }) => {

@@ -8,6 +8,7 @@ import {
   getUnitLabel,
   getUnitMilliliters,
   isCountUnit,
+  isMetricUnit,
   SIZE_WORDS,
   UNITS,
 } from './amounts/units';
@@ -122,12 +123,19 @@ function chooseUnit(group: readonly Quantity[], total: number): string | null {
 }
 
 function formatTotal({ quantity, unit, pieceSize }: Quantity, decimalSeparator: string): string {
-  // Pieces are bought whole. `toFixed` keeps a floating-point error from adding one.
-  const total = isCountUnit(unit) ? Math.ceil(Number(quantity.toFixed(6))) : quantity;
+  const total = roundUpQuantity(quantity, unit);
   const parts = [
     formatQuantity(total, unit, decimalSeparator),
     pieceSize && `× ${formatTotal(pieceSize, decimalSeparator)}`,
     unit && getUnitLabel(unit, total),
   ];
   return parts.filter(Boolean).join(' ');
+}
+
+/** Rounds pieces up to whole ones, and spoons, cups, ounces and pounds up to quarters. */
+function roundUpQuantity(quantity: number, unit: string | null): number {
+  if (isMetricUnit(unit)) return quantity;
+  const step = isCountUnit(unit) ? 1 : 0.25;
+  // `toFixed` keeps a floating-point error from adding a step.
+  return Math.ceil(Number((quantity / step).toFixed(6))) * step;
 }

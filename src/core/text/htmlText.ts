@@ -8,7 +8,7 @@ export function extractTextLines(html: string): string[] {
   // Many sites escape their markup twice: "&amp;amp;" and "&lt;p&gt;".
   return stripMarkup(stripMarkup(html))
     .split(/[\r\n]/)
-    .map((line) => line.replace(/[\s\u200b]+/g, ' ').trim())
+    .map((line) => line.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim())
     .filter(Boolean);
 }
 

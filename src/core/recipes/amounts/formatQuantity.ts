@@ -1,5 +1,7 @@
 import { formatNumberInput } from '@/core/text/parseNumber';
 
+import { isMetricUnit } from './units';
+
 const FRACTIONS: [value: number, glyph: string][] = [
   [1 / 8, '⅛'],
   [1 / 4, '¼'],
@@ -12,7 +14,6 @@ const FRACTIONS: [value: number, glyph: string][] = [
   [7 / 8, '⅞'],
 ];
 const FRACTION_TOLERANCE = 0.02;
-const METRIC_UNIT_PATTERN = /gram|liter/;
 
 /** Decimals for a metric `unit`, and otherwise the fractions that cooks measure with. */
 export function formatQuantity(
@@ -26,6 +27,6 @@ export function formatQuantity(
   const fraction = FRACTIONS.find(
     ([value]) => Math.abs(quantity - whole - value) < FRACTION_TOLERANCE,
   );
-  if (fraction && !METRIC_UNIT_PATTERN.test(unit ?? '')) return `${whole || ''}${fraction[1]}`;
+  if (fraction && !isMetricUnit(unit)) return `${whole || ''}${fraction[1]}`;
   return formatNumberInput(Number(quantity.toPrecision(quantity < 1 ? 2 : 3)), decimalSeparator);
 }

@@ -71,6 +71,10 @@ export function isCountUnit(unit: string | null): boolean {
   return getUnitGrams(unit) === null && getUnitMilliliters(unit) === null;
 }
 
+export function isMetricUnit(unit: string | null): boolean {
+  return /(?:gram|liter)$/.test(unit ?? '');
+}
+
 export function isContainerUnit(unit: string | null): boolean {
   return unit !== null && CONTAINER_UNITS.includes(unit);
 }

@@ -38,7 +38,7 @@ export function readRecipe(html: string): PageRecipe | null {
 }
 
 function isRecipeType(type: unknown): boolean {
-  return typeof type === 'string' && /(?:^|[/:])recipe\/?$/i.test(type);
+  return typeof type === 'string' && /(?:^|[/:])recipe\/?$/i.test(type.trim());
 }
 
 function toPageRecipe(recipe: DataNode, nodes: readonly DataNode[]): PageRecipe {
