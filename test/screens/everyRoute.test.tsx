@@ -1,13 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES, SECTIONS } from '@/app/navigation/routes';
+import { updateLockSettings } from '@/core/lock/lockSettings';
 import { unlockViewer } from '@/stores/viewer';
 
 import { seedSampleJournal } from '../../dev/samples/sampleJournal';
 import { TEST_DAY } from '../fakes/fakeClock';
 import { createTestServices } from '../fakes/testServices';
 import { addSensitiveEntries, MARKER } from '../support/sensitiveEntries';
-import { renderApp } from './support/renderApp';
+import { PHONE_WINDOW, renderApp } from './support/renderApp';
 
 const PATH_PATTERNS = Object.values({ ...SECTIONS, ...ROUTES }).map((route) => route.path);
 
@@ -36,14 +37,25 @@ function expandPath(pattern) {
   return parameterValues[name].flatMap((value) => expandPath(pattern.replace(placeholder, value)));
 }
 
+function listHostElements() {
+  return screen.UNSAFE_root.findAll((element) => typeof element.type === 'string');
+}
+
 /** Returns every text and string prop of the screen at `path`, covered screens included. */
 async function renderToText(path) {
   renderApp(services, { path });
   await screen.findAllByRole('button');
   await waitFor(() => expect(screen.UNSAFE_queryAllByProps({ 'aria-busy': true })).toHaveLength(0));
+  // Grids and charts draw nothing until they are measured.
+  for (const element of listHostElements().filter(({ props }) => props.onLayout)) {
+    fireEvent(element, 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, ...PHONE_WINDOW } },
+      persist: jest.fn(),
+    });
+  }
   await act(() => jest.advanceTimersByTimeAsync(100));
-  const elements = screen.UNSAFE_root.findAll((element) => typeof element.type === 'string');
-  const values = elements.flatMap((element) => [
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  const values = listHostElements().flatMap((element) => [
     ...Object.values(element.props),
     ...element.children,
   ]);
@@ -61,6 +73,7 @@ test.each(PATH_PATTERNS)('/%s renders without any hidden or blurred text', async
 });
 
 test('the same check finds the marker once hidden entries are shown', async () => {
+  await services.database.write((writer) => updateLockSettings(writer, { showsHidden: 1 }));
   unlockViewer({ canSeeHidden: true });
 
   expect(await renderToText(`planner/day/${TEST_DAY}`)).toContain(MARKER);
