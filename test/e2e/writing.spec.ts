@@ -14,7 +14,7 @@ async function readBody(page) {
   return (await body.locator('.cm-line').allTextContents()).join('\n');
 }
 
-test('text is styled as it is typed, and stored exactly @both', async ({ page, openApp }) => {
+test('text is styled as it is typed, and stored exactly', async ({ page, openApp }) => {
   const text = '## Plan  \n\n  **Bold** _and_ <b>raw</b> \\#1 😀 \n';
   await openApp({ path: NEW_NOTE_PATH });
   await getTextbox(page, 'Body').pressSequentially(text);
@@ -81,7 +81,7 @@ test('Tab completes a tag, and Enter keeps a new one @desktop', async ({ page, o
   expect(await readBody(page)).toBe('#running #run\n');
 });
 
-test('a chip filters the feed to its tag and children @both', async ({ page, openApp }) => {
+test('a chip filters the feed to its tag and children', async ({ page, openApp }) => {
   async function seed(services) {
     await addEntry(services, { title: 'Review', body: '#Work/career' });
     await addEntry(services, { title: 'Shed', body: '#workshop' });
@@ -95,6 +95,16 @@ test('a chip filters the feed to its tag and children @both', async ({ page, ope
 
   await expect(page.getByRole('article')).toHaveCount(2);
   await expect(getCard(page, 'Review')).toBeVisible();
+});
+
+test('removing a typed tag changes the text in the editor', async ({ page, openApp }) => {
+  await openApp({ path: NEW_NOTE_PATH });
+  await getTextbox(page, 'Body').fill('Colour #fade');
+  await pressButton(page, 'Tags: #fade');
+  await pressButton(page, 'Remove #fade');
+  await pressButton(page, 'Done');
+
+  expect(await readBody(page)).toBe('Colour \\#fade');
 });
 
 test('a ticked task is stored', async ({ page, openApp }) => {

@@ -9,7 +9,7 @@ import { createThemedStyles } from '@/stores/theme';
 
 import { Spans, type SpanActions } from './Spans';
 
-const CHARACTER_WIDTH = 10;
+const CHARACTER_WIDTH = 9;
 const MAX_COLUMN_LENGTH = 20;
 
 export function MarkdownTable({ table, actions }: { table: TableBlock; actions: SpanActions }) {
