@@ -138,6 +138,17 @@ test('an unsaved meal survives a reload', async ({ page, openApp }) => {
   await expect(getGroup(page, 'Pizza out')).toContainText('400 kcal');
 });
 
+test('removing a dish can be undone', async ({ page, openApp }) => {
+  await openApp();
+  await startEntry(page, 'Meal');
+  await addQuickMeal(page, { Name: 'Pizza out, 800 kcal' });
+  await pressButton(page, 'Remove Pizza out');
+  await expect(getGroup(page, 'Pizza out')).toBeHidden();
+  await pressButton(page, 'Undo');
+
+  await expect(getGroup(page, 'Pizza out')).toContainText('800 kcal');
+});
+
 test('an incomplete past day leads to its food, and is updated on request', async ({
   page,
   openApp,

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/layout';
 import { getProgressRatio, type TargetProgress } from '@/core/meals/bands';
 import { OWNER_PERSON_ID } from '@/core/persons/persons';
+import { joinLabels } from '@/core/text/joinLabels';
 import type { Day } from '@/core/time/days';
 import { useColors } from '@/stores/theme';
 
@@ -15,16 +16,23 @@ import { getBandFill } from './bandColors';
 import { useMealPlan } from './queries';
 import { useProgressLabels } from './useProgressLabels';
 
-type DayTotalLinkProps = { day: Day; personId?: string };
+type DayTotalLinkProps = { day: Day; personId?: string; caption?: string };
 
 /** A person's calories on `day`, as a link to Meals. Renders nothing on a day without meals. */
-export function DayTotalLink({ day, personId = OWNER_PERSON_ID }: DayTotalLinkProps) {
+export function DayTotalLink({ day, personId = OWNER_PERSON_ID, caption }: DayTotalLinkProps) {
   const plan = useMealPlan([day]).data?.find(({ person }) => person.id === personId);
   const totals = plan?.days[0]?.totals;
-  return totals ? <KcalLink progress={totals.kcal} day={day} personId={personId} /> : null;
+  return totals ? (
+    <KcalLink progress={totals.kcal} day={day} personId={personId} caption={caption} />
+  ) : null;
 }
 
-function KcalLink({ progress, day, personId }: DayTotalLinkProps & { progress: TargetProgress }) {
+function KcalLink({
+  progress,
+  day,
+  personId,
+  caption,
+}: DayTotalLinkProps & { progress: TargetProgress }) {
   const colors = useColors();
   const openSection = useOpenSection();
   const { total, target, status } = useProgressLabels(progress, day);
@@ -42,7 +50,7 @@ function KcalLink({ progress, day, personId }: DayTotalLinkProps & { progress: T
           {text}
         </Text>
         <Text variant="small" color={tone}>
-          {status}
+          {joinLabels(caption, status)}
         </Text>
       </Column>
     </Touchable>

@@ -7,7 +7,7 @@ import { createDocument, type EntryDocument } from '@/core/entries/entryDocument
 import { isValidDay, toDay, toLocalTime } from '@/core/time/days';
 
 import { getDefaultAmount } from './amounts';
-import type { DishUnit, DishValues } from './dish';
+import { getDishKey, type DishUnit, type DishValues } from './dish';
 import { sortDishes } from './mealParts';
 import { getSlotForTime, getSlotValues, MEAL_SLOTS } from './mealSlots';
 
@@ -100,10 +100,14 @@ export function setPortionAmount(
   return { ...document, portions };
 }
 
-/** Keeps the portions of `personIds` only. A new person gets as much of each dish as the first has. */
+/**
+ * Keeps the portions of `personIds` only. An added person gets their own amount from `recentDishes`,
+ * or else as much as the first person has.
+ */
 export function setMealPersons(
   document: EntryDocument,
   personIds: readonly string[],
+  recentDishes: readonly NewDish[] = [],
 ): EntryDocument {
   const { dishes, portions } = document;
   const keptPortions = portions.filter(({ personId }) => personIds.includes(personId));
@@ -111,7 +115,11 @@ export function setMealPersons(
   const addedPortions = dishes.flatMap((dish) => {
     const firstPortion = portions.find(({ dishId, amount }) => dishId === dish.id && amount > 0);
     const amount = firstPortion?.amount ?? getDefaultAmount(dish);
-    return newIds.map((personId) => createPortion(dish, personId, amount));
+    const recent = recentDishes.find(
+      ({ values }) =>
+        getDishKey(values) === getDishKey(dish) && values.unitGrams === dish.unitGrams,
+    );
+    return newIds.map((id) => createPortion(dish, id, recent?.amounts[id] ?? amount));
   });
   return { ...document, portions: [...keptPortions, ...addedPortions] };
 }

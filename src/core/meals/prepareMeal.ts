@@ -14,7 +14,8 @@ export async function prepareMealDocument(
   document: EntryDocument,
 ): Promise<EntryDocument> {
   if (document.entry.contentKind !== 'meal') return document;
-  if (document.dishes.length === 0) throw new UserError('Add a dish to this meal first.');
+  if (document.dishes.length === 0)
+    throw new UserError('Add a food, a recipe or a quick meal first.');
 
   const personIds = getIds(await listPersons(reader));
   const portions = document.portions.filter(

@@ -62,7 +62,7 @@ test.each(['93x', '-2', '10001'])('a meal with the amount %j is refused', async 
 });
 
 test('a meal without dishes is refused', async () => {
-  await expect(prepareMeal(buildMeal([]))).rejects.toThrow('Add a dish');
+  await expect(prepareMeal(buildMeal([]))).rejects.toThrow('Add a food');
 });
 
 test('a dish that nobody has is refused', async () => {
@@ -94,6 +94,14 @@ test('an added person starts with the amounts of the first', () => {
   ]);
 
   expect(meal.portions).toMatchObject([{ amount: 1.5 }, { personId: 'child', amount: 1.5 }]);
+});
+
+test('an added person gets their own recent amount', () => {
+  const meal = buildMeal([buildQuickDish('Soup', 300, 1.5)]);
+  const recentDishes = [buildQuickDish('Soup', 300, { child: 0.5 })];
+
+  const { portions } = setMealPersons(meal, [OWNER_PERSON_ID, 'child'], recentDishes);
+  expect(portions).toMatchObject([{ amount: 1.5 }, { personId: 'child', amount: 0.5 }]);
 });
 
 test('changing the unit keeps the weight', () => {

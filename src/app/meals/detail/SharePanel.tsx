@@ -25,7 +25,7 @@ export function SharePanel({ share, day }: { share: MealShare; day: Day }) {
       {dishes.map((dishAmount) => (
         <DishLine key={dishAmount.dish.id} {...dishAmount} />
       ))}
-      <DayTotalLink day={day} personId={person.id} />
+      <DayTotalLink day={day} personId={person.id} caption="Whole day" />
     </Panel>
   );
 }

@@ -3,21 +3,24 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { Caption } from '@/components/common/Caption';
+
 import { FieldButton } from '@/components/common/FieldButton';
 import { Row } from '@/components/common/Stack';
 import { createQuickDish, getDishKey, type DishValues } from '@/core/meals/dish';
 import type { NewDish } from '@/core/meals/mealDocument';
-import type { SuggestionContext } from '@/core/meals/recentDishes';
+import type { DishSuggestion } from '@/core/meals/recentDishes';
 import { UNKNOWN_NUTRITION } from '@/core/nutrition/nutrition';
 
 import { DishFiguresDialog } from '../DishFiguresDialog';
-import { useDishSuggestions } from '../queries';
+
 import { DishSearchDialog } from './DishSearchDialog';
+import { ListHeading } from './ListHeading';
 import { SuggestionRow } from './SuggestionRow';
 
 type DishChooserProps = {
-  context: SuggestionContext;
+  suggestions: readonly DishSuggestion[];
+  /** Suggestions show this person's amounts. */
+  personId: string;
   addedDishes: readonly DishValues[];
   onAdd: (dishes: readonly NewDish[]) => void;
 };
@@ -27,8 +30,7 @@ type ChooserDialog = { type: 'search' } | { type: 'quick'; dish: DishValues };
 const MAX_SHOWN_SUGGESTIONS = 6;
 
 /** The ways to add a dish: search, a quick meal, and one tap on a recent dish. */
-export function DishChooser({ context, addedDishes, onAdd }: DishChooserProps) {
-  const { data: suggestions = [] } = useDishSuggestions(context);
+export function DishChooser({ suggestions, personId, addedDishes, onAdd }: DishChooserProps) {
   const [dialog, setDialog] = useState<ChooserDialog | null>(null);
   const closeDialog = () => setDialog(null);
 
@@ -56,14 +58,14 @@ export function DishChooser({ context, addedDishes, onAdd }: DishChooserProps) {
         />
         <Button label="Quick meal" icon={Zap} onPress={() => openQuickMeal('')} />
       </Row>
-      {shownSuggestions.length > 0 && <Caption>Recent</Caption>}
+      {shownSuggestions.length > 0 && <ListHeading title="Recent" />}
       {shownSuggestions.map(({ key, dishes }) => (
-        <SuggestionRow key={key} dishes={dishes} personId={context.personId} onAdd={onAdd} />
+        <SuggestionRow key={key} dishes={dishes} personId={personId} onAdd={onAdd} />
       ))}
       {dialog?.type === 'search' && (
         <DishSearchDialog
           suggestions={suggestions}
-          personId={context.personId}
+          personId={personId}
           onAdd={addFromDialog}
           onQuickMeal={openQuickMeal}
           onClose={closeDialog}

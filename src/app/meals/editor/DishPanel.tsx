@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
 import { useFood } from '@/app/foods/queries';
@@ -12,7 +13,7 @@ import { Text } from '@/components/common/Text';
 import type { DishRow } from '@/core/database/schema/meals';
 import { hasDishSource, isDishIncomplete, listDishUnits, type DishUnit } from '@/core/meals/dish';
 import type { DishFigures } from '@/core/meals/dishFigures';
-import { removeDish, setDishUnit, setPortionAmount, updateDish } from '@/core/meals/mealDocument';
+import { setDishUnit, setPortionAmount, updateDish } from '@/core/meals/mealDocument';
 import { getPortionAmount } from '@/core/meals/mealParts';
 import type { Person } from '@/core/persons/persons';
 import { useLocale } from '@/stores/locale';
@@ -21,9 +22,19 @@ import { DishFiguresDialog } from '../DishFiguresDialog';
 import { IncompleteMark } from '../MealFigures';
 import { PortionField } from './PortionField';
 
-type DishPanelProps = { draft: EntryDraft; dish: DishRow; persons: readonly Person[] };
+type DishPanelProps = {
+  draft: EntryDraft;
+  dish: DishRow;
+  persons: readonly Person[];
+  onRemove: () => void;
+};
 
-export function DishPanel({ draft: { document, updateDocument }, dish, persons }: DishPanelProps) {
+export function DishPanel({
+  draft: { document, updateDocument },
+  dish,
+  persons,
+  onRemove,
+}: DishPanelProps) {
   const [isEditingFigures, setIsEditingFigures] = useState(false);
 
   function applyFigures(figures: DishFigures) {
@@ -37,7 +48,13 @@ export function DishPanel({ draft: { document, updateDocument }, dish, persons }
         <Text variant="heading" isFlexible numberOfLines={3}>
           {dish.name}
         </Text>
-        {isDishIncomplete(dish) && <IncompleteMark />}
+        {dish.foodId && (
+          <UnitSelect
+            foodId={dish.foodId}
+            unit={dish}
+            onChange={(unit) => updateDocument((current) => setDishUnit(current, dish, unit))}
+          />
+        )}
         {!hasDishSource(dish) && (
           <IconButton
             icon={Pencil}
@@ -46,20 +63,9 @@ export function DishPanel({ draft: { document, updateDocument }, dish, persons }
             onPress={() => setIsEditingFigures(true)}
           />
         )}
-        <IconButton
-          icon={X}
-          label={`Remove ${dish.name}`}
-          variant="plain"
-          onPress={() => updateDocument((current) => removeDish(current, dish.id))}
-        />
+        <IconButton icon={X} label={`Remove ${dish.name}`} variant="plain" onPress={onRemove} />
       </Row>
-      {dish.foodId && (
-        <UnitSelect
-          foodId={dish.foodId}
-          unit={dish}
-          onChange={(unit) => updateDocument((current) => setDishUnit(current, dish, unit))}
-        />
-      )}
+      {isDishIncomplete(dish) && <IncompleteMark />}
       {persons.map(({ id: personId, name }) => (
         <PortionField
           key={personId}
@@ -95,11 +101,15 @@ function UnitSelect({ foodId, unit, onChange }: UnitSelectProps) {
     label: unitName === null ? 'Grams' : `${unitName} (${formatNumber(unitGrams ?? 0, 1)} g)`,
   }));
   return (
-    <Select
-      label="Unit"
-      options={options}
-      value={unit.foodPortionId}
-      onChange={(id) => onChange(units.find((other) => other.foodPortionId === id) ?? unit)}
-    />
+    <Row style={styles.unit}>
+      <Select
+        label="Unit"
+        options={options}
+        value={unit.foodPortionId}
+        onChange={(id) => onChange(units.find((other) => other.foodPortionId === id) ?? unit)}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ unit: { maxWidth: '48%' } });

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/common/ListRow';
 import type { NewDish } from '@/core/meals/mealDocument';
 import { searchSuggestions, suggestFoodDish, type DishSuggestion } from '@/core/meals/recentDishes';
 import { createRecipeDish } from '@/core/meals/dishSources';
-import { Caption } from '@/components/common/Caption';
 
 import { useRecipeMatches } from '../queries';
+import { ListHeading } from './ListHeading';
 import { SuggestionRow } from './SuggestionRow';
 
 type DishResultsProps = {
@@ -49,11 +49,11 @@ function DishResults({
   const otherRecipes = recipes.filter(({ id }) => !recentMatches.some(({ key }) => key === id));
   return (
     <>
-      {recentMatches.length > 0 && <Caption>Recent</Caption>}
+      {recentMatches.length > 0 && <ListHeading title="Recent" />}
       {recentMatches.map(({ key, dishes }) => (
         <SuggestionRow key={key} {...rowProps} dishes={dishes} />
       ))}
-      {otherRecipes.length > 0 && <Caption>Recipes</Caption>}
+      {otherRecipes.length > 0 && <ListHeading title="Recipes" />}
       {otherRecipes.map((recipe) => (
         <SuggestionRow
           key={recipe.id}

@@ -21,10 +21,12 @@ import { getRecipe } from '@/core/recipes/recipes';
 import { showErrorToast } from '@/stores/toast';
 
 import { MealFigures } from '../MealFigures';
+import { useDishSuggestions } from '../queries';
 import { SlotControl } from '../scheduling/SlotControl';
 import { DishChooser } from './DishChooser';
 import { DishPanel } from './DishPanel';
 import { PersonToggles } from './PersonToggles';
+import { useRemoveDish } from './useRemoveDish';
 
 export function MealForm({ draft }: { draft: EntryDraft }) {
   return (
@@ -44,10 +46,14 @@ function MealFields({ draft, persons }: { draft: EntryDraft; persons: readonly P
   );
   const selectedPersons = persons.filter(({ id }) => personIds.includes(id));
   const slot = getMealSlot(document.entry);
+  const [firstPersonId = OWNER_PERSON_ID] = personIds;
+  const { data: suggestions = [] } = useDishSuggestions({ slot, personId: firstPersonId });
+  const removeDish = useRemoveDish(draft);
 
   function selectPersons(selectedIds: string[]) {
+    const recentDishes = suggestions.flatMap(({ dishes }) => dishes);
     setPersonIds(selectedIds);
-    updateDocument((current) => setMealPersons(current, selectedIds));
+    updateDocument((current) => setMealPersons(current, selectedIds, recentDishes));
   }
 
   function appendDishes(dishes: readonly NewDish[]) {
@@ -80,11 +86,18 @@ function MealFields({ draft, persons }: { draft: EntryDraft; persons: readonly P
       </Column>
       <Column>
         {sortDishes(document.dishes).map((dish) => (
-          <DishPanel key={dish.id} draft={draft} dish={dish} persons={selectedPersons} />
+          <DishPanel
+            key={dish.id}
+            draft={draft}
+            dish={dish}
+            persons={selectedPersons}
+            onRemove={() => removeDish(dish)}
+          />
         ))}
         {document.dishes.length > 1 && <MealTotals meal={document} persons={selectedPersons} />}
         <DishChooser
-          context={{ slot, personId: personIds[0] ?? OWNER_PERSON_ID }}
+          suggestions={suggestions}
+          personId={firstPersonId}
           addedDishes={document.dishes}
           onAdd={appendDishes}
         />

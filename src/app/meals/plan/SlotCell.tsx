@@ -10,6 +10,7 @@ import type { PersonDay } from '@/core/meals/mealPlan';
 import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
 import { formatKcal, formatShortMacros } from '@/core/nutrition/formatNutrition';
 import { MACROS, NUTRIENT_LABELS, type Nutrition } from '@/core/nutrition/nutrition';
+import { joinLabels } from '@/core/text/joinLabels';
 import type { Formatter } from '@/core/time/formatter';
 import { useLocale } from '@/stores/locale';
 import { createThemedStyles } from '@/stores/theme';
@@ -57,15 +58,15 @@ export function SlotCell({ personDay, slot, actions, isCompact }: SlotCellProps)
           >
             {meal.name}
           </Text>
-          <Text variant="small">{formatKcal(meal.nutrition, formatNumber)}</Text>
+          <Text variant="small" color={meal.nutrition.isIncomplete ? 'amber' : 'text'}>
+            {joinLabels(
+              formatKcal(meal.nutrition, formatNumber),
+              meal.nutrition.isIncomplete && 'Incomplete',
+            )}
+          </Text>
           <Text variant="small" color="secondaryText">
             {formatMacroLine(meal.nutrition, formatNumber)}
           </Text>
-          {meal.nutrition.isIncomplete && (
-            <Text variant="small" color="amber">
-              Incomplete
-            </Text>
-          )}
         </Touchable>
       ))}
     </Column>

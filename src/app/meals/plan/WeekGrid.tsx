@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
+import { PersonDialog } from '@/app/persons/PersonDialog';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { PersonDay, PersonPlan, PlannedMeal } from '@/core/meals/mealPlan';
+import type { Person } from '@/core/persons/persons';
 
 import { MealMenu } from './MealMenu';
 import { showPrivateMealToast } from './plannedMeals';
@@ -21,6 +23,7 @@ export function WeekGrid({ plans, onOpenDay }: WeekGridProps) {
   const { openEntry } = useEntryNavigation();
   const addMeal = useAddMeal();
   const [dialog, setDialog] = useState<MealDialog | null>(null);
+  const [editedPerson, setEditedPerson] = useState<Person | null>(null);
   const closeDialog = () => setDialog(null);
   const Layout = hasRoomForTable ? WeekTable : WeekList;
 
@@ -32,11 +35,13 @@ export function WeekGrid({ plans, onOpenDay }: WeekGridProps) {
       else setDialog({ type: 'menu', personDay, meal });
     },
     openDay: onOpenDay,
+    editPerson: setEditedPerson,
   };
 
   return (
     <>
       <Layout plans={plans} actions={actions} />
+      {editedPerson && <PersonDialog person={editedPerson} onClose={() => setEditedPerson(null)} />}
       {dialog?.type === 'menu' && (
         <MealMenu
           meal={dialog.meal}

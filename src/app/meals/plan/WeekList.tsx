@@ -18,7 +18,9 @@ import type { GridActions, GridLayoutProps } from './weekGridTypes';
 
 /** The week grid of narrow screens: a column for each slot, so that it only scrolls vertically. */
 export function WeekList({ plans, actions }: GridLayoutProps) {
+  const { today } = useLocale();
   const personDays = plans.flatMap((plan) => plan.days);
+  const todayIndex = personDays.findIndex(({ day }) => day === today);
   return (
     <Column isFlexible>
       <Row aria-hidden>
@@ -30,6 +32,8 @@ export function WeekList({ plans, actions }: GridLayoutProps) {
       </Row>
       <FlashList
         data={[...groupByKey(personDays, (personDay) => personDay.day)]}
+        // A household's week is several screens long.
+        initialScrollIndex={plans.length > 1 && todayIndex > 0 ? todayIndex : undefined}
         renderItem={({ item: [day, rows] }) => (
           <DayRows day={day} personDays={rows} actions={actions} />
         )}

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useDeferredValue } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '@/components/common/Caption';
 import { Column, Row } from '@/components/common/Stack';
@@ -15,9 +16,21 @@ import { SlotCell } from './SlotCell';
 import { TotalCell } from './TotalCell';
 import type { GridActions, GridLayoutProps } from './weekGridTypes';
 
+const MIN_PERSON_HEIGHT = 400;
+const SCREEN_CHROME_HEIGHT = 190;
+
 /** The week grid of wide screens: a column for each day, and a block of rows for each person. */
 export function WeekTable({ plans, actions }: GridLayoutProps) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  // The persons below the fold render after the first paint, so a large household does not delay it.
+  const visibleCount = Math.ceil((height - SCREEN_CHROME_HEIGHT) / MIN_PERSON_HEIGHT);
+  const deferredPlans = useDeferredValue(plans, []);
+  const renderedPlans = [
+    ...plans.slice(0, visibleCount),
+    ...deferredPlans.slice(visibleCount, plans.length),
+  ];
+
   return (
     <Column gap="none" isFlexible>
       <Row>
@@ -31,7 +44,7 @@ export function WeekTable({ plans, actions }: GridLayoutProps) {
         ))}
       </Row>
       <ScrollView contentContainerStyle={styles.content}>
-        {plans.map((plan) => (
+        {renderedPlans.map((plan) => (
           <PersonRows key={plan.person.id} plan={plan} actions={actions} />
         ))}
       </ScrollView>
@@ -66,13 +79,20 @@ function PersonRows({
   const styles = useStyles();
   const { formatNumber } = useLocale();
   const { kcal } = person.targets;
+  const targetLabel = kcal > 0 ? `${formatNumber(kcal, 1)} kcal a day` : 'Set targets';
   return (
     <Column role="group" aria-label={person.name}>
-      <Row gap="medium">
+      <Row>
         <Text variant="heading" role="heading" aria-level={2}>
           {person.name}
         </Text>
-        <Caption>{kcal > 0 ? `${formatNumber(kcal, 1)} kcal a day` : 'No calorie target'}</Caption>
+        <Touchable
+          label={`${targetLabel} for ${person.name}`}
+          onPress={() => actions.editPerson(person)}
+          style={styles.targetButton}
+        >
+          <Caption color={kcal > 0 ? 'secondaryText' : 'link'}>{targetLabel}</Caption>
+        </Touchable>
       </Row>
       {MEAL_SLOTS.map((slot) => (
         <Row key={slot} style={styles.row}>
@@ -98,6 +118,13 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.medium },
   row: { alignItems: 'stretch' },
   rowLabel: { width: 76, alignSelf: 'center' },
+  // The negative margin keeps the full touch target from making the row taller.
+  targetButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -8,
+    paddingHorizontal: SPACING.small,
+    justifyContent: 'center',
+  },
   dayButton: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   dayLabel: { justifyContent: 'center', paddingVertical: SPACING.small, borderRadius: RADIUS },
   today: { backgroundColor: colors.primary },

@@ -13,5 +13,5 @@ export function describeMeal(
 }
 
 export function showPrivateMealToast(): void {
-  showToast({ message: 'This meal is hidden. Turn on Show hidden to open it.' });
+  showToast({ message: 'This meal is hidden. “Show hidden” in Settings shows it.' });
 }
