@@ -1,3 +1,5 @@
+import { createFoodDish } from '@/core/meals/dish';
+
 import { getButton, getTextbox, pressButton } from './support/actions';
 import { expect } from './support/fixtures';
 import {
@@ -7,8 +9,19 @@ import {
   test,
   USDA_SEARCH_URL,
 } from './support/foodServices';
+import { addMeal, buildDish, buildNutrition, storeFood } from '../support/meals';
 
 const OFFLINE_MESSAGE = 'Offline — add a custom food.';
+
+/** Options for `openApp`: the editor of a food of which 100 g were logged yesterday. */
+const LOGGED_FOOD_EDITOR = {
+  path: (food) => `/foods/${food.id}`,
+  async seed(services) {
+    const food = await storeFood(services, { name: 'Rice', per100g: buildNutrition(130) });
+    await addMeal(services, [buildDish(createFoodDish(food), 100)], { day: '2027-01-06' });
+    return food;
+  },
+};
 
 test('acceptance 6: searching foods offline says to add a custom food @both', async ({
   context,
@@ -33,7 +46,7 @@ test('both services are asked on submit, and not while typing', async ({
 
   await expect(getButton(picker, 'Oats, raw')).toContainText('USDA');
   await expect(getButton(picker, 'Oat drink')).toContainText('Open Food Facts');
-  await expect(picker.getByRole('link', { name: 'ODbL licence' })).toBeVisible();
+  await expect(picker.getByRole('link', { name: 'ODbL' })).toBeVisible();
   expect(foodRequests).toHaveLength(2);
 });
 
@@ -108,4 +121,41 @@ test('the key from Settings replaces the demo key', async ({ page, openApp, food
   await searchOnline(page, 'oat');
 
   await expect.poll(() => foodRequests).toContainEqual(expect.stringContaining(`api_key=${key}`));
+});
+
+test('earlier results are still listed offline', async ({ context, openPicker }) => {
+  const picker = await openPicker();
+  await searchOnline(picker, 'oat');
+  await getButton(picker, 'Oat drink').waitFor();
+  await context.setOffline(true);
+  await searchOnline(picker, 'drink');
+
+  await expect(picker.getByText(OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getButton(picker, 'Oat drink')).toBeVisible();
+});
+
+for (const [answer, expectedKcal] of [
+  ['Keep as logged', '130 kcal'],
+  ['Update 1 meal', '150 kcal'],
+]) {
+  test(`after a food is edited, "${answer}" leaves a past meal at ${expectedKcal}`, async ({
+    page,
+    openApp,
+  }) => {
+    await openApp(LOGGED_FOOD_EDITOR);
+    await getTextbox(page, 'Calories').fill('150');
+    await pressButton(page, 'Save');
+    await pressButton(page, answer);
+
+    await expect(page.getByRole('article')).toContainText(expectedKcal);
+  });
+}
+
+test('deleting a food leaves its meal as logged', async ({ page, openApp }) => {
+  await openApp(LOGGED_FOOD_EDITOR);
+  await getTextbox(page, 'Calories').fill('150');
+  await pressButton(page, 'Delete food');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByRole('article')).toContainText('130 kcal');
 });

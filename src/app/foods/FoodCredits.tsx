@@ -6,11 +6,11 @@ import type { Food } from '@/core/foods/food';
 import { StyleSheet } from 'react-native';
 
 const CREDIT_LINKS: { source: Food['source']; label: string; url: string }[] = [
-  { source: 'usda', label: 'USDA FoodData Central', url: 'https://fdc.nal.usda.gov' },
+  { source: 'usda', label: 'FoodData Central', url: 'https://fdc.nal.usda.gov' },
   { source: 'openFoodFacts', label: 'Open Food Facts', url: 'https://world.openfoodfacts.org' },
   {
     source: 'openFoodFacts',
-    label: 'ODbL licence',
+    label: 'ODbL',
     url: 'https://opendatacommons.org/licenses/odbl/1-0/',
   },
 ];
@@ -29,4 +29,6 @@ export function FoodCredits({ foods }: { foods: readonly Pick<Food, 'source'>[] 
   );
 }
 
-const styles = StyleSheet.create({ credits: { columnGap: SPACING.small } });
+const styles = StyleSheet.create({
+  credits: { columnGap: SPACING.small, paddingLeft: SPACING.small },
+});

@@ -3,10 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { Notice } from '@/components/common/Notice';
+import { Spacer } from '@/components/common/Spacer';
 import { Column, Row } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
@@ -42,7 +44,10 @@ export function FoodSearch({
   const { isWide } = useWindowLayout();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const query = text.trim();
-  const { savedFoods = [], cachedFoods = [] } = useLocalFoods(query).data ?? {};
+  const { data: localFoods } = useLocalFoods(query);
+  const { savedFoods = [], cachedFoods = [] } = localFoods ?? {};
+  const emptyMessage =
+    query === '' ? 'None yet. Search for a food, scan its barcode or add your own.' : 'No matches.';
 
   function changeText(nextText: string) {
     setIsSubmitted(false);
@@ -55,7 +60,7 @@ export function FoodSearch({
   }
 
   return (
-    <Column>
+    <Column style={styles.container}>
       <Row>
         <TextField
           label="Search foods"
@@ -74,12 +79,18 @@ export function FoodSearch({
         <IconButton icon={ScanBarcode} label="Scan barcode" onPress={onScan} />
       </Row>
       {children}
-      <FoodGroup title="Your foods" foods={savedFoods} onSelect={onSelect} />
+      <FoodGroup
+        title="Your foods"
+        foods={savedFoods}
+        fallback={localFoods && !isSubmitted && <Notice message={emptyMessage} />}
+        onSelect={onSelect}
+      />
       {isSubmitted ? (
         <ErrorBoundary>
           <SourceResults
             query={query}
             savedFoods={savedFoods}
+            cachedFoods={cachedFoods}
             onSelect={onSelect}
             onAddCustomFood={onAddCustomFood}
           />
@@ -88,6 +99,7 @@ export function FoodSearch({
         <>
           <FoodGroup title="Looked up before" foods={cachedFoods} onSelect={onSelect} />
           <FoodCredits foods={[...savedFoods, ...cachedFoods]} />
+          <Spacer />
           <Row>
             {query !== '' && (
               <Button label="Search online" icon={Globe} isFlexible onPress={submitQuery} />
@@ -99,3 +111,6 @@ export function FoodSearch({
     </Column>
   );
 }
+
+// The minimum height keeps the field from jumping as the number of results changes.
+const styles = StyleSheet.create({ container: { minHeight: 420 } });

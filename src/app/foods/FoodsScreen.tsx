@@ -75,7 +75,7 @@ function FoodList({ query }: { query: string }) {
   const foodPages = useFoodPages(query);
   const emptyMessage =
     query === ''
-      ? 'No foods yet — tap + to search, scan or add your own.'
+      ? 'No foods yet — tap + to find or add one.'
       : 'None of your foods match. Tap + to look it up or add it.';
 
   return (

@@ -8,7 +8,7 @@ import type { FoodInput } from '@/core/foods/foodInput';
 
 import { FoodFields, InvalidFieldNotice } from './FoodFields';
 import { useSaveFoodInput } from './queries';
-import { setUnsavedFood } from './unsavedFood';
+import { clearUnsavedFood, setUnsavedFood } from './unsavedFood';
 
 type NewFoodFormProps = {
   initialInput: FoodInput;
@@ -29,14 +29,14 @@ export function NewFoodForm({ initialInput, notice, onSaved, onCancel }: NewFood
   }
 
   function cancelForm() {
-    setUnsavedFood(null);
+    clearUnsavedFood(input.id);
     onCancel();
   }
 
   function submitForm() {
     saveInput.mutate(undefined, {
       onSuccess(food) {
-        setUnsavedFood(null);
+        clearUnsavedFood(input.id);
         onSaved(food);
       },
     });

@@ -30,8 +30,11 @@ import { useLocale } from '@/stores/locale';
 import { showErrorToast } from '@/stores/toast';
 
 export function useFood(foodId: string) {
-  // Without caching, a form never starts from values that have since changed.
-  return useRead(['food', foodId], (reader) => getFood(reader, foodId), { gcTime: 0 });
+  return useRead(['food', foodId], (reader) => getFood(reader, foodId), {
+    // The form must not start from cached values, nor unmount while another screen covers it.
+    gcTime: 0,
+    isAlwaysSubscribed: true,
+  });
 }
 
 export function useFoodCount() {

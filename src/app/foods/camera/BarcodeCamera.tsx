@@ -31,7 +31,7 @@ export function BarcodeCamera({ onScan }: { onScan: (code: string) => void }) {
     <Column>
       <Notice
         icon={CameraOff}
-        message={`${isDenied ? 'The camera is not allowed' : 'No camera is available'}. Type the digits under the bars.`}
+        message={`${isDenied ? 'The camera is not allowed' : 'No camera is available'}. Type the barcode below.`}
         detail={
           isDenied
             ? deniedInstructions
