@@ -10,7 +10,6 @@ import { isPossiblePer100g, isValidWeight, MAX_NAME_LENGTH } from './validateFoo
 
 const FOOD_ID_NAMESPACE = '0b6f1c52-7d0e-4c1b-9a43-5f2d8e7a6c10';
 const MAX_SOURCED_PORTION_COUNT = 8;
-const KILOJOULES_PER_KCAL = 4.184;
 
 /** A food as a source describes it. */
 export type FoodRecord = Pick<Food, 'sourceRef' | 'name' | 'per100g'> &
@@ -44,10 +43,6 @@ export function createSourcedFood({ brand = '', barcode = null, ...record }: Foo
 export function pickPer100gValue(nutrient: Nutrient, candidates: readonly number[]): number | null {
   const value = candidates.find((candidate) => isPossiblePer100g(nutrient, candidate));
   return value === undefined ? null : roundToHundredths(value);
-}
-
-export function convertKilojoulesToKcal(kilojoules: number): number {
-  return kilojoules / KILOJOULES_PER_KCAL;
 }
 
 function cleanName(name: string): string {

@@ -11,6 +11,8 @@ export type NutritionTotal = Nutrition & { isIncomplete: boolean };
 
 type NutritionPart = Nutrition & { isIncomplete?: boolean };
 
+export const KILOJOULES_PER_KCAL = 4.184;
+
 export const UNKNOWN_NUTRITION: Nutrition = { kcal: null, protein: null, carbs: null, fat: null };
 
 export const NUTRIENT_LABELS: Record<Nutrient, string> = {

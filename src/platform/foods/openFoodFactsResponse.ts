@@ -1,12 +1,8 @@
 import * as v from 'valibot';
 
 import type { Food } from '@/core/foods/food';
-import {
-  convertKilojoulesToKcal,
-  createSourcedFood,
-  pickPer100gValue,
-} from '@/core/foods/sourcedFood';
-import { mapNutrients, type Nutrient } from '@/core/nutrition/nutrition';
+import { createSourcedFood, pickPer100gValue } from '@/core/foods/sourcedFood';
+import { KILOJOULES_PER_KCAL, mapNutrients, type Nutrient } from '@/core/nutrition/nutrition';
 
 import { LenientBarcode, LenientNumber, LenientText, parseBody } from './responseSchemas';
 
@@ -83,5 +79,5 @@ function readPer100g(product: Product, nutrient: Nutrient): number | null {
 
 function readNutriment({ nutriments }: Product, key: string, basis: '100g' | 'serving'): number {
   const value = nutriments[`${key}_${basis}`] ?? NaN;
-  return KILOJOULE_KEYS.includes(key) ? convertKilojoulesToKcal(value) : value;
+  return KILOJOULE_KEYS.includes(key) ? value / KILOJOULES_PER_KCAL : value;
 }

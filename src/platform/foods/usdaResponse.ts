@@ -1,13 +1,8 @@
 import * as v from 'valibot';
 
 import type { Food } from '@/core/foods/food';
-import {
-  convertKilojoulesToKcal,
-  createSourcedFood,
-  pickPer100gValue,
-  type FoodRecord,
-} from '@/core/foods/sourcedFood';
-import { mapNutrients, type Nutrient } from '@/core/nutrition/nutrition';
+import { createSourcedFood, pickPer100gValue, type FoodRecord } from '@/core/foods/sourcedFood';
+import { KILOJOULES_PER_KCAL, mapNutrients, type Nutrient } from '@/core/nutrition/nutrition';
 
 import { LenientBarcode, LenientNumber, LenientText, parseBody } from './responseSchemas';
 
@@ -70,7 +65,7 @@ export function parseUsdaSearch(body: unknown): Food[] {
 
 function readNutrient({ foodNutrients }: UsdaFood, nutrientId: number): number {
   const value = foodNutrients.find((nutrient) => nutrient.nutrientId === nutrientId)?.value ?? NaN;
-  if (nutrientId === KILOJOULES_ID) return convertKilojoulesToKcal(value);
+  if (nutrientId === KILOJOULES_ID) return value / KILOJOULES_PER_KCAL;
   // A difference of measurements can be slightly negative for a food without carbohydrate.
   if (nutrientId === CARBS_BY_DIFFERENCE_ID) return Math.max(value, 0);
   return value;
