@@ -1,6 +1,7 @@
 import { createFoodDish } from '@/core/meals/dish';
 
 import { getButton, getTextbox, pressButton } from './support/actions';
+import { createFakeCamera } from './support/fakeCamera';
 import { expect } from './support/fixtures';
 import {
   lookUpTypedBarcode,
@@ -22,6 +23,18 @@ const LOGGED_FOOD_EDITOR = {
     return food;
   },
 };
+
+test.use(createFakeCamera({ isAllowed: false }));
+
+test('acceptance 5: with the camera denied, the scanner shows the manual code field @both', async ({
+  openPicker,
+}) => {
+  const picker = await openPicker();
+  await pressButton(picker, 'Scan barcode');
+
+  await expect(picker.getByText(/allow the camera in this site’s settings/)).toBeVisible();
+  await expect(getTextbox(picker, 'Barcode')).toBeEditable();
+});
 
 test('acceptance 6: searching foods offline says to add a custom food @both', async ({
   context,

@@ -2,10 +2,10 @@ import { saveFood } from '@/core/foods/foods';
 
 import { captureScreen } from './capture';
 import { getButton, getTextbox, pressButton } from '../e2e/support/actions';
-import { FAKE_CAMERA } from '../e2e/support/fakeCamera';
+import { createFakeCamera } from '../e2e/support/fakeCamera';
 import { routeJson, searchOnline, test, USDA_SEARCH_URL } from '../e2e/support/foodServices';
 
-test.use(FAKE_CAMERA);
+test.use(createFakeCamera({ isAllowed: false }));
 
 function seedFoods({ database, foodSources }) {
   return database.write(async (writer) => {
@@ -34,8 +34,7 @@ test('food list, search and editor', async ({ page, openPicker }) => {
   await captureScreen(page, 'food-settings');
 });
 
-test('empty food list and denied camera', async ({ page, context, openApp }) => {
-  await context.grantPermissions([]);
+test('empty food list and denied camera', async ({ page, openApp }) => {
   await openApp({ path: '/foods' });
   await captureScreen(page, 'foods-empty');
   await pressButton(page, 'Add food');
@@ -46,13 +45,4 @@ test('empty food list and denied camera', async ({ page, context, openApp }) => 
   await pressButton(page, 'Look up');
   await getTextbox(page, 'Calories').fill('93x');
   await captureScreen(page, 'food-form');
-});
-
-test('scanner', async ({ page, context, openPicker }) => {
-  await context.grantPermissions(['camera']);
-  // Without its decoder, the scanner stays open.
-  await context.route('**/zxing_reader.wasm', () => undefined);
-  await pressButton(await openPicker(), 'Scan barcode');
-  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
-  await captureScreen(page, 'food-scanner');
 });

@@ -1,5 +1,4 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-
 import { lazy, Suspense, useState } from 'react';
 
 import { Button, IconButton } from '@/components/common/Button';

@@ -1,9 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { Caption } from '@/components/common/Caption';
 import { ExternalLink } from '@/components/common/ExternalLink';
 import { Row } from '@/components/common/Stack';
 import { SPACING } from '@/constants/layout';
 import type { Food } from '@/core/foods/food';
-import { StyleSheet } from 'react-native';
 
 const CREDIT_LINKS: { source: Food['source']; label: string; url: string }[] = [
   { source: 'usda', label: 'FoodData Central', url: 'https://fdc.nal.usda.gov' },

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/constants/layout';
 import type { Food } from '@/core/foods/food';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 
 import { FoodRow } from './FoodRow';
 

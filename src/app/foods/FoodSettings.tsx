@@ -1,3 +1,4 @@
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -9,7 +10,6 @@ import { Section } from '@/components/common/Section';
 import { TextField } from '@/components/common/TextField';
 import { getFieldError } from '@/core/errors/userError';
 import { showToast } from '@/stores/toast';
-import Eraser from 'lucide-react-native/icons/eraser';
 
 import { useClearFoodCache, useHasUsdaKey, useSetUsdaKey } from './queries';
 
@@ -41,7 +41,7 @@ export function FoodSettings() {
           <>
             <TextField
               label="USDA key"
-              placeholder="Paste your key"
+              placeholder="Your key"
               value={keyText}
               autoCapitalize="none"
               autoComplete="off"

@@ -44,7 +44,7 @@ export function FoodsScreen() {
           <BackButton />
           <TextField
             label="Filter your foods"
-            placeholder="Filter your foods"
+            placeholder="Filter foods"
             icon={Search}
             value={query}
             autoCorrect={false}

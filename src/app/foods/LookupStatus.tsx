@@ -34,7 +34,7 @@ export function OfflineNotice({ failures, onRetry, onAddCustomFood }: OfflineNot
         detail={failures.flatMap((failure) => describeLookupFailure(failure) ?? []).join('\n')}
       />
       <Row>
-        <Button label="Try again" isFlexible onPress={onRetry} />
+        <Button label="Try again" onPress={onRetry} />
         <Button label="Add custom food" variant="primary" isFlexible onPress={onAddCustomFood} />
       </Row>
     </Column>

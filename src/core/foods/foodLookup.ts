@@ -1,8 +1,8 @@
 import { indexById } from '@/core/collections/arrays';
-import type { FoodSourceName } from '@/core/database/schema/foods';
-import { NUTRIENTS } from '@/core/nutrition/nutrition';
-import type { Network } from '@/core/network/network';
 import type { Database } from '@/core/database/database';
+import type { FoodSourceName } from '@/core/database/schema/foods';
+import type { Network } from '@/core/network/network';
+import { NUTRIENTS } from '@/core/nutrition/nutrition';
 
 import { listBarcodeForms } from './barcode';
 import type { Food } from './food';

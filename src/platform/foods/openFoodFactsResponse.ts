@@ -17,7 +17,7 @@ const NUTRIMENT_KEYS: Record<Nutrient, string[]> = {
 };
 
 // Loose, because the key of the localized name depends on the language.
-const Product = v.looseObject({
+const ProductSchema = v.looseObject({
   code: LenientText,
   product_name: LenientText,
   brands: LenientText,
@@ -25,30 +25,30 @@ const Product = v.looseObject({
   nutriments: v.fallback(v.record(v.string(), LenientNumber), {}),
 });
 
-type Product = v.InferOutput<typeof Product>;
+type Product = v.InferOutput<typeof ProductSchema>;
 
-const SearchResponse = v.object({ products: v.array(Product) });
+const SearchResponseSchema = v.object({ products: v.array(ProductSchema) });
 
-const ProductResponse = v.variant('status', [
+const ProductResponseSchema = v.variant('status', [
   v.object({ status: v.literal(0) }),
-  v.object({ status: v.literal(1), product: Product }),
+  v.object({ status: v.literal(1), product: ProductSchema }),
 ]);
 
 /** The `fields` parameter. Without it, each product is about 40 KB. */
 export function getProductFields(language: string): string {
-  return [...Object.keys(Product.entries), `product_name_${language}`].join();
+  return [...Object.keys(ProductSchema.entries), `product_name_${language}`].join();
 }
 
 /** Reads the body of a `/cgi/search.pl` response. */
 export function parseProductSearch(body: unknown, language: string): Food[] {
-  return parseBody(SearchResponse, body)
+  return parseBody(SearchResponseSchema, body)
     .products.filter((product) => product.code !== '')
     .map((product) => convertProduct(product, language));
 }
 
 /** Reads the body of an `/api/v2/product` response. Returns `null` if `barcode` is unknown. */
 export function parseProduct(body: unknown, barcode: string, language: string): Food | null {
-  const response = parseBody(ProductResponse, body);
+  const response = parseBody(ProductResponseSchema, body);
   if (response.status === 0) return null;
   return convertProduct({ ...response.product, code: barcode }, language);
 }

@@ -23,7 +23,7 @@ const NUTRIENT_IDS: Record<Nutrient, number[]> = {
 // Drinks are listed per 100 ml with a serving in ml, so the arithmetic is the same as for grams.
 const SERVING_UNIT_PATTERN = /^(g|gm|grm|ml|mlt)$/i;
 
-const UsdaFood = v.object({
+const UsdaFoodSchema = v.object({
   fdcId: v.number(),
   description: LenientText,
   brandName: LenientText,
@@ -41,13 +41,13 @@ const UsdaFood = v.object({
   ),
 });
 
-type UsdaFood = v.InferOutput<typeof UsdaFood>;
+type UsdaFood = v.InferOutput<typeof UsdaFoodSchema>;
 
-const SearchResponse = v.object({ foods: v.array(UsdaFood) });
+const SearchResponseSchema = v.object({ foods: v.array(UsdaFoodSchema) });
 
 /** Reads the body of a `/foods/search` response. */
 export function parseUsdaSearch(body: unknown): Food[] {
-  return parseBody(SearchResponse, body).foods.map((food) =>
+  return parseBody(SearchResponseSchema, body).foods.map((food) =>
     createSourcedFood({
       source: 'usda',
       sourceRef: String(food.fdcId),

@@ -34,20 +34,19 @@ function createVideo() {
   return Buffer.concat([Buffer.from(header), luma, Buffer.alloc(luma.length / 2, 128)]);
 }
 
-/** For `test.use`: gives Chromium a camera that shows `CAMERA_BARCODE`. */
-export const FAKE_CAMERA = {
-  launchOptions: [
-    async ({ launchOptions }, provide) => {
-      const directory = mkdtempSync(path.join(tmpdir(), 'daystrand-camera-'));
-      const videoPath = path.join(directory, 'barcode.y4m');
-      writeFileSync(videoPath, createVideo());
-      const cameraArgs = [
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${videoPath}`,
-      ];
-      await provide({ ...launchOptions, args: [...launchOptions.args, ...cameraArgs] });
-      rmSync(directory, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
-};
+/** For `test.use`: gives Chromium a camera that shows `CAMERA_BARCODE`, and answers its prompt. */
+export function createFakeCamera({ isAllowed }) {
+  async function provideLaunchOptions({ launchOptions }, provide) {
+    const directory = mkdtempSync(path.join(tmpdir(), 'daystrand-camera-'));
+    const videoPath = path.join(directory, 'barcode.y4m');
+    writeFileSync(videoPath, createVideo());
+    const cameraArgs = [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${videoPath}`,
+      `--use-fake-ui-for-media-stream${isAllowed ? '' : '=deny'}`,
+    ];
+    await provide({ ...launchOptions, args: [...launchOptions.args, ...cameraArgs] });
+    rmSync(directory, { recursive: true });
+  }
+  return { launchOptions: [provideLaunchOptions, { scope: 'worker' }] };
+}
