@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { PermissionError } from '@/core/attachments/mediaServices';
@@ -29,7 +29,8 @@ function renderEntry() {
 async function takePhoto() {
   await pressButton('Edit');
   await pressButton('Attach photos');
-  await pressButton('Take a photo');
+  const menuItem = await screen.findByRole('button', { name: 'Take a photo' });
+  await act(async () => fireEvent.press(menuItem));
 }
 
 test('a photo from the camera is attached', async () => {

@@ -27,6 +27,7 @@ export function DraftAttachments({ draft }: { draft: EntryDraft }) {
   const styles = useStyles();
   const colors = useColors();
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentWidthRef = useRef(Infinity);
   const showScopedToast = useScopedToast();
   const isAttaching = useIsAttaching(draft);
   const { isDragging } = useIncomingFiles(useAttachFiles(draft));
@@ -41,6 +42,11 @@ export function DraftAttachments({ draft }: { draft: EntryDraft }) {
       message: `${attachment.fileName} removed`,
       action: { label: 'Undo', onPress: undoRemoval },
     });
+  }
+
+  function scrollToAddedTile(contentWidth: number) {
+    if (contentWidth > contentWidthRef.current) scrollViewRef.current?.scrollToEnd();
+    contentWidthRef.current = contentWidth;
   }
 
   if (isDragging) {
@@ -60,7 +66,7 @@ export function DraftAttachments({ draft }: { draft: EntryDraft }) {
       aria-label="Attachments"
       horizontal
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => isAttaching && scrollViewRef.current?.scrollToEnd()}
+      onContentSizeChange={scrollToAddedTile}
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >

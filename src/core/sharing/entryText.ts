@@ -1,8 +1,8 @@
 import { buildItemTree, isItemCompleted, type ItemNode } from '@/core/checklists/itemTree';
-import { compareStrings } from '@/core/collections/arrays';
 import { formatEntryTime, getLocalDateTime } from '@/core/entries/entry';
 import type { EntryDocument } from '@/core/entries/entryDocument';
 import { toPlainText } from '@/core/markdown/plainText';
+import { sortDishes } from '@/core/meals/mealParts';
 import type { Formatter } from '@/core/time/formatter';
 
 const INDENT = '  ';
@@ -21,15 +21,12 @@ export function formatEntryText(document: EntryDocument, formatter: Formatter): 
   const { entry, checklistItems, dishes, entryTags } = document;
   const day = formatter.formatDay(getLocalDateTime(entry).day, 'full');
   const itemNodes = [...buildItemTree(checklistItems).nodesById.values()];
-  const sortedDishes = [...dishes].sort((left, right) =>
-    compareStrings(left.sortKey, right.sortKey),
-  );
 
   const paragraphs = [
     [entry.title.trim(), `${day}, ${formatEntryTime(entry, formatter)}`],
     [toPlainText(entry.body, { keepsStructure: true })],
     itemNodes.map((node) => formatItem(node, formatter)),
-    sortedDishes.map((dish) => `- ${dish.name}`),
+    sortDishes(dishes).map((dish) => `- ${dish.name}`),
     [entryTags.map((chip) => chip.label).join(', ')],
   ];
   return paragraphs

@@ -1,7 +1,10 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+
+// A phone's own full-screen player is a separate screen, which the lock does not cover.
+const FULLSCREEN_OPTIONS = { enable: Platform.OS === 'web' };
 
 /** Starts to play once the video has loaded. */
 export function VideoPlayer({ uri, onError }: { uri: string; onError: () => void }) {
@@ -18,7 +21,15 @@ export function VideoPlayer({ uri, onError }: { uri: string; onError: () => void
   });
 
   // Android's default surface does not follow the pager's transform.
-  return <VideoView player={player} playsInline surfaceType="textureView" style={styles.video} />;
+  return (
+    <VideoView
+      player={player}
+      playsInline
+      fullscreenOptions={FULLSCREEN_OPTIONS}
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
