@@ -46,9 +46,7 @@ export async function getFoodPage(
   const { searchText, id } = cursor ?? { searchText: '', id: '' };
   const rows = await selectFoods(reader)
     .where(matchSearchText(query))
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('searchText', 'id'), '>', tuple(searchText, id)),
-    )
+    .where((eb) => eb(eb.refTuple('searchText', 'id'), '>', eb.tuple(searchText, id)))
     .orderBy('searchText')
     .orderBy('id')
     .limit(FOOD_PAGE_SIZE)
