@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     launchOptions: getLaunchOptions(),
     locale: 'en-GB',
+    // Caching the whole app would slow every test. The offline tests allow it.
+    serviceWorkers: 'block',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

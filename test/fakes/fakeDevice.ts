@@ -25,6 +25,7 @@ export function createFakeDevice() {
       return () => presenceListeners.delete(listener);
     },
     setAppSwitcherCovered: async () => undefined,
+    openWindow: null,
     openWindowChannel: () => ({ postMessage: () => undefined, subscribe: () => () => undefined }),
     runSystemPrompt: (openPrompt) => openPrompt(),
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),

@@ -1,3 +1,4 @@
+import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeFoodSources } from './fakeFoodSources';
 import { createFakeMediaServices } from './fakeMedia';
@@ -33,6 +34,7 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     pageFetcher: createFakePageFetcher(),
     foodSources: createFakeFoodSources(),
     network: createFakeNetwork(),
+    hardwareKeyboard: createFakeHardwareKeyboard(),
   } satisfies Services;
   return { ...services, connection: sqlDriver.connection };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import AppWindow from 'lucide-react-native/icons/app-window';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -33,12 +34,16 @@ export function EntryMenuButton({ entry }: { entry: Entry }) {
   const [openDialog, setOpenDialog] = useState<'menu' | 'delete' | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
-  const copyLink = () => copyText(getEntryLink(entry.id, device.linkPrefix), 'Link copied');
+  const { linkPrefix, openWindow } = device;
+  const link = getEntryLink(entry.id, linkPrefix);
 
   const items: MenuItem[] = [
     { label: 'Edit entry', icon: Pencil, onPress: () => editEntry(entry.id) },
     ...shareItems,
-    { label: 'Copy link', icon: Link, onPress: copyLink },
+    { label: 'Copy link', icon: Link, onPress: () => copyText(link, 'Link copied') },
+    ...(openWindow
+      ? [{ label: 'Open in a new window', icon: AppWindow, onPress: () => openWindow(link) }]
+      : []),
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOpenDialog('delete') },
   ];
 

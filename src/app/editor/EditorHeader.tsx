@@ -10,6 +10,7 @@ import { ENTRY_KINDS } from '@/constants/entryKinds';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { AutosaveState } from '@/core/drafts/draftSession';
 import { getEntryKind } from '@/core/entries/entry';
+import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
 import { joinLabels } from '@/core/text/joinLabels';
 
 const AUTOSAVE_LABELS: Record<AutosaveState['status'], string> = {
@@ -26,7 +27,7 @@ export function EditorHeader({ draft }: { draft: EntryDraft }) {
     <Column gap="none">
       <PlainInput
         label="Title"
-        placeholder="Title"
+        placeholder={entry.mealSlot ? MEAL_SLOT_LABELS[entry.mealSlot] : 'Title'}
         variant="title"
         autoFocus={draft.isNewEntry && status === 'unchanged' && entry.contentKind !== 'meal'}
         value={entry.title}

@@ -69,6 +69,7 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
           <Spacer />
           <Button
             label="Save"
+            shortcut="save"
             variant="primary"
             isDisabled={save.isPending || isAttaching}
             onPress={save.mutate}

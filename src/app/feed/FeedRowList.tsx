@@ -1,11 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { Column } from '@/components/common/Stack';
 import { useFeedLayout } from '@/stores/feedLayout';
 
 import type { FeedRow } from './feedRows';
 import { FeedRowView } from './FeedRowView';
+import { useFeedShortcuts } from './useFeedShortcuts';
 
 const WATERFALL_COLUMN_WIDTH = 280;
 
@@ -15,6 +17,9 @@ export function FeedRowList({ rows, header, onEndReached }: FeedRowListProps) {
   const isWaterfall = useFeedLayout() === 'waterfall';
   const [fittingColumnCount, setFittingColumnCount] = useState(1);
   const columnCount = isWaterfall ? Math.max(fittingColumnCount, 2) : 1;
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  useFeedShortcuts(rows, listRef);
+  useScrollToTop(listRef);
 
   return (
     <Column
@@ -27,6 +32,7 @@ export function FeedRowList({ rows, header, onEndReached }: FeedRowListProps) {
     >
       <FlashList
         key={columnCount}
+        ref={listRef}
         masonry={isWaterfall}
         numColumns={columnCount}
         overrideItemLayout={(layout, row) => {

@@ -12,6 +12,7 @@ import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { FADE_DURATION_MS } from '@/constants/motion';
 import { useReducedMotionStore } from '@/stores/reducedMotion';
 
+import { GlobalShortcuts } from './GlobalShortcuts';
 import { LINKING } from './linking';
 import { PaneShell } from './PaneShell';
 import { PhoneScreenFrame } from './PhoneScreenFrame';
@@ -56,6 +57,7 @@ export function RootNavigator() {
           <Stack.Screen key={config.name} {...config} />
         ))}
       </Stack.Navigator>
+      <GlobalShortcuts />
     </NavigationContainer>
   );
 }

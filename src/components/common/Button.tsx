@@ -6,12 +6,16 @@ import { createThemedStyles } from '@/stores/theme';
 import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useShortcut } from './useShortcut';
+import type { ShortcutName } from '@/core/shortcuts/shortcuts';
 
 type ButtonVariant = 'outline' | 'primary' | 'plain' | 'danger';
 
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  /** The keyboard shortcut that presses the button. */
+  shortcut?: ShortcutName;
   /** Draws the button as switched on. */
   isActive?: boolean;
   /** Takes the remaining width of its row. */
@@ -55,12 +59,14 @@ export function IconButton({ icon, ...props }: ButtonProps & { icon: LucideIcon 
 
 function ButtonFrame({
   variant = 'outline',
+  shortcut,
   isActive,
   isFlexible,
   style,
   ...props
 }: ButtonProps & TouchableProps) {
   const styles = useStyles();
+  useShortcut(props.isDisabled ? undefined : shortcut, props.onPress);
   return (
     <Touchable
       {...props}

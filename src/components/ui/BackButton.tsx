@@ -11,5 +11,5 @@ export function BackButton() {
     else navigation.navigate('Sections', { screen: 'Feed' });
   }
 
-  return <IconButton icon={ArrowLeft} label="Back" onPress={navigateBack} />;
+  return <IconButton icon={ArrowLeft} label="Back" shortcut="close" onPress={navigateBack} />;
 }

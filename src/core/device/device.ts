@@ -30,6 +30,8 @@ export type Device = {
   subscribeToLifecycle: (listener: (state: LifecycleState) => void) => Unsubscribe;
   subscribeToPresence: (listener: (presence: Presence) => void) => Unsubscribe;
   setAppSwitcherCovered: (isCovered: boolean) => Promise<void>;
+  /** Opens `link` in a new window. It is `null` on phones and tablets, which have one window. */
+  openWindow: ((link: string) => void) | null;
   openWindowChannel: <Message>(name: string) => WindowChannel<Message>;
   /** Wraps a picker, share sheet or permission prompt, so that it does not count as leaving. */
   runSystemPrompt: <Result>(openPrompt: () => Promise<Result>) => Promise<Result>;

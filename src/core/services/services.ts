@@ -1,3 +1,4 @@
+import type { HardwareKeyboard } from '@/core/shortcuts/shortcuts';
 import type { Network } from '@/core/network/network';
 import type { FoodSources } from '@/core/foods/foodSource';
 import type { MediaServices } from '@/core/attachments/mediaServices';
@@ -20,6 +21,7 @@ export type Services = MediaServices & {
   generateId: () => string;
   recoveryStorage: RecoveryStorage;
   secrets: SecretStore;
+  hardwareKeyboard: HardwareKeyboard;
   network: Network;
   foodSources: FoodSources;
   pageFetcher: PageFetcher;

@@ -7,7 +7,7 @@ import { setAppSwitcherCovered } from './appSwitcher';
 import { getLocaleSettings } from './localeSettings';
 import { subscribeToPresence } from './presence';
 import { runSystemPrompt } from './systemPrompt';
-import { linkPrefix, openWindowChannel, subscribeToLifecycle } from './windows';
+import { linkPrefix, openWindow, openWindowChannel, subscribeToLifecycle } from './windows';
 
 async function copyText(text: string): Promise<void> {
   await setStringAsync(text);
@@ -17,6 +17,7 @@ export const device: Device = {
   getLocaleSettings,
   linkPrefix,
   subscribeToLifecycle,
+  openWindow,
   openWindowChannel,
   subscribeToPresence,
   setAppSwitcherCovered,

@@ -1,9 +1,11 @@
 import { AppState } from 'react-native';
 
-import type { LifecycleState, WindowChannel } from '@/core/device/device';
+import type { Device, LifecycleState, WindowChannel } from '@/core/device/device';
 import { APP_LINK_PREFIX } from '@/core/entries/entryLink';
 
 export const linkPrefix: string = APP_LINK_PREFIX;
+
+export const openWindow: Device['openWindow'] = null;
 
 export function subscribeToLifecycle(listener: (state: LifecycleState) => void): () => void {
   const subscription = AppState.addEventListener('change', (status) => {

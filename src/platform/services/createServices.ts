@@ -1,3 +1,4 @@
+import { hardwareKeyboard } from '@/platform/keyboard/hardwareKeyboard';
 import { createNetwork } from '@/platform/network/network';
 import { createFoodSources } from '@/platform/foods/foodSources';
 import { Platform } from 'react-native';
@@ -28,6 +29,7 @@ export async function createServices(journalName: string): Promise<Services> {
     generateId,
     recoveryStorage,
     secrets,
+    hardwareKeyboard,
     network: createNetwork(),
     foodSources: createFoodSources({ clock, device, secrets }),
     pageFetcher: createPageFetcher({ canFetchAnySite: Platform.OS !== 'web' }),

@@ -1,0 +1,16 @@
+import { use, useEffect, useEffectEvent } from 'react';
+
+import type { ShortcutName } from '@/core/shortcuts/shortcuts';
+import { registerShortcut } from '@/stores/shortcutHandlers';
+
+import { ScreenFocusContext } from './screenFocus';
+
+/** Handles the keyboard shortcut `name` while the screen is shown. */
+export function useShortcut(name: ShortcutName | undefined, handler: () => void): void {
+  const isScreenFocused = use(ScreenFocusContext);
+  const handleShortcut = useEffectEvent(handler);
+  useEffect(() => {
+    if (name && isScreenFocused)
+      return registerShortcut({ name, runHandler: () => handleShortcut() });
+  }, [name, isScreenFocused]);
+}
