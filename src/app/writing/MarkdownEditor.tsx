@@ -1,4 +1,3 @@
-import { Suspense } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Panel } from '@/components/common/Panel';
@@ -21,9 +20,7 @@ export function MarkdownEditor({
 }: MarkdownEditorProps) {
   return (
     <Panel style={[styles.panel, style]}>
-      <Suspense>
-        <MarkdownInput {...props} label={label} placeholder={placeholder} />
-      </Suspense>
+      <MarkdownInput {...props} label={label} placeholder={placeholder} />
     </Panel>
   );
 }

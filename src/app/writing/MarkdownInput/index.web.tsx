@@ -1,6 +1,3 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '@/app/routing/lazyScreen';
 
-export const MarkdownInput = lazy(async () => {
-  const { CodeMirrorInput } = await import('./CodeMirrorInput');
-  return { default: CodeMirrorInput };
-});
+export const MarkdownInput = createLazyScreen(() => import('./CodeMirrorInput'), 'CodeMirrorInput');
