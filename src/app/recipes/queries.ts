@@ -3,9 +3,9 @@ import { useId } from 'react';
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import { getFoodsByIds } from '@/core/foods/foods';
-import type { EditedIngredient } from '@/core/recipes/recipe';
 import { NUTRIENTS } from '@/core/nutrition/nutrition';
 import { recallIngredients } from '@/core/recipes/ingredientAnswers';
+import type { EditedIngredient } from '@/core/recipes/recipe';
 import {
   commitRecipeDraft,
   discardRecipeDraft,

@@ -54,7 +54,7 @@ export function RecipesScreen() {
           <SectionBackButton />
           <TextField
             label="Search recipes"
-            placeholder="Title or ingredient"
+            placeholder="Search recipes"
             icon={Search}
             returnKeyType="search"
             value={query}
