@@ -25,7 +25,7 @@ export function useRecipeNavigation() {
       navigation.navigate('RecipeEditor', { recipeId }, { pop: true }),
     createRecipe: () => navigation.navigate('RecipeEditor', { recipeId: generateId() }),
     /** Opens the import screen with `link` filled in. Nothing is fetched until the user asks. */
-    importRecipe(link = '') {
+    importRecipe: (link = '') => {
       useImportLinkStore.setState({ link });
       navigation.navigate('RecipeImport');
     },

@@ -105,6 +105,7 @@ function RecipeEditor({ initialDraft, initialTab, isResumed }: RecipeEditorProps
           />
           <Button
             label="Save"
+            shortcut="save"
             variant="primary"
             isDisabled={commitDraft.isPending || commitDraft.isSuccess}
             onPress={() => commitDraft.mutate(draft, { onError: showInvalidField })}

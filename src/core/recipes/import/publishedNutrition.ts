@@ -1,6 +1,9 @@
-import { NUTRIENTS, UNKNOWN_NUTRITION, type Nutrition } from '@/core/nutrition/nutrition';
-
-const KILOJOULES_PER_KCAL = 4.184;
+import {
+  KILOJOULES_PER_KCAL,
+  NUTRIENTS,
+  UNKNOWN_NUTRITION,
+  type Nutrition,
+} from '@/core/nutrition/nutrition';
 
 /** Reads the values per serving of a schema.org NutritionInformation, given its texts by name. */
 export function parsePublishedNutrition(getText: (propertyName: string) => string): Nutrition {
