@@ -1,7 +1,6 @@
 import { Suspense } from 'react';
 
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
-
 import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { LoadingIndicator } from '@/components/common/LoadingIndicator';
 import type { Entry } from '@/core/entries/entry';

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Copy from 'lucide-react-native/icons/copy';
 import MoveRight from 'lucide-react-native/icons/move-right';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -16,9 +16,9 @@ import { formatNumberInput } from '@/core/text/parseNumber';
 import { useLocale } from '@/stores/locale';
 
 import { useCurrentDishValues, useMealSummary } from '../queries';
-import { RescheduleMealDialog, type RescheduleMode } from '../scheduling/RescheduleMealDialog';
 import { IncompleteDishNotice } from './IncompleteDishNotice';
 import { SharePanel } from './SharePanel';
+import { RescheduleMealDialog, type RescheduleMode } from '../scheduling/RescheduleMealDialog';
 
 export function MealDetail({ entry }: { entry: Entry }) {
   const summaryQuery = useMealSummary(entry.id);

@@ -3,7 +3,6 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-
 import { FieldButton } from '@/components/common/FieldButton';
 import { Row } from '@/components/common/Stack';
 import { createQuickDish, getDishKey, type DishValues } from '@/core/meals/dish';
@@ -12,7 +11,6 @@ import type { DishSuggestion } from '@/core/meals/recentDishes';
 import { UNKNOWN_NUTRITION } from '@/core/nutrition/nutrition';
 
 import { DishFiguresDialog } from '../DishFiguresDialog';
-
 import { DishSearchDialog } from './DishSearchDialog';
 import { ListHeading } from './ListHeading';
 import { SuggestionRow } from './SuggestionRow';

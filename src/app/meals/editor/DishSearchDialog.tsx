@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { FoodPicker } from '@/app/foods/FoodPicker';
 import { Dialog } from '@/components/common/Dialog';
 import { ListRow } from '@/components/common/ListRow';
+import { createRecipeDish } from '@/core/meals/dishSources';
 import type { NewDish } from '@/core/meals/mealDocument';
 import { searchSuggestions, suggestFoodDish, type DishSuggestion } from '@/core/meals/recentDishes';
-import { createRecipeDish } from '@/core/meals/dishSources';
 
 import { useRecipeMatches } from '../queries';
 import { ListHeading } from './ListHeading';

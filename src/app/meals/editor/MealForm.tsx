@@ -22,11 +22,11 @@ import { showErrorToast } from '@/stores/toast';
 
 import { MealFigures } from '../MealFigures';
 import { useDishSuggestions } from '../queries';
-import { SlotControl } from '../scheduling/SlotControl';
 import { DishChooser } from './DishChooser';
 import { DishPanel } from './DishPanel';
 import { PersonToggles } from './PersonToggles';
 import { useRemoveDish } from './useRemoveDish';
+import { SlotControl } from '../scheduling/SlotControl';
 
 export function MealForm({ draft }: { draft: EntryDraft }) {
   return (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PersonDialog } from '@/app/persons/PersonDialog';
-
 import { Panel } from '@/components/common/Panel';
 import { ProgressRing } from '@/components/common/ProgressRing';
 import { Column, Row } from '@/components/common/Stack';

@@ -14,11 +14,11 @@ import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { Person } from '@/core/persons/persons';
 import { useLocale } from '@/stores/locale';
 
-import { CopyWeekDialog } from '../scheduling/CopyWeekDialog';
-import { WeekStepButton } from '../scheduling/WeekStepper';
 import { ShoppingListDialog } from './ShoppingListDialog';
 import { useAddMeal } from './useAddMeal';
 import type { PlanView } from './usePlanView';
+import { CopyWeekDialog } from '../scheduling/CopyWeekDialog';
+import { WeekStepButton } from '../scheduling/WeekStepper';
 
 /** Without `person`, the plan shows everyone. */
 type PlanActionsProps = { view: PlanView; persons: readonly Person[]; person: Person | undefined };

@@ -6,10 +6,10 @@ import { formatCount } from '@/core/text/formatCount';
 import { joinLabels } from '@/core/text/joinLabels';
 import { useLocale } from '@/stores/locale';
 
-import { formatWeek } from '../scheduling/formatDays';
-import { WeekStepButton } from '../scheduling/WeekStepper';
 import { PlanMenuButton } from './PlanMenuButton';
 import type { PlanView } from './usePlanView';
+import { formatWeek } from '../scheduling/formatDays';
+import { WeekStepButton } from '../scheduling/WeekStepper';
 
 type PlanHeaderProps = { view: PlanView; personCount: number; person: Person | undefined };
 

@@ -15,10 +15,10 @@ import { MenuDialog, type MenuItem } from '@/components/common/MenuDialog';
 import type { Person } from '@/core/persons/persons';
 import { useLocale } from '@/stores/locale';
 
-import { CopyDayDialog } from '../scheduling/CopyDayDialog';
-import { CopyWeekDialog } from '../scheduling/CopyWeekDialog';
 import { GoToDateDialog } from './GoToDateDialog';
 import type { PlanView } from './usePlanView';
+import { CopyDayDialog } from '../scheduling/CopyDayDialog';
+import { CopyWeekDialog } from '../scheduling/CopyWeekDialog';
 
 export function PlanMenuButton({ view, person }: { view: PlanView; person: Person | undefined }) {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
@@ -13,7 +14,6 @@ import { getShoppingList, saveShoppingList, type ShoppingList } from '@/core/mea
 import { formatCount } from '@/core/text/formatCount';
 import type { Day } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
-import { StyleSheet } from 'react-native';
 
 import { DayPicker } from '../scheduling/DayPicker';
 import { formatDayRange } from '../scheduling/formatDays';
