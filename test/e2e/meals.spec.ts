@@ -205,6 +205,14 @@ test('an empty week is filled from the week before, with Undo @desktop', async (
   await expect(getMealButtons(page, /^Stew/)).toBeHidden();
 });
 
+test('the T key returns the grid to this week @desktop', async ({ page, openApp }) => {
+  await openApp({ path: '/meals/2027-03-02' });
+  await getButton(page, 'Plan actions').waitFor();
+  await page.keyboard.press('t');
+
+  await expect(page.getByRole('heading', { name: 'Meals | 4 – 10 Jan' })).toBeVisible();
+});
+
 test('a week for four is planned from two imported recipes and shopped for @desktop', async ({
   page,
   openApp,

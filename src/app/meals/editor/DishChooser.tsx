@@ -48,7 +48,7 @@ export function DishChooser({ suggestions, personId, addedDishes, onAdd }: DishC
 
   return (
     <>
-      <Row>
+      <Row isWrapping>
         <FieldButton
           label="Add food or recipe"
           icon={Search}

@@ -1,7 +1,10 @@
 import type { ScreenProps } from '@/app/routing/routeTypes';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { useShortcut } from '@/components/common/useShortcut';
 import type { PersonPlan } from '@/core/meals/mealPlan';
+import { addDays } from '@/core/time/days';
+import { useLocale } from '@/stores/locale';
 
 import { useMealPlan } from '../queries';
 import { PersonDayView } from './PersonDayView';
@@ -15,6 +18,11 @@ type PlanScreenProps = { view: PlanView; plans: PersonPlan[] };
 
 export function MealsScreen({ route }: ScreenProps<MealsParams | undefined>) {
   const view = usePlanView(route.params);
+  const { today } = useLocale();
+  useShortcut('today', () => view.setDay(today));
+  useShortcut('previousPeriod', () => view.setDay(addDays(view.day, -view.dayCount)));
+  useShortcut('nextPeriod', () => view.setDay(addDays(view.day, view.dayCount)));
+
   const PlanScreen = view.isWeek ? WeekScreen : DayScreen;
   return (
     <QueryView query={useMealPlan(view.weekDays)}>

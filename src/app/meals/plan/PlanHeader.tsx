@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
@@ -13,9 +15,13 @@ import { WeekStepButton } from '../scheduling/WeekStepper';
 
 type PlanHeaderProps = { view: PlanView; personCount: number; person: Person | undefined };
 
+/** The window width from which "Meals | Thu 7 Jan" fits beside the buttons. */
+const FULL_TITLE_WIDTH = 390;
+
 export function PlanHeader({ view, personCount, person }: PlanHeaderProps) {
   const locale = useLocale();
   const { isWide, hasListPane: hasWideActionBar } = useWindowLayout();
+  const hasRoomForName = useWindowDimensions().width >= FULL_TITLE_WIDTH;
   const week = formatWeek(view.day, locale);
   const year = view.day.slice(0, 4);
   // On a phone, the title has no room for a week beside the buttons.
@@ -23,14 +29,14 @@ export function PlanHeader({ view, personCount, person }: PlanHeaderProps) {
   return (
     <ScreenHeader
       title={joinLabels(
-        'Meals',
+        (view.isWeek || hasRoomForName) && 'Meals',
         isWeekInTitle && week,
         !view.isWeek && locale.formatDay(view.day, 'short'),
       )}
       subtitle={joinLabels(
         !isWeekInTitle && `Week of ${week}`,
         !locale.today.startsWith(year) && year,
-        view.isWeek && formatCount(personCount, 'person'),
+        isWeekInTitle && formatCount(personCount, 'person'),
       )}
       trailing={
         <Row gap="none">

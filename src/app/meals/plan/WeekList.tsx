@@ -31,6 +31,8 @@ export function WeekList({ plans, actions }: GridLayoutProps) {
         ))}
       </Row>
       <FlashList
+        // Another week, or another number of persons, starts at its own scroll position.
+        key={`${personDays[0]?.day}/${plans.length}`}
         data={[...groupByKey(personDays, (personDay) => personDay.day)]}
         // A household's week is several screens long.
         initialScrollIndex={plans.length > 1 && todayIndex > 0 ? todayIndex : undefined}

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 
 import { useWindowLayout } from '@/components/common/useWindowLayout';
-import { isValidDay, listWeekDays, type Day } from '@/core/time/days';
+import { DAYS_PER_WEEK, isValidDay, listWeekDays, type Day } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
 
 export type MealsParams = { day?: string; view?: string; personId?: string };
@@ -14,10 +14,12 @@ export function usePlanView(params: MealsParams = {}) {
   const { today, firstWeekday } = useLocale();
   const { isWide } = useWindowLayout();
   const day = params.day && isValidDay(params.day) ? params.day : today;
+  const isWeek = params.view === undefined ? isWide : params.view === 'week';
   return {
     day,
     weekDays: listWeekDays(day, firstWeekday),
-    isWeek: params.view === undefined ? isWide : params.view === 'week',
+    isWeek,
+    dayCount: isWeek ? DAYS_PER_WEEK : 1,
     personId: params.personId,
     setDay: (value: Day) => navigation.setParams({ day: value }),
     updateParams: (values: MealsParams) => navigation.setParams(values),
