@@ -25,7 +25,7 @@ test('checklist', async ({ page, openApp }) => {
   await pressButton(page, 'Details of Confirm the cottage');
   await captureScreen(page, 'checklist-item');
   await pressButton(page, 'Done');
-  await startItemDrag(page, 'Power bank', 'Clothes', 0.1);
+  await startItemDrag(page, 'Waterproofs', 'Clothes', 0.1);
   await captureScreen(page, 'checklist-drag');
 });
 

@@ -34,7 +34,9 @@ export function OutlineList({ outline, headerContent, footerContent }: OutlineLi
   const dragEndIndex = draggedRow ? getBranchEndIndex(rows, dragStartIndex) : 0;
 
   const emptyMessage =
-    outline.items.length === 0 ? 'No items yet. Type one, or paste a list.' : 'Everything is done.';
+    outline.items.length === 0
+      ? 'No items yet.\nType one, or paste a list.'
+      : 'Everything is done.';
 
   return (
     <GestureHandlerRootView onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>

@@ -120,6 +120,8 @@ export function useOutline({ entryId, items, onEdit }: OutlineSource) {
 
     switch (command) {
       case 'toggleCompletion': {
+        // The edited row may be about to be hidden, and its input would not report a blur.
+        if (view.isHidingCompleted) moveCursor(null);
         const completedAt = isItemCompleted(node.item) ? null : clock.now();
         const undoMessage = describeCompletion(node.item, completedAt !== null);
         return applyEdits([{ type: 'setCompletion', itemIds: [itemId], completedAt }], undoMessage);

@@ -68,14 +68,16 @@ export function DragOverlay({
   useAnimatedReaction(
     () => target.get(),
     (current, previous) => {
-      const isSame = current?.gapIndex === previous?.gapIndex && current?.depth === previous?.depth;
-      if (!isSame) scheduleOnRN(setRenderedTarget, current);
+      const hasGapChanged = current?.gapIndex !== previous?.gapIndex;
+      const hasDepthChanged = current?.depth !== previous?.depth;
+      if (hasGapChanged || hasDepthChanged) scheduleOnRN(setRenderedTarget, current);
     },
   );
 
   const markerStyle = useAnimatedStyle(() => {
     const { gapIndex, depth } = target.get() ?? { gapIndex: 0, depth: 0 };
-    const gapY = (geometry.get()?.rowOffsets[gapIndex] ?? 0) - ROW_GAP / 2 - scrollOffset.get();
+    const layout = geometry.get();
+    const gapY = (layout?.rowOffsets[gapIndex] ?? 0) - ROW_GAP / 2 - scrollOffset.get();
     return {
       transform: [{ translateX: depth * indentWidth }, { translateY: gapY - MARKER_SIZE / 2 }],
     };
@@ -83,7 +85,8 @@ export function DragOverlay({
 
   const previewStyle = useAnimatedStyle(() => {
     const { x, y } = translation.get();
-    const top = (geometry.get()?.originY ?? 0) + y - CONTROL_HEIGHT / 2;
+    const layout = geometry.get();
+    const top = (layout?.originY ?? 0) + y - CONTROL_HEIGHT / 2;
     return {
       transform: [
         { translateX: clampNumber(x, -previewInset / 2, 0) },
