@@ -14,6 +14,8 @@ import { PeriodStepper } from './PeriodStepper';
 import { formatPeriod, formatPlannedTime } from './planLabels';
 import type { PeriodNavigation } from './usePeriodNavigation';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type PlannerHeaderProps = {
   period: Period;
   totals: PlanTotals | undefined;
@@ -27,17 +29,23 @@ export function PlannerHeader({ period, totals, navigation }: PlannerHeaderProps
   return (
     <Column gap="none">
       <ScreenHeader title={formatPeriod(period, locale)} />
-      <Row gap="none" style={!isWide && styles.rowWithStepper}>
+      <Row gap="none">
         <Caption isFlexible>
           {totals ? formatPlannedTime(totals.plannedMs) : ' '}
           {totals && totals.overlapCount > 0 && (
             <>
               {' | '}
-              <Caption color="red">{formatCount(totals.overlapCount, 'overlap')}</Caption>
+              <Caption color="red">
+                {formatCount(totals.overlapCount, 'overlap').replace(' ', NO_BREAK_SPACE)}
+              </Caption>
             </>
           )}
         </Caption>
-        {!isWide && <PeriodStepper navigation={navigation} variant="plain" />}
+        {!isWide && (
+          <Row gap="none" style={styles.stepper}>
+            <PeriodStepper navigation={navigation} variant="plain" />
+          </Row>
+        )}
       </Row>
     </Column>
   );
@@ -45,5 +53,5 @@ export function PlannerHeader({ period, totals, navigation }: PlannerHeaderProps
 
 const styles = StyleSheet.create({
   // The buttons keep their full touch targets without pushing the grid down.
-  rowWithStepper: { marginVertical: -SPACING.medium },
+  stepper: { marginVertical: -SPACING.medium, marginLeft: -SPACING.medium },
 });

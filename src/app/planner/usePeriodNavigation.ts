@@ -32,7 +32,6 @@ export function usePeriodNavigation(params: PlannerParams = {}) {
     setDay: (day: Day) => navigation.setParams({ view: period.view, day }),
     showToday: () => navigation.setParams({ view: period.view, day: undefined }),
     stepPeriod: (stepCount: number) => navigation.setParams(stepPeriod(period, stepCount)),
-    /** Adds a history entry, so that Back returns to the month or week. */
-    openDay: (day: Day) => navigation.navigate('Planner', { view: 'day', day }),
+    openDay: (day: Day) => navigation.setParams({ view: 'day', day }),
   };
 }

@@ -9,6 +9,8 @@ import { validateEntry } from '@/core/entries/validateEntry';
 import { UserError } from '@/core/errors/userError';
 import { HOUR_MS, type TimeRange } from '@/core/time/clock';
 
+import { areRangesEqual } from './overlaps';
+
 export type Block = Pick<Entry, 'id' | 'access' | 'title' | 'contentKind' | 'durationMs'> & {
   startAt: number;
 };
@@ -65,7 +67,7 @@ export async function rescheduleBlock(
   if (!storedRange) throw new UserError('This time block was deleted, or is not available here.');
 
   const range = getRange(storedRange);
-  if (range.startAt === storedRange.startAt && range.endAt === storedRange.endAt) return range;
+  if (areRangesEqual(range, storedRange)) return range;
   const values = { ...toColumns(range), updatedAt: writer.now };
   validateEntry({ ...entry, ...values });
   await writer.updateRows('entries', [entryId], values);

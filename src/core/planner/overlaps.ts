@@ -5,6 +5,10 @@ export function areRangesOverlapping(first: TimeRange, second: TimeRange): boole
   return first.startAt < second.endAt && second.startAt < first.endAt;
 }
 
+export function areRangesEqual(first: TimeRange, second: TimeRange): boolean {
+  return first.startAt === second.startAt && first.endAt === second.endAt;
+}
+
 /** Sorts by start, and puts the longer of two ranges with the same start first. */
 export function sortRanges<Range extends TimeRange>(ranges: readonly Range[]): Range[] {
   return [...ranges].sort(

@@ -70,6 +70,9 @@ export type Drop = { mode: DragMode; firstDay: Day; span: GridSpan };
 
 /** `range` after `drop`. A move keeps the duration, and a resize keeps the opposite edge. */
 export function applyDrop(range: TimeRange, { mode, firstDay, span }: Drop): TimeRange {
+  const initialSpan = toGridSpan(firstDay, range);
+  if (span.start === initialSpan.start && span.end === initialSpan.end) return range;
+
   const startAt = fromWallMinutes(firstDay, span.start);
   const endAt = fromWallMinutes(firstDay, span.end);
   switch (mode) {

@@ -1,4 +1,5 @@
-import { countDaysBetween, toDate, toDay, type Day } from './days';
+import { MINUTE_MS } from './clock';
+import { toDate, toDay, type Day } from './days';
 
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
@@ -12,7 +13,10 @@ export function getMinuteOfDay(instant: number): number {
 
 /** Wall-clock minutes from 00:00 on `day` to `instant`. Every day counts as `MINUTES_PER_DAY`. */
 export function toWallMinutes(day: Day, instant: number): number {
-  return countDaysBetween(day, toDay(instant)) * MINUTES_PER_DAY + getMinuteOfDay(instant);
+  // `Date.parse` reads a day as midnight UTC, where all days have the same length.
+  return Math.floor(
+    (instant - Date.parse(day)) / MINUTE_MS - new Date(instant).getTimezoneOffset(),
+  );
 }
 
 /** The inverse of `toWallMinutes`. A time that daylight saving skips resolves to after the gap. */

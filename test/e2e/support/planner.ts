@@ -31,18 +31,17 @@ export async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Puts a finger down at `origin`. Playwright's own touch API can only tap. */
-async function startTouch(page, origin) {
+/** A finger at `origin`. Playwright's own touch API can only tap. */
+async function createTouch(page, origin) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const position = { ...origin };
-  await sendTouch('touchStart', [position]);
+  let position = origin;
   return {
-    async moveBy(offsetX, offsetY) {
-      for (let step = 0; step < MOVE_STEP_COUNT; step++) {
-        position.x += offsetX / MOVE_STEP_COUNT;
-        position.y += offsetY / MOVE_STEP_COUNT;
+    press: () => sendTouch('touchStart', [position]),
+    async moveBy(offsetX, offsetY, stepCount = MOVE_STEP_COUNT) {
+      for (let step = 0; step < stepCount; step++) {
+        position = { x: position.x + offsetX / stepCount, y: position.y + offsetY / stepCount };
         await sendTouch('touchMove', [position]);
       }
     },
@@ -53,7 +52,8 @@ async function startTouch(page, origin) {
 /** Begins a drag at `origin`: by a long press on a touch screen, and otherwise with the mouse. */
 export async function startDrag(page, origin, { hasTouch = false } = {}) {
   if (hasTouch) {
-    const touch = await startTouch(page, origin);
+    const touch = await createTouch(page, origin);
+    await touch.press();
     await getDragLabel(page).waitFor();
     return touch;
   }
@@ -70,13 +70,9 @@ export async function startDrag(page, origin, { hasTouch = false } = {}) {
   };
 }
 
-/** Moves a finger by `offset` without a pause. The browser times it, so it is never a long press. */
+/** Sends the press and the first move together, so that a slow machine cannot make a long press. */
 export async function flickTouch(page, origin, offset) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    ...origin,
-    xDistance: offset.x ?? 0,
-    yDistance: offset.y ?? 0,
-    gestureSourceType: 'touch',
-  });
+  const touch = await createTouch(page, origin);
+  await Promise.all([touch.press(), touch.moveBy(offset.x, offset.y, 4)]);
+  await touch.release();
 }

@@ -129,6 +129,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     paddingHorizontal: SPACING.small,
     paddingTop: 1,
+    backgroundColor: colors.surface,
     boxShadow: `0 4px 16px ${colors.scrim}`,
   },
 }));

@@ -1,18 +1,18 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { playHapticTick } from '@/components/common/haptics';
 import type { Plan } from '@/core/planner/plan';
 import type { PlannerItem } from '@/core/planner/plannerItems';
-import { applyDrop, toNewRange, type GridSpan } from '@/core/planner/timeGrid';
+import { toNewRange } from '@/core/planner/timeGrid';
 import { toDay } from '@/core/time/days';
 import { MINUTES_PER_DAY } from '@/core/time/wallClock';
 
 import { DragPreview } from './DragPreview';
-import { toHitArea, type Drag } from './hitTest';
+import { toHitArea } from './hitTest';
 import { useBrowserDragGuards } from './useBrowserDragGuards';
+import { useDragState } from './useDragState';
 import { useEdgeScroll } from './useEdgeScroll';
 import { useGridGesture } from './useGridGesture';
 import { useRescheduleBlock } from '../queries';
@@ -34,7 +34,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
   const { firstDay, days, overlapsByItemId } = plan;
   const { minuteHeight, gutterWidth } = useGridMetrics();
   const { mutate: rescheduleBlock } = useRescheduleBlock();
-  const [drag, setDrag] = useState<Drag | null>(null);
+  const { drag, liftBlock, dropBlock, endDrag } = useDragState(plan, onCreate);
   const gridRef = useRef<View>(null);
   const tiles = listGridTiles(plan, width - gutterWidth);
 
@@ -44,24 +44,6 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
     contentHeight,
   );
   const handleFirstLayout = useInitialScroll(plan, scrollRef);
-
-  const endDrag = () => setDrag(null);
-
-  function liftBlock(liftedDrag: Drag) {
-    playHapticTick();
-    setDrag(liftedDrag);
-  }
-
-  function dropBlock({ itemId, mode, span: initialSpan }: Drag, span: GridSpan) {
-    playHapticTick();
-    const isUnchanged = span.start === initialSpan.start && span.end === initialSpan.end;
-    if (!itemId) onCreate(toNewRange(firstDay, span));
-    if (!itemId || isUnchanged) return endDrag();
-    rescheduleBlock(
-      { entryId: itemId, getRange: (range) => applyDrop(range, { mode, firstDay, span }) },
-      { onSettled: endDrag },
-    );
-  }
 
   const { gesture, gridWidth, pressedDrag, activeDrag, draggedSpan } = useGridGesture({
     areas: tiles.map((tile) => toHitArea(tile, firstDay)),

@@ -1,6 +1,6 @@
 import { canMoveItem } from '@/core/planner/plannerItems';
 import { getTappedSpan, toGridSpan, type DragOrigin, type GridSpan } from '@/core/planner/timeGrid';
-import { countDaysBetween, type Day } from '@/core/time/days';
+import type { Day } from '@/core/time/days';
 import { MINUTES_PER_DAY } from '@/core/time/wallClock';
 
 import type { GridTile } from '../timeline/gridTiles';
@@ -23,7 +23,7 @@ export type GridPoint = { fraction: number; minute: number };
 const MAX_EDGE_SHARE = 1 / 4;
 
 export function toHitArea(tile: GridTile, firstDay: Day): HitArea {
-  const dayStart = countDaysBetween(firstDay, tile.day) * MINUTES_PER_DAY;
+  const dayStart = tile.dayIndex * MINUTES_PER_DAY;
   const area = {
     start: dayStart + tile.start,
     end: dayStart + tile.end,

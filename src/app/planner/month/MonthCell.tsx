@@ -1,3 +1,5 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
@@ -6,7 +8,6 @@ import type { TextColor } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { DayPlan } from '@/core/planner/plan';
-import { formatCount } from '@/core/text/formatCount';
 import { HOUR_MS } from '@/core/time/clock';
 import { toInstant, type Day } from '@/core/time/days';
 import type { Formatter } from '@/core/time/formatter';
@@ -22,6 +23,7 @@ import { TileText } from '../timeline/TileContent';
 const FULL_LOAD_MS = 10 * HOUR_MS;
 
 const LINE_HEIGHT = 16;
+const MARKER_SIZE = 13;
 
 /** The height that a cell needs for its date, load bar and padding. */
 const FRAME_HEIGHT = 52;
@@ -56,14 +58,6 @@ function listLines(dayPlan: DayPlan, lineCount: number, { formatTime }: Formatte
   const shownLines = lines.slice(0, lineCount - 1);
   const text = `+${lines.length - shownLines.length} more`;
   return [...shownLines, { id: 'more', text, color: 'secondaryText' }];
-}
-
-/** The one fact that fits below the hours in a narrow cell. */
-function getSummaryText(dayPlan: DayPlan): string {
-  const dueCount = countOpenDueItems(dayPlan);
-  const eventCount = countEvents(dayPlan);
-  if (dueCount > 0) return `${dueCount} due`;
-  return eventCount > 0 ? formatCount(eventCount, 'event') : '';
 }
 
 type MonthCellProps = {
@@ -103,12 +97,15 @@ export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCel
             {`${locale.formatNumber(plannedMs / HOUR_MS, 1)} h`}
           </TileText>
         )}
-        {hasOverlap && <Icon icon={TriangleAlert} size={14} color="red" />}
-        {isCompact && (
-          <TileText color="link" numberOfLines={1}>
-            {getSummaryText(dayPlan)}
-          </TileText>
-        )}
+        <View style={styles.markers}>
+          {hasOverlap && <Icon icon={TriangleAlert} size={MARKER_SIZE} color="red" />}
+          {isCompact && countOpenDueItems(dayPlan) > 0 && (
+            <Icon icon={SquareCheck} size={MARKER_SIZE} color="link" />
+          )}
+          {isCompact && countEvents(dayPlan) > 0 && (
+            <Icon icon={Calendar} size={MARKER_SIZE} color="secondaryText" />
+          )}
+        </View>
       </View>
       {!isCompact &&
         listLines(dayPlan, lineCount, locale).map(({ id, text, color }) => (
@@ -131,6 +128,7 @@ const useStyles = createThemedStyles((colors) => ({
   inMonth: { backgroundColor: colors.panel },
   header: { flexDirection: 'row', alignItems: 'center', gap: 3, marginBottom: 3 },
   compactHeader: { alignItems: 'center', gap: 2 },
+  markers: { flexDirection: 'row' },
   date: { paddingVertical: 2, overflow: 'hidden', borderRadius: RADIUS },
   leadingDate: { marginRight: 'auto', flexShrink: 0 },
   today: { paddingHorizontal: 8, backgroundColor: colors.primary },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useEntryNavigation, type NewEntryParams } from '@/app/entries/useEntryNavigation';
+import { areRangesEqual } from '@/core/planner/overlaps';
 import type { QuickAddResult } from '@/core/planner/quickAdd/parseQuickAdd';
 import type { TimeRange } from '@/core/time/clock';
 
@@ -25,10 +26,7 @@ export function useBlockForm({ field, parseText, editorParams, onDone }: BlockFo
 
   const { block: parsedBlock, error } = parseText(text);
   // A move to a free slot holds while the title is edited, but not once another time is typed.
-  const isMoved =
-    move &&
-    move.from.startAt === parsedBlock?.range.startAt &&
-    move.from.endAt === parsedBlock.range.endAt;
+  const isMoved = move && parsedBlock && areRangesEqual(move.from, parsedBlock.range);
   const block = isMoved ? { ...parsedBlock, range: move.to } : parsedBlock;
 
   function resetForm() {

@@ -24,7 +24,7 @@ export const useTileStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     borderRadius: RADIUS,
     // Opaque, so that hour lines do not run through the text.
-    backgroundColor: colors.surface,
+    backgroundColor: colors.backgroundEnd,
   },
   tinted: { backgroundColor: colors.field },
   outlined: { borderStyle: 'dashed', backgroundColor: colors.backgroundStart },
