@@ -7,6 +7,7 @@ import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { EntryTagChips } from '@/app/tags/TagChips';
 import { EntryBody } from '@/app/writing/EntryBody';
 import { ScrollScreen } from '@/components/common/Screen';
+import { Column, Row } from '@/components/common/Stack';
 import { BackButton } from '@/components/ui/BackButton';
 import { SavedOverlapNotice } from '@/app/planner/SavedOverlapNotice';
 import { getTimeRange, type Entry } from '@/core/entries/entry';
@@ -36,7 +37,14 @@ export function EntryDetail({ entry }: { entry: Entry }) {
       <ChecklistDetail
         entry={entry}
         headerContent={content}
-        footerContent={replies}
+        footerContent={
+          <Column gap="large">
+            {replies}
+            <Row>
+              <ReplyField entryId={entry.id} />
+            </Row>
+          </Column>
+        }
         entryActions={menuButton}
       />
     );

@@ -1,9 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
 
+import { ScrollArea } from './ScrollArea';
 import { Column, Row } from './Stack';
 
 /** True for a screen that is shown beside its list. */
@@ -41,9 +41,9 @@ export function ScrollScreen({ children, ...props }: ScreenProps) {
   const styles = useStyles();
   return (
     <Screen {...props}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <ScrollArea keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
         {children}
-      </ScrollView>
+      </ScrollArea>
     </Screen>
   );
 }

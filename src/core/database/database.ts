@@ -2,7 +2,7 @@ import type { KyselyPlugin } from 'kysely';
 
 import type { Clock } from '@/core/time/clock';
 
-import { advanceDeviceClock, type HybridClock } from './hybridClock';
+import { advanceDeviceClock, LOWEST_CLOCK, type HybridClock } from './hybridClock';
 import { createQueryBuilder } from './queryBuilder';
 import type { RowChange } from './rowChange';
 import { createRowWriter } from './rowWriter';
@@ -64,6 +64,10 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
           db: db.$omitTables<'entries'>(),
           viewer,
           now,
+          withLowestClock: () => ({
+            ...writer,
+            ...createRowWriter(db, () => Promise.resolve(LOWEST_CLOCK), changes),
+          }),
           generateId,
           changes,
         };

@@ -9,6 +9,9 @@ const TIME_LENGTH = 12;
 const COUNTER_LENGTH = 4;
 const COUNTER_LIMIT = 16 ** COUNTER_LENGTH;
 
+/** Loses to every real edit and deletion. */
+export const LOWEST_CLOCK: HybridClock = '0';
+
 /** Returns a clock greater than `lastClock`, even if `now` has moved backwards. */
 export function getNextClock(lastClock: HybridClock, now: number, deviceId: string): HybridClock {
   const lastTime = parseHex(lastClock.slice(0, TIME_LENGTH));

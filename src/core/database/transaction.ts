@@ -28,6 +28,8 @@ export type Reader = {
 /** A write transaction. If its callback throws, nothing is written. */
 export type Writer = Reader &
   RowWriter & {
+    /** For rows that any device may generate, which must never override an edit or deletion. */
+    withLowestClock: () => Writer;
     generateId: () => string;
     /** The journal rows written so far. */
     changes: readonly RowChange[];
