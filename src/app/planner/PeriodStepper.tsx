@@ -13,13 +13,15 @@ export function PeriodStepper({ navigation, variant }: PeriodStepperProps) {
     <>
       <IconButton
         icon={ChevronLeft}
+        shortcut="previousPeriod"
         label={`Previous ${period.view}`}
         variant={variant}
         onPress={() => stepPeriod(-1)}
       />
-      <Button label="Today" variant={variant} onPress={showToday} />
+      <Button label="Today" shortcut="today" variant={variant} onPress={showToday} />
       <IconButton
         icon={ChevronRight}
+        shortcut="nextPeriod"
         label={`Next ${period.view}`}
         variant={variant}
         onPress={() => stepPeriod(1)}
