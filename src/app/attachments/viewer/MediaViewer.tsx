@@ -14,7 +14,6 @@ import { MediaPager } from './MediaPager';
 import { useDesktopControls } from './useDesktopControls';
 import { useZoom } from './useZoom';
 import { ViewerActions } from './ViewerActions';
-import { DarkColors } from '../DarkColors';
 import type { MediaSelection } from '../mediaViewerStore';
 
 type MediaViewerProps = MediaSelection & { onClose: () => void };
@@ -55,35 +54,33 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps) 
       aria-label={Platform.OS === 'web' ? 'Gallery' : undefined}
       onRequestClose={onClose}
     >
-      <DarkColors>
-        <StatusBar style="light" />
-        <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.viewer, safeArea]}>
-          <Row gap="large" aria-live="polite" style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} isFlexible numberOfLines={1}>
-              {attachment.fileName}
-            </Text>
-            {media.length > 1 && <Caption>{`${index + 1} of ${media.length}`}</Caption>}
-          </Row>
-          <MediaPager
-            media={media}
-            index={index}
-            frame={frame}
-            zoom={zoom}
-            onFrameChange={setFrame}
-            onIndexChange={showPage}
-            onDismiss={onClose}
-          />
-          <ViewerActions
-            attachment={attachment}
-            index={index}
-            pageCount={media.length}
-            onIndexChange={showPage}
-            onToggleZoom={zoom.toggleZoom}
-            onClose={onClose}
-          />
-        </GestureHandlerRootView>
-        <ToastHost />
-      </DarkColors>
+      <StatusBar style="light" />
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.viewer, safeArea]}>
+        <Row gap="large" aria-live="polite" style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2} isFlexible numberOfLines={1}>
+            {attachment.fileName}
+          </Text>
+          {media.length > 1 && <Caption>{`${index + 1} of ${media.length}`}</Caption>}
+        </Row>
+        <MediaPager
+          media={media}
+          index={index}
+          frame={frame}
+          zoom={zoom}
+          onFrameChange={setFrame}
+          onIndexChange={showPage}
+          onDismiss={onClose}
+        />
+        <ViewerActions
+          attachment={attachment}
+          index={index}
+          pageCount={media.length}
+          onIndexChange={showPage}
+          onToggleZoom={zoom.toggleZoom}
+          onClose={onClose}
+        />
+      </GestureHandlerRootView>
+      <ToastHost />
     </Modal>
   );
 }
