@@ -7,6 +7,7 @@
 function applyMetroOptions(config) {
   return {
     ...config,
+    resolver: { ...config.resolver, assetExts: [...config.resolver.assetExts, 'bin'] },
     transformer: {
       ...config.transformer,
       // With inline requires, a module is evaluated on first use and not at startup.

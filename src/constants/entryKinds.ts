@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Table2 from 'lucide-react-native/icons/table-2';
 import Utensils from 'lucide-react-native/icons/utensils';
 
 import { getEntryKind, type Entry, type EntryKind } from '@/core/entries/entry';
@@ -16,6 +17,7 @@ export const ENTRY_KINDS: Record<EntryKind, KindPresentation> = {
   checklist: { label: 'Checklist', pluralLabel: 'Checklists', icon: ListChecks },
   block: { label: 'Time block', pluralLabel: 'Time blocks', icon: Clock },
   meal: { label: 'Meal', pluralLabel: 'Meals', icon: Utensils },
+  row: { label: 'Table row', pluralLabel: 'Table rows', icon: Table2 },
 };
 
 export const ENTRY_KIND_NAMES = Object.keys(ENTRY_KINDS) as EntryKind[];

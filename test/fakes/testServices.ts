@@ -12,6 +12,7 @@ import type { Services } from '@/core/services/services';
 import { createFakeAuthenticator } from './fakeAuthenticator';
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice, createFakeRecoveryStorage } from './fakeDevice';
+import { createFakeEmbedder } from './fakeEmbedder';
 import { createFakeSecretStore } from './fakeSecretStore';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
@@ -28,6 +29,7 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     database: await openJournal({ sqlDriver, clock, generateId }),
     device: createFakeDevice(),
     generateId,
+    loadEmbedder: () => Promise.resolve(createFakeEmbedder()),
     recoveryStorage: createFakeRecoveryStorage(),
     secrets: createFakeSecretStore(),
     calendarSource: createFakeCalendarSource(),

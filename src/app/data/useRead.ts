@@ -19,17 +19,19 @@ type SharedOptions = {
   keepsPreviousData?: boolean;
   /** By default, a covered screen's queries pause and catch up when it is shown again. */
   isAlwaysSubscribed?: boolean;
+  gcTime?: number;
 };
 
 function useSharedOptions(
   key: QueryKey,
-  { keepsPreviousData, isAlwaysSubscribed = false }: SharedOptions,
+  { keepsPreviousData, isAlwaysSubscribed = false, gcTime }: SharedOptions,
 ) {
   const isScreenFocused = use(ScreenFocusContext);
   // A covered screen ignores its queries, but must still render again to drop withdrawn data.
   useViewerStore((viewer) => viewer.generation);
   return {
     queryKey: key,
+    gcTime,
     subscribed: isScreenFocused || isAlwaysSubscribed,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
@@ -39,17 +41,12 @@ function useSharedOptions(
 export function useRead<Data>(
   key: QueryKey,
   read: (reader: Reader) => Promise<Data>,
-  {
-    enabled,
-    gcTime,
-    ...options
-  }: SharedOptions & Pick<UseQueryOptions<Data>, 'enabled' | 'gcTime'> = {},
+  { enabled, ...options }: SharedOptions & Pick<UseQueryOptions<Data>, 'enabled'> = {},
 ) {
   const { database } = useServices();
   return useQuery<Data>({
     ...useSharedOptions(key, options),
     enabled,
-    gcTime,
     queryFn: (context) => runTrackedRead(database, context, read),
   });
 }

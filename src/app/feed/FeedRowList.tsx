@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { ListCell } from '@/components/common/ListCell';
 import { Column } from '@/components/common/Stack';
 import { useFeedLayout } from '@/stores/feedLayout';
 
@@ -42,6 +43,7 @@ export function FeedRowList({ rows, header, onEndReached }: FeedRowListProps) {
         keyExtractor={(row) => row.key}
         getItemType={getRecyclingType}
         renderItem={({ item }) => <FeedRowView row={item} />}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         // A new entry must push the list down, and not appear above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}

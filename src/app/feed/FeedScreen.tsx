@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { AddEntryButton } from '@/app/entries/AddEntryButton';
 import type { ScreenProps } from '@/app/routing/routeTypes';
-import { Button, IconButton } from '@/components/common/Button';
+import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { setFeedLayout, useFeedLayout } from '@/stores/feedLayout';
 
@@ -13,6 +13,7 @@ import { ActiveFilters } from './ActiveFilters';
 import { FeedList } from './FeedList';
 import { isFeedFiltered, parseFeedParams, type FeedParams } from './feedParams';
 import { FilterDialog } from './FilterDialog';
+import { SearchButton } from './SearchButton';
 
 export function FeedScreen({ route }: ScreenProps<FeedParams | undefined>) {
   const navigation = useNavigation<NavigationProp<{ Feed: FeedParams }>>();
@@ -27,10 +28,11 @@ export function FeedScreen({ route }: ScreenProps<FeedParams | undefined>) {
       footer={isFeedFiltered(view) && <ActiveFilters view={view} onChange={updateParams} />}
       actions={
         <>
-          <Button
-            label="Filter"
+          <SearchButton />
+          <IconButton
             icon={ListFilter}
-            isFlexible
+            label="Filter"
+            isActive={isFeedFiltered(view)}
             onPress={() => setIsFilterOpen(true)}
           />
           <IconButton

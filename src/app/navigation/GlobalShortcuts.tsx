@@ -27,6 +27,7 @@ export function GlobalShortcuts() {
 
   useShortcut('newEntry', () => setOpenDialog('newEntry'));
   useShortcut('listShortcuts', () => setOpenDialog('shortcuts'));
+  useShortcut('search', () => openSection({ screen: 'Search' }));
   useShortcut('openFeed', () => openSection({ screen: 'Feed' }));
   useShortcut('openPlanner', () => openSection({ screen: 'Planner' }));
   useShortcut('openMeals', () => openSection({ screen: 'Meals' }));

@@ -11,6 +11,7 @@ import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
 import { EDITOR_ROUTES, type EditorRouteParams } from '@/app/editor/routes';
 import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
 import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
+import { SEARCH_SECTIONS, type SearchSectionParams } from '@/app/search/routes';
 import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
 type FeatureSectionParams = FeedSectionParams &
@@ -18,6 +19,7 @@ type FeatureSectionParams = FeedSectionParams &
   PersonSectionParams &
   MealSectionParams &
   RecipeSectionParams &
+  SearchSectionParams &
   SettingsSectionParams;
 
 type FeatureRouteParams = DetailRouteParams &
@@ -37,6 +39,7 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
   ...FEED_SECTIONS,
   ...PLANNER_SECTIONS,
   ...MEAL_SECTIONS,
+  ...SEARCH_SECTIONS,
   ...RECIPE_SECTIONS,
   ...PERSON_SECTIONS,
   ...SETTINGS_SECTIONS,

@@ -24,6 +24,8 @@ export function createEntryRow(id: string, now: number, values: Partial<EntryRow
     startAt: null,
     durationMs: DEFAULT_BLOCK_DURATION_MS,
     mealSlot: null,
+    tableId: null,
+    isPending: 0,
     isBlurred: 0,
     isHidden: 0,
     createdAt: now,

@@ -14,6 +14,8 @@ const UNMASKED_COLUMNS = [
   'startAt',
   'durationMs',
   'mealSlot',
+  'tableId',
+  'isPending',
   'isBlurred',
   'isHidden',
   'createdAt',

@@ -9,6 +9,7 @@ import { validateEntry } from './validateEntry';
 /** The tables whose rows are edited, drafted and copied together with their entry. */
 export const PART_TABLE_NAMES = [
   'attachments',
+  'cells',
   'checklistItems',
   'dishes',
   'entryTags',
@@ -26,6 +27,7 @@ export function createDocument(entry: EntryRow, parts: Partial<EntryParts> = {})
   return {
     entry,
     attachments: [],
+    cells: [],
     checklistItems: [],
     dishes: [],
     entryTags: [],

@@ -1,10 +1,16 @@
 import { openDatabase, type Database, type DatabaseOptions } from '@/core/database/database';
 import { refreshUpcomingDishes } from '@/core/meals/refreshDishes';
 import { preserveDeletedFoods } from '@/core/recipes/ingredientRows';
+import { updateSearchIndex } from '@/core/search/searchIndex';
 import { updateTagIndex } from '@/core/tags/tagIndex';
 
 /** Each hook also sees the rows that the hooks before it wrote. */
-const BEFORE_COMMIT_HOOKS = [refreshUpcomingDishes, preserveDeletedFoods, updateTagIndex];
+const BEFORE_COMMIT_HOOKS = [
+  refreshUpcomingDishes,
+  preserveDeletedFoods,
+  updateTagIndex,
+  updateSearchIndex,
+];
 
 /** Opens the database with the hooks that keep derived data current. */
 export function openJournal(

@@ -8,6 +8,7 @@ import type { Database } from '@/core/database/database';
 import type { Device } from '@/core/device/device';
 import type { SecretStore } from '@/core/device/secretStore';
 import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
+import type { EmbedderLoader } from '@/core/embeddings/embedder';
 import type { Authenticator } from '@/core/lock/authenticator';
 import type { Clock } from '@/core/time/clock';
 
@@ -19,6 +20,7 @@ export type Services = MediaServices & {
   device: Device;
   /** Returns a UUID. Later ids sort after earlier ones. */
   generateId: () => string;
+  loadEmbedder: EmbedderLoader;
   recoveryStorage: RecoveryStorage;
   secrets: SecretStore;
   hardwareKeyboard: HardwareKeyboard;

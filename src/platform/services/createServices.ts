@@ -12,6 +12,7 @@ import { openSqlDriver } from '@/platform/database/sqlDriver';
 import { device } from '@/platform/device/device';
 import { generateId } from '@/platform/device/generateId';
 import { createSecretStore } from '@/platform/device/secretStore';
+import { loadEmbedder } from '@/platform/embeddings/loadEmbedder';
 import { authenticator } from '@/platform/lock/authenticator';
 
 /** Builds the real services for the journal stored under `journalName`. */
@@ -27,6 +28,7 @@ export async function createServices(journalName: string): Promise<Services> {
     database,
     device,
     generateId,
+    loadEmbedder,
     recoveryStorage,
     secrets,
     hardwareKeyboard,

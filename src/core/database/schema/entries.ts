@@ -3,7 +3,7 @@ import type { Day, LocalTime } from '@/core/time/days';
 import type { Flag } from './columns';
 import type { MealSlot } from './meals';
 
-export type ContentKind = 'note' | 'journal' | 'checklist' | 'meal';
+export type ContentKind = 'note' | 'journal' | 'checklist' | 'meal' | 'row';
 
 export type EntryRow = {
   id: string;
@@ -16,6 +16,10 @@ export type EntryRow = {
   /** Stored instead of an end, so that merging columns cannot put the end before the start. */
   durationMs: number;
   mealSlot: MealSlot | null;
+  /** Set on table rows. */
+  tableId: string | null;
+  /** Set on a table row that waits to be filled in. */
+  isPending: Flag;
   isBlurred: Flag;
   isHidden: Flag;
   createdAt: number;
@@ -44,6 +48,8 @@ export const ENTRIES_SCHEMA = [
     startAt integer,
     durationMs integer not null check (durationMs > 0),
     mealSlot text,
+    tableId text,
+    isPending integer not null,
     isBlurred integer not null,
     isHidden integer not null,
     createdAt integer not null,

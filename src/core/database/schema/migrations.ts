@@ -3,10 +3,12 @@ import { CALENDAR_SCHEMA } from './calendar';
 import { FOODS_SCHEMA } from './foods';
 import { ATTACHMENTS_SCHEMA } from './attachments';
 import { CHECKLISTS_SCHEMA } from './checklists';
+import { CUSTOM_TABLES_SCHEMA } from './customTables';
 import { ENTRIES_SCHEMA } from './entries';
 import { LOCK_SCHEMA } from './lock';
 import { MEALS_SCHEMA } from './meals';
 import { REPLIES_SCHEMA } from './replies';
+import { SEARCH_SCHEMA } from './search';
 import { SYSTEM_SCHEMA } from './system';
 import { TAGS_SCHEMA } from './tags';
 
@@ -23,10 +25,12 @@ export const MIGRATIONS: readonly Migration[] = [
     ...LOCK_SCHEMA,
     ...MEALS_SCHEMA,
     ...REPLIES_SCHEMA,
+    ...SEARCH_SCHEMA,
     ...TAGS_SCHEMA,
     ...FOODS_SCHEMA,
     ...CALENDAR_SCHEMA,
     ...RECIPES_SCHEMA,
+    ...CUSTOM_TABLES_SCHEMA,
   ],
 ];
 

@@ -9,10 +9,12 @@ import type { FoodCacheTables } from './foods';
 import type { FoodTables } from './foods';
 import type { AttachmentTables } from './attachments';
 import type { ChecklistTables } from './checklists';
+import type { CustomTableTables, RowTotalTables } from './customTables';
 import type { DraftRow, EntryRow } from './entries';
 import type { LockTables } from './lock';
 import type { MealTables } from './meals';
 import type { ReplyTables } from './replies';
+import type { SearchTables } from './search';
 import type { SystemTables } from './system';
 import type { TagTables } from './tags';
 
@@ -22,6 +24,7 @@ export type JournalTables = { entries: EntryRow } & AttachmentTables &
   CalendarTables &
   FoodTables &
   ChecklistTables &
+  CustomTableTables &
   MealTables &
   ReplyTables &
   TagTables;
@@ -34,6 +37,8 @@ type DeviceTables = { drafts: DraftRow } & FileRemovalTables &
   CalendarDeviceTables &
   FoodCacheTables &
   LockTables &
+  RowTotalTables &
+  SearchTables &
   SystemTables;
 
 export type Schema = JournalTables & DeviceTables;

@@ -1,0 +1,48 @@
+import type { Reader } from '@/core/database/transaction';
+import { toValueList } from '@/core/database/valueList';
+import type { Entry } from '@/core/entries/entry';
+import { selectOpenEntries } from '@/core/entries/entryAccess';
+
+import { TEXT_SOURCE_NAMES, TEXT_SOURCES, type TextSourceName } from './textSources';
+
+export type EntrySummary = Pick<Entry, (typeof SUMMARY_COLUMNS)[number]>;
+
+export type TextPart = { source: 'body' | TextSourceName; text: string };
+
+/** All that an entry can be found by: its title, and those of its other texts that are not empty. */
+export type EntryText = { entry: EntrySummary; parts: TextPart[] };
+
+const SUMMARY_COLUMNS = [
+  'id',
+  'contentKind',
+  'day',
+  'time',
+  'startAt',
+  'mealSlot',
+  'isHidden',
+  'access',
+  'title',
+] as const;
+
+const PART_SOURCES = ['body', ...TEXT_SOURCE_NAMES] as const;
+
+/** Maps those of `entryIds` that are open to the viewer to their texts, with one query. */
+export async function getEntryTexts(
+  reader: Reader,
+  entryIds: readonly string[],
+): Promise<Map<string, EntryText>> {
+  if (entryIds.length === 0) return new Map();
+  const rows = await selectOpenEntries(reader)
+    .select([...SUMMARY_COLUMNS, 'body'])
+    .select(TEXT_SOURCE_NAMES.map((name) => TEXT_SOURCES[name].text.as(name)))
+    .where('entry.id', 'in', toValueList(entryIds))
+    .execute();
+
+  return new Map(
+    rows.map((row) => {
+      const entry = Object.fromEntries(SUMMARY_COLUMNS.map((column) => [column, row[column]]));
+      const parts = PART_SOURCES.map((source) => ({ source, text: row[source]?.trim() ?? '' }));
+      return [row.id, { entry: entry as EntrySummary, parts: parts.filter((part) => part.text) }];
+    }),
+  );
+}

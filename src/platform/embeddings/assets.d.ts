@@ -1,0 +1,4 @@
+declare module '*.bin' {
+  const assetId: number;
+  export default assetId;
+}
