@@ -7,7 +7,7 @@ import { dismissToast } from '@/stores/toast';
 import { useViewerStore, waitUntilUnlocked } from '@/stores/viewer';
 
 /** The tables with `isHidden` and `isBlurred` columns. */
-const VIEWER_DEPENDENT_TABLES = ['entries', 'drafts'];
+const VIEWER_DEPENDENT_TABLES = ['entries', 'drafts', 'templates'];
 
 const tableNamesByQuery = new WeakMap<object, Set<string>>();
 

@@ -1,3 +1,4 @@
+import { ROUTINES_SCHEMA } from './routines';
 import { RECIPES_SCHEMA } from './recipes';
 import { CALENDAR_SCHEMA } from './calendar';
 import { FOODS_SCHEMA } from './foods';
@@ -31,6 +32,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...CALENDAR_SCHEMA,
     ...RECIPES_SCHEMA,
     ...CUSTOM_TABLES_SCHEMA,
+    ...ROUTINES_SCHEMA,
   ],
 ];
 

@@ -1,3 +1,5 @@
+import type { TemplateFileViews } from './routines';
+import type { RoutineTables } from './routines';
 import type { FileRemovalTables } from './attachments';
 import type { ReplyDraftTables } from './replies';
 import type { TagIndexTables } from './tags';
@@ -20,6 +22,7 @@ import type { TagTables } from './tags';
 
 /** The user's data. These rows are versioned, and change only through a `Writer`. */
 export type JournalTables = { entries: EntryRow } & AttachmentTables &
+  RoutineTables &
   RecipeTables &
   CalendarTables &
   FoodTables &
@@ -30,7 +33,8 @@ export type JournalTables = { entries: EntryRow } & AttachmentTables &
   TagTables;
 
 /** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
-type DeviceTables = { drafts: DraftRow } & FileRemovalTables &
+type DeviceTables = { drafts: DraftRow } & TemplateFileViews &
+  FileRemovalTables &
   ReplyDraftTables &
   TagIndexTables &
   RecipeDraftTables &
