@@ -40,12 +40,7 @@ function WeekScreen({ view, plans }: PlanScreenProps) {
       header={<PlanHeader view={view} personCount={persons.length} person={selectedPlan?.person} />}
       actions={<PlanActions view={view} persons={persons} person={selectedPlan?.person} />}
     >
-      <WeekGrid
-        plans={selectedPlan ? [selectedPlan] : plans}
-        onOpenDay={({ day, person }) =>
-          view.updateParams({ day, personId: person.id, view: 'day' })
-        }
-      />
+      <WeekGrid plans={selectedPlan ? [selectedPlan] : plans} />
     </Screen>
   );
 }

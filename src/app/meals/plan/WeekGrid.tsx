@@ -9,16 +9,17 @@ import type { Person } from '@/core/persons/persons';
 import { MealMenu } from './MealMenu';
 import { showPrivateMealToast } from './plannedMeals';
 import { useAddMeal } from './useAddMeal';
+import { useUpdatePlanParams } from './usePlanView';
 import type { GridActions } from './weekGridTypes';
 import { WeekList } from './WeekList';
 import { WeekTable } from './WeekTable';
 import { RescheduleMealDialog, type RescheduleMode } from '../scheduling/RescheduleMealDialog';
 
-type WeekGridProps = { plans: readonly PersonPlan[]; onOpenDay: (personDay: PersonDay) => void };
-
 type MealDialog = { type: 'menu' | RescheduleMode; personDay: PersonDay; meal: PlannedMeal };
 
-export function WeekGrid({ plans, onOpenDay }: WeekGridProps) {
+/** Takes nothing from the address, so a change of week renders it once, when the new plans arrive. */
+export function WeekGrid({ plans }: { plans: readonly PersonPlan[] }) {
+  const updateParams = useUpdatePlanParams();
   const { hasTodayPane: hasRoomForTable } = useWindowLayout();
   const { openEntry } = useEntryNavigation();
   const addMeal = useAddMeal();
@@ -34,7 +35,7 @@ export function WeekGrid({ plans, onOpenDay }: WeekGridProps) {
       else if (meal.access === 'blurred') openEntry(meal.entryId);
       else setDialog({ type: 'menu', personDay, meal });
     },
-    openDay: onOpenDay,
+    openDay: ({ day, person }) => updateParams({ day, personId: person.id, view: 'day' }),
     editPerson: setEditedPerson,
   };
 

@@ -8,9 +8,14 @@ export type MealsParams = { day?: string; view?: string; personId?: string };
 
 export type PlanView = ReturnType<typeof usePlanView>;
 
+export function useUpdatePlanParams() {
+  const navigation = useNavigation<NavigationProp<{ Meals: MealsParams }>>();
+  return (values: MealsParams) => navigation.setParams(values);
+}
+
 /** What the Meals screen shows. It is kept in the address, so it survives a reload. */
 export function usePlanView(params: MealsParams = {}) {
-  const navigation = useNavigation<NavigationProp<{ Meals: MealsParams }>>();
+  const updateParams = useUpdatePlanParams();
   const { today, firstWeekday } = useLocale();
   const { isWide } = useWindowLayout();
   const day = params.day && isValidDay(params.day) ? params.day : today;
@@ -21,7 +26,7 @@ export function usePlanView(params: MealsParams = {}) {
     isWeek,
     dayCount: isWeek ? DAYS_PER_WEEK : 1,
     personId: params.personId,
-    setDay: (value: Day) => navigation.setParams({ day: value }),
-    updateParams: (values: MealsParams) => navigation.setParams(values),
+    setDay: (value: Day) => updateParams({ day: value }),
+    updateParams,
   };
 }
