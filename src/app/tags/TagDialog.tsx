@@ -14,7 +14,7 @@ import { TextField } from '@/components/common/TextField';
 import { SPACING } from '@/constants/layout';
 import type { EntryDocument } from '@/core/entries/entryDocument';
 import { addDocumentTag, listDocumentLabels, removeDocumentTag } from '@/core/tags/documentTags';
-import { findLabelError, splitTagInput } from '@/core/tags/tagLabel';
+import { findLabelError, splitTagInput, TAG_SYNTAX_HINT } from '@/core/tags/tagLabel';
 
 import { useTagSuggestions } from './queries';
 
@@ -96,9 +96,7 @@ export function TagDialog({ document, onUpdate, onClose }: TagDialogProps) {
             onPress={submitInput}
           />
         </Row>
-        <Caption>
-          Start with # for a topic, @ for a person or ! for an event. A slash nests: #work/career.
-        </Caption>
+        <Caption>{TAG_SYNTAX_HINT}</Caption>
         <Row role="group" aria-label="Suggestions" isWrapping style={styles.suggestions}>
           {suggestions.map(({ id, label }) => (
             <Chip

@@ -1,9 +1,8 @@
 import type { EntryDocument } from '@/core/entries/entryDocument';
-import { UserError } from '@/core/errors/userError';
 import { applyTextChanges } from '@/core/markdown/textChange';
 import { findMarkdownTags, findPlainTextTags } from '@/core/markdown/textTags';
 
-import { deduplicateLabels, getTagKind, getTagPath, isSameTag } from './tagLabel';
+import { deduplicateLabels, getTagPath, isSameTag } from './tagLabel';
 
 /** Returns the label that replaces `label`, or `null` to unlink the tag. */
 export type LabelMapper = (label: string) => string | null;
@@ -49,7 +48,7 @@ export function mapDocumentTags(document: EntryDocument, mapLabel: LabelMapper):
 export function mapMarkdownTags(source: string, mapLabel: LabelMapper): string {
   const changes = findMarkdownTags(source).map((tag) => ({
     ...tag,
-    insert: requireTextLabel(mapLabel(tag.label)) ?? `\\${tag.label}`,
+    insert: mapLabel(tag.label) ?? `\\${tag.label}`,
   }));
   return applyTextChanges(source, changes);
 }
@@ -58,14 +57,7 @@ export function mapMarkdownTags(source: string, mapLabel: LabelMapper): string {
 function mapTitleTags(title: string, mapLabel: LabelMapper): string {
   const changes = findPlainTextTags(title).map((tag) => ({
     ...tag,
-    insert: requireTextLabel(mapLabel(tag.label)) ?? getTagPath(tag.label),
+    insert: mapLabel(tag.label) ?? getTagPath(tag.label),
   }));
   return applyTextChanges(title, changes);
-}
-
-function requireTextLabel(label: string | null): string | null {
-  if (label === null || getTagKind(label) !== 'plain') return label;
-  throw new UserError('This tag is typed in entries, so its name must start with #, @ or !.', {
-    field: 'tag',
-  });
 }

@@ -1,97 +1,100 @@
-import { getIds, groupByKey } from '@/core/collections/arrays';
-import { UNRESTRICTED_VIEWER, type Writer } from '@/core/database/transaction';
-import { toValueList } from '@/core/database/valueList';
-import { getDocuments } from '@/core/entries/entryDocument';
-import type { EntryEdit } from '@/core/entries/saveEdit';
+import { chunkArray, getIds } from '@/core/collections/arrays';
+import type { Database } from '@/core/database/database';
+import type { Reader, Writer } from '@/core/database/transaction';
 import { UserError } from '@/core/errors/userError';
 
-import { mapDocumentTags, mapMarkdownTags, type LabelMapper } from './documentTags';
+import type { LabelMapper } from './documentTags';
+import { rewriteEntryTags } from './rewriteEntryTags';
 import { saveTag } from './savedTags';
-import { getTagId, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
+import { getTagId, getTagKind, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
+
+/** Receives the completed fraction of the work, from 0 to 1. */
+export type ProgressListener = (progress: number) => void;
+
+export type TagRename = { label: string; newLabel: string };
+
+// A batch takes about 100 ms, which is the longest that saving an entry then waits.
+const ENTRIES_PER_TRANSACTION = 40;
+
+/** Why `label` cannot become the normalised `newLabel`, or `null` if it can. */
+export function findRenameError({ label, newLabel }: TagRename): string | null {
+  if (isInTagTree(newLabel, label) && !isSameTag(newLabel, label)) {
+    return 'A tag cannot be moved inside itself.';
+  }
+  if (getTagKind(newLabel) === 'plain' && getTagKind(label) !== 'plain') {
+    return 'Start the name with #, @ or !, so that it stays a tag in the text of your entries.';
+  }
+  return null;
+}
 
 /**
  * Gives a tag and its descendants a new label wherever they are used. A label under another parent
  * moves the tag, and the label of an existing tag merges the two.
  */
 export async function renameTag(
-  writer: Writer,
-  { label: oldRoot, newLabel }: { label: string; newLabel: string },
+  database: Database,
+  { label: oldRoot, newLabel }: TagRename,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const newRoot = parseTagLabel(newLabel);
-  if (isInTagTree(newRoot, oldRoot) && !isSameTag(newRoot, oldRoot)) {
-    throw new UserError('A tag cannot be moved inside itself.', { field: 'tag' });
-  }
+  const message = findRenameError({ label: oldRoot, newLabel: newRoot });
+  if (message) throw new UserError(message, { field: 'tag' });
+
   const rootDepth = oldRoot.split('/').length;
-  await rewriteTagTree(writer, oldRoot, (label) =>
-    parseTagLabel([newRoot, ...label.split('/').slice(rootDepth)].join('/')),
-  );
+  const mapLabel: LabelMapper = (label) =>
+    parseTagLabel([newRoot, ...label.split('/').slice(rootDepth)].join('/'));
+  await rewriteTagTree(database, oldRoot, mapLabel, onProgress);
+
   // The index keeps the spelling that it has, unless a saved tag gives another.
-  if (isSameTag(newRoot, oldRoot)) await saveTag(writer, { label: newRoot });
+  if (isSameTag(newRoot, oldRoot)) {
+    await database.write((writer) => saveTag(writer, { label: newRoot }));
+  }
 }
 
 /** Unlinks a tag and its descendants from all entries. */
-export function deleteTag(writer: Writer, label: string): Promise<void> {
-  return rewriteTagTree(writer, label, () => null);
+export function deleteTag(
+  database: Database,
+  label: string,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  return rewriteTagTree(database, label, () => null, onProgress);
 }
 
-async function rewriteTagTree(writer: Writer, rootLabel: string, mapTreeLabel: LabelMapper) {
+async function rewriteTagTree(
+  database: Database,
+  rootLabel: string,
+  mapTreeLabel: LabelMapper,
+  onProgress?: ProgressListener,
+): Promise<void> {
   const mapLabel: LabelMapper = (label) =>
     isInTagTree(label, rootLabel) ? mapTreeLabel(label) : label;
-  const links = await writer.db
+
+  // Mapping every label first rejects a descendant that would be too long, before any write.
+  const tags = await database.read(({ db }) => db.selectFrom('tags').select('label').execute());
+  for (const { label } of tags) mapLabel(label);
+
+  const entryIds = await database.read((reader) => listAffectedEntryIds(reader, rootLabel));
+  const batches = chunkArray(entryIds, ENTRIES_PER_TRANSACTION);
+  for (const [index, batch] of batches.entries()) {
+    await database.write((writer) => rewriteEntryTags(writer, batch, mapLabel));
+    onProgress?.((index + 1) / batches.length);
+  }
+  await database.write((writer) => rewriteSavedTags(writer, mapLabel));
+}
+
+/** The entries that have the tag, and those with a draft, since drafts are not indexed. */
+async function listAffectedEntryIds({ db }: Reader, rootLabel: string): Promise<string[]> {
+  const rows = await db
     .selectFrom('tagLinks')
     .select('entryId')
     .where('tagId', '=', getTagId(rootLabel))
+    .union(db.selectFrom('drafts').select('entryId'))
+    .union(db.selectFrom('replyDrafts').select('entryId'))
     .execute();
-  const entryIds = links.map((link) => link.entryId);
-
-  await rewriteEntries(writer, entryIds, mapLabel);
-  await rewriteReplies(writer, entryIds, mapLabel);
-  await rewriteDrafts(writer, mapLabel);
-  await rewriteSavedTags(writer, mapLabel);
+  return rows.map((row) => row.entryId);
 }
 
-async function rewriteEntries(writer: Writer, entryIds: string[], mapLabel: LabelMapper) {
-  const documents = await getDocuments({ ...writer, viewer: UNRESTRICTED_VIEWER }, entryIds);
-  for (const document of documents) {
-    const { id, title, body } = mapDocumentTags(document, mapLabel).entry;
-    if (title !== document.entry.title || body !== document.entry.body) {
-      await writer.updateRows('entries', [id], { title, body });
-    }
-  }
-
-  const chips = documents.flatMap((document) => document.entryTags);
-  for (const [oldLabel, group] of groupByKey(chips, (chip) => chip.label)) {
-    const label = mapLabel(oldLabel);
-    if (label === null) await writer.deleteRows('entryTags', getIds(group));
-    else if (label !== oldLabel) await writer.updateRows('entryTags', getIds(group), { label });
-  }
-}
-
-async function rewriteReplies(writer: Writer, entryIds: string[], mapLabel: LabelMapper) {
-  const replies = await writer.db
-    .selectFrom('replies')
-    .select(['id', 'body'])
-    .where('entryId', 'in', toValueList(entryIds))
-    .execute();
-  for (const reply of replies) {
-    const body = mapMarkdownTags(reply.body, mapLabel);
-    if (body !== reply.body) await writer.updateRows('replies', [reply.id], { body });
-  }
-}
-
-/** Both revisions change, so that saving a draft neither conflicts nor restores the old tag. */
-async function rewriteDrafts({ db }: Writer, mapLabel: LabelMapper) {
-  for (const draft of await db.selectFrom('drafts').select(['id', 'edit']).execute()) {
-    const { base, document } = JSON.parse(draft.edit) as EntryEdit;
-    const edit = JSON.stringify({
-      base: mapDocumentTags(base, mapLabel),
-      document: mapDocumentTags(document, mapLabel),
-    } satisfies EntryEdit);
-    await db.updateTable('drafts').set({ edit }).where('id', '=', draft.id).execute();
-  }
-}
-
-async function rewriteSavedTags(writer: Writer, mapLabel: LabelMapper) {
+async function rewriteSavedTags(writer: Writer, mapLabel: LabelMapper): Promise<void> {
   const savedTags = await writer.db.selectFrom('savedTags').selectAll().execute();
   const changedTags = savedTags.filter(({ label }) => mapLabel(label) !== label);
   const keptTags = savedTags.filter(({ label }) => mapLabel(label) === label);
@@ -101,6 +104,7 @@ async function rewriteSavedTags(writer: Writer, mapLabel: LabelMapper) {
     const label = mapLabel(oldLabel);
     if (label === null) continue;
     const targetDay = keptTags.find((target) => isSameTag(target.label, label))?.day;
-    await saveTag(writer, { label, day: targetDay ?? day });
+    const isEvent = getTagKind(label) === 'event';
+    await saveTag(writer, { label, day: isEvent ? (targetDay ?? day) : null });
   }
 }

@@ -7,6 +7,9 @@ import { matchTagAt, MAX_TAG_LENGTH } from '@/core/markdown/tagSyntax';
 /** `label` is the prefix and the whole path, such as `#work/career`. */
 export type Tag = { id: string; label: string };
 
+export const TAG_SYNTAX_HINT =
+  'Start with # for a topic, @ for a person or ! for an event. A slash nests: #work/career.';
+
 const TAG_ID_NAMESPACE = '6f0c1f0e-5b0a-4c53-9a55-2f4d7c8e91b3';
 
 const KINDS_BY_PREFIX: Partial<Record<string, TagKind>> = {
@@ -19,9 +22,19 @@ export function getTagKind(label: string): TagKind {
   return KINDS_BY_PREFIX[label.charAt(0)] ?? 'plain';
 }
 
+export function getTagPrefix(label: string): string {
+  return getTagKind(label) === 'plain' ? '' : label.charAt(0);
+}
+
 /** `label` without its prefix. */
 export function getTagPath(label: string): string {
-  return getTagKind(label) === 'plain' ? label : label.slice(1);
+  return label.slice(getTagPrefix(label).length);
+}
+
+/** The last segment of the path: `career` for `#work/career`. */
+export function getTagName(label: string): string {
+  const path = getTagPath(label);
+  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 /** Equal for labels that differ only in letter case, including `ß`, `ς` and `İ`. */
@@ -61,7 +74,7 @@ export function deduplicateLabels(labels: readonly string[]): string[] {
 /** Tidies a typed name. After a prefix, spaces become hyphens, so that text can hold the tag. */
 export function normalizeTagLabel(input: string): string {
   const text = input.trim().replace(/^[＃＠！]/, (prefix) => prefix.normalize('NFKC'));
-  const prefix = getTagKind(text) === 'plain' ? '' : text.charAt(0);
+  const prefix = getTagPrefix(text);
   const segments = getTagPath(text)
     .split('/')
     .map((segment) => segment.trim().replace(/\s+/g, prefix ? '-' : ' '));

@@ -51,4 +51,7 @@ export const TAGS_SCHEMA = [
     primary key (tagId, entryId)
   ) strict, without rowid`,
   `create index tagLinksByEntry on tagLinks (entryId, isDirect)`,
+  // Tag counts subtract these entries.
+  `create index sensitiveEntries on entries (isHidden, isBlurred, id)
+    where isHidden = 1 or isBlurred = 1`,
 ];
