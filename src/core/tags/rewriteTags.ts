@@ -1,9 +1,10 @@
 import { chunkArray, getIds } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
 import type { Reader, Writer } from '@/core/database/transaction';
+import type { EntryDocument } from '@/core/entries/entryDocument';
 import { UserError } from '@/core/errors/userError';
 
-import type { LabelMapper } from './documentTags';
+import { mapDocumentTags, type LabelMapper } from './documentTags';
 import { rewriteEntryTags } from './rewriteEntryTags';
 import { saveTag } from './savedTags';
 import { getTagId, getTagKind, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
@@ -73,6 +74,8 @@ async function rewriteTagTree(
   const tags = await database.read(({ db }) => db.selectFrom('tags').select('label').execute());
   for (const { label } of tags) mapLabel(label);
 
+  // Templates go first, so that a routine creates no further entry with the old tag.
+  await database.write((writer) => rewriteTemplates(writer, mapLabel));
   const entryIds = await database.read((reader) => listAffectedEntryIds(reader, rootLabel));
   const batches = chunkArray(entryIds, ENTRIES_PER_TRANSACTION);
   for (const [index, batch] of batches.entries()) {
@@ -92,6 +95,14 @@ async function listAffectedEntryIds({ db }: Reader, rootLabel: string): Promise<
     .union(db.selectFrom('replyDrafts').select('entryId'))
     .execute();
   return rows.map((row) => row.entryId);
+}
+
+async function rewriteTemplates(writer: Writer, mapLabel: LabelMapper): Promise<void> {
+  const templates = await writer.db.selectFrom('templates').select(['id', 'document']).execute();
+  for (const template of templates) {
+    const document = mapDocumentTags(JSON.parse(template.document) as EntryDocument, mapLabel);
+    await writer.updateRows('templates', [template.id], { document: JSON.stringify(document) });
+  }
 }
 
 async function rewriteSavedTags(writer: Writer, mapLabel: LabelMapper): Promise<void> {
