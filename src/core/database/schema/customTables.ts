@@ -109,6 +109,7 @@ export const CUSTOM_TABLES_SCHEMA = [
     valueSum real,
     primary key (tableId, fieldId, day, category)
   ) strict, without rowid`,
+  `create index rowTotalsByDay on rowTotals (tableId, day)`,
   `create index rowsByTable on entries (tableId, day, time, id, isPending, isBlurred, isHidden)
     where tableId is not null`,
   `create index sensitiveRowsByTable on entries (tableId, isPending, day)

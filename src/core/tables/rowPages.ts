@@ -1,0 +1,97 @@
+import { sql } from 'kysely';
+
+import { getIds } from '@/core/collections/arrays';
+import type { Database } from '@/core/database/database';
+import type { CellValue } from '@/core/database/schema/customTables';
+import type { Reader, Viewer } from '@/core/database/transaction';
+import type { Entry } from '@/core/entries/entry';
+
+import { selectCellValue, selectRows, type RowFilter } from './rowFilter';
+import { getValuesByEntry, type RowValues } from './rowValues';
+import type { Field } from './tables';
+
+/** `values` is empty for a blurred row. */
+export type TableRow = { entry: Entry; values: RowValues };
+
+/** Without `field`, rows are sorted by their day and time. Blanks come last in both directions. */
+export type RowSort = { field?: Pick<Field, 'id' | 'type'>; direction: 'asc' | 'desc' };
+
+export type RowRequest = { filter: RowFilter; sort: RowSort; limit: number };
+
+type RowCursor = CellValue[];
+
+export type RowPage = { rows: TableRow[]; nextCursor: RowCursor | null };
+
+// SQLite orders every number before every text.
+const BLANK_SORT_VALUES = { asc: '\u{10FFFF}', desc: -Number.MAX_VALUE };
+
+const SCAN_PAGE_SIZE = 1_000;
+
+export async function getRowPage(
+  reader: Reader,
+  { filter, sort, limit }: RowRequest,
+  cursor: RowCursor | null,
+): Promise<RowPage> {
+  const sortValue = buildSortValue(sort);
+  const indexColumns = ['entry.day', 'entry.time', 'entry.id'].map((column) => sql.ref(column));
+  const keys = sort.field ? [sql.ref('sortValue'), ...indexColumns] : indexColumns;
+  const [operator, order] = sort.direction === 'asc' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
+
+  let query = selectRows(reader, filter).selectAll('entry').select(sortValue.as('sortValue'));
+  if (cursor)
+    query = query.where(sql<boolean>`(${sql.join(keys)}) ${operator} (${sql.join(cursor)})`);
+  const results = await query
+    .orderBy(sql.join(keys.map((key) => sql`${key} ${order}`)))
+    .limit(limit)
+    .execute();
+
+  const valuesByEntry = await getValuesByEntry(reader, getIds(results));
+  const last = results[limit - 1];
+  return {
+    rows: results.map(({ sortValue, ...entry }) => ({
+      entry,
+      values: valuesByEntry.get(entry.id) ?? {},
+    })),
+    nextCursor: last ? [last.sortValue, last.day, last.time, last.id].slice(-keys.length) : null,
+  };
+}
+
+function buildSortValue({ field, direction }: RowSort) {
+  if (!field) return sql<CellValue>`entry.day`;
+  const value = selectCellValue(field.id);
+  const blankValue = BLANK_SORT_VALUES[direction];
+  if (field.type === 'text') return sql<CellValue>`coalesce(lower(${value}), ${blankValue})`;
+  if (field.type !== 'choice') return sql<CellValue>`coalesce(${value}, ${blankValue})`;
+  return sql<CellValue>`coalesce(
+    (select choice.sortKey from fieldChoices choice where choice.id = ${value}), ${blankValue})`;
+}
+
+/** Calls `visitRows` with each page of the rows that match `filter`, oldest first. */
+export async function scanRows(
+  database: Database,
+  { filter, viewer }: { filter: RowFilter; viewer: Viewer },
+  visitRows: (rows: TableRow[]) => void | Promise<void>,
+): Promise<void> {
+  const request: RowRequest = { filter, sort: { direction: 'asc' }, limit: SCAN_PAGE_SIZE };
+  const readPage = (cursor: RowCursor | null) =>
+    database.read((reader) => getRowPage(reader, request, cursor), { viewer });
+
+  let cursor: RowCursor | null = null;
+  do {
+    const page: RowPage = await readPage(cursor);
+    if (page.rows.length > 0) await visitRows(page.rows);
+    cursor = page.nextCursor;
+  } while (cursor);
+}
+
+/** The number of counted rows that match `filter`, and their sum and average of `numberFieldId`. */
+export function getFilterTotals(reader: Reader, filter: RowFilter, numberFieldId?: string) {
+  const value = numberFieldId ? selectCellValue(numberFieldId) : sql`null`;
+  return selectRows(reader, { ...filter, isCountedOnly: true })
+    .select([
+      sql<number>`count(*)`.as('rowCount'),
+      sql<number>`total(${value})`.as('sum'),
+      sql<number | null>`avg(${value})`.as('average'),
+    ])
+    .executeTakeFirstOrThrow();
+}
