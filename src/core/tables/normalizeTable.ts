@@ -17,6 +17,17 @@ export function toFieldKey(text: string): string {
   return (normalizeName(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).join('_');
 }
 
+/** Shortens `name` to fit the limit, and numbers it if it is used: "Weight 2". */
+export function createUniqueName(name: string, usedNames: readonly string[]): string {
+  const stem = name.slice(0, MAX_NAME_LENGTH - ' 999'.length);
+  const normalizedNames = usedNames.map(normalizeName);
+  let uniqueName = stem;
+  for (let suffix = 2; normalizedNames.includes(normalizeName(uniqueName)); suffix++) {
+    uniqueName = `${stem} ${suffix}`;
+  }
+  return uniqueName;
+}
+
 /** Adds a choice for each new one of `labels`, as far as the limits allow. */
 export function addChoices(
   field: Field,
@@ -95,10 +106,7 @@ function normalizeChoices(field: Field): Choice[] {
 }
 
 function createUniqueKey(label: string, usedKeys: readonly string[]): string {
-  const stem = toFieldKey(label) || 'field';
-  let key = stem;
-  for (let suffix = 2; usedKeys.includes(key); suffix++) key = `${stem}_${suffix}`;
-  return key;
+  return toFieldKey(createUniqueName(toFieldKey(label) || 'field', usedKeys));
 }
 
 function validateName(name: string, field: string, emptyMessage: string): void {

@@ -1,0 +1,129 @@
+import { sql } from 'kysely';
+
+import type { DaySpan } from '@/core/calendar/eventTime';
+import type { Reader } from '@/core/database/transaction';
+import { listCategories } from '@/core/tables/formatCell';
+import type { RowScope } from '@/core/tables/rowFilter';
+import { selectTotals } from '@/core/tables/rowTotals';
+import type { Field } from '@/core/tables/tables';
+import { addDays, countDaysBetween, type Day, type Weekday } from '@/core/time/days';
+
+import { splitIntoPeriods, type PeriodUnit } from './periods';
+
+export type Statistic = 'count' | 'sum' | 'average';
+
+/** An aggregate, with the `scope` that lists exactly the rows behind it. */
+export type Figure = { scope: RowScope; rowCount: number; valueSum: number };
+
+export type PeriodFigure = Figure & { scope: DaySpan };
+
+export type Series = { unit: PeriodUnit; figures: PeriodFigure[] };
+
+export type CategoryFigure = Figure & { label: string };
+
+export type Streak = Figure & { dayCount: number };
+
+const AGGREGATES = [
+  sql<number>`coalesce(sum(rowCount), 0)`.as('rowCount'),
+  sql<number>`total(valueSum)`.as('valueSum'),
+] as const;
+
+/** A sum or average of no rows is `null`, never 0. */
+export function getFigureValue(
+  { rowCount, valueSum }: Figure,
+  statistic: Statistic,
+): number | null {
+  if (statistic === 'count') return rowCount;
+  if (rowCount === 0) return null;
+  return statistic === 'sum' ? valueSum : valueSum / rowCount;
+}
+
+/** Adds up `parts`, which must partition the rows of `scope`. */
+export function combineFigures<Scope extends RowScope>(
+  scope: Scope,
+  parts: readonly Omit<Figure, 'scope'>[],
+): Figure & { scope: Scope } {
+  return {
+    scope,
+    rowCount: parts.reduce((sum, part) => sum + part.rowCount, 0),
+    valueSum: parts.reduce((sum, part) => sum + part.valueSum, 0),
+  };
+}
+
+export async function getFigure(reader: Reader, scope: RowScope): Promise<Figure> {
+  return {
+    scope,
+    ...(await selectTotals(reader, scope).select(AGGREGATES).executeTakeFirstOrThrow()),
+  };
+}
+
+export async function getSeries(
+  reader: Reader,
+  scope: RowScope & DaySpan,
+  { unit, firstWeekday }: { unit: PeriodUnit; firstWeekday: Weekday },
+): Promise<Series> {
+  const days = await selectTotals(reader, scope)
+    .select(['day', ...AGGREGATES])
+    .groupBy('day')
+    .execute();
+  const figures = splitIntoPeriods(scope, unit, firstWeekday).map((period) =>
+    combineFigures(
+      { ...scope, ...period },
+      days.filter(({ day }) => day >= period.firstDay && day <= period.lastDay),
+    ),
+  );
+  return { unit, figures };
+}
+
+/** One figure for each value of a choice or boolean `field`. Empty for any other type. */
+export async function getBreakdown(
+  reader: Reader,
+  scope: RowScope,
+  field: Field,
+): Promise<CategoryFigure[]> {
+  const categories = listCategories(field);
+  if (categories.length === 0) return [];
+  const fieldScope = { ...scope, fieldId: field.id, category: undefined };
+  const totals = await selectTotals(reader, fieldScope)
+    .select(['category', ...AGGREGATES])
+    .groupBy('category')
+    .execute();
+  return categories.map(({ id, label }) => ({
+    label,
+    ...combineFigures(
+      { ...fieldScope, category: id },
+      totals.filter(({ category }) => category === id),
+    ),
+  }));
+}
+
+/** The consecutive days with a row that end on `lastDay`. Today does not break a streak until it is over. */
+export async function getStreak(
+  reader: Reader,
+  scope: RowScope & { lastDay: Day },
+  today: Day,
+): Promise<Streak | null> {
+  // Consecutive days have the same difference between their date and their rank.
+  const days = selectTotals(reader, { ...scope, firstDay: undefined })
+    .select([
+      'day',
+      ...AGGREGATES,
+      sql<number>`julianday(day) - row_number() over (order by day)`.as('runId'),
+    ])
+    .groupBy('day');
+  const run = await reader.db
+    .selectFrom(days.as('days'))
+    .select([sql<Day>`min(day)`.as('firstDay'), sql<Day>`max(day)`.as('lastDay'), ...AGGREGATES])
+    .groupBy('runId')
+    .orderBy('runId', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const requiredDay = scope.lastDay === today ? addDays(today, -1) : scope.lastDay;
+  if (!run || run.lastDay < requiredDay) return null;
+
+  const { firstDay, lastDay } = run;
+  return {
+    ...combineFigures({ ...scope, firstDay, lastDay }, [run]),
+    dayCount: countDaysBetween(firstDay, lastDay) + 1,
+  };
+}

@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+
+import type { DaySpan } from '@/core/calendar/eventTime';
+import type { Reader } from '@/core/database/transaction';
+import { countBlurredRows, selectTotals } from '@/core/tables/rowTotals';
+import type { Field, Table } from '@/core/tables/tables';
+import { countDaysBetween, type Day, type Weekday } from '@/core/time/days';
+
+import {
+  combineFigures,
+  getBreakdown,
+  getFigure,
+  getSeries,
+  type CategoryFigure,
+  type Figure,
+  type Series,
+} from './figures';
+import type { PeriodUnit } from './periods';
+
+/** `field` is undefined in the section about the rows themselves. */
+export type ReportSection = {
+  field: Field | undefined;
+  figure: Figure;
+  series: Series | null;
+  breakdown: CategoryFigure[];
+};
+
+/** `sections` is empty if no row counts in the range. */
+export type Report = { sections: ReportSection[]; blurredCount: number };
+
+/** Summarises every field of `table`. A missing end of `range` is unbounded. */
+export async function getReport(
+  reader: Reader,
+  table: Table,
+  { range, firstWeekday }: { range: Partial<DaySpan>; firstWeekday: Weekday },
+): Promise<Report> {
+  const tableId = table.id;
+  const blurredCount = await countBlurredRows(reader, { tableId, ...range });
+  const { firstDay, lastDay } = await selectTotals(reader, { tableId, ...range })
+    .select([sql<Day | null>`min(day)`.as('firstDay'), sql<Day | null>`max(day)`.as('lastDay')])
+    .executeTakeFirstOrThrow();
+  if (!firstDay || !lastDay) return { sections: [], blurredCount };
+
+  const unit = selectPeriodUnit({ firstDay, lastDay });
+  const sections: ReportSection[] = [];
+  for (const field of [undefined, ...table.fields]) {
+    const scope = { tableId, fieldId: field?.id, firstDay, lastDay };
+    const series =
+      !field || field.type === 'number'
+        ? await getSeries(reader, scope, { unit, firstWeekday })
+        : null;
+    const breakdown = field ? await getBreakdown(reader, scope, field) : [];
+    const figure = series ? combineFigures(scope, series.figures) : await getFigure(reader, scope);
+    sections.push({ field, figure, series, breakdown });
+  }
+  return { sections, blurredCount };
+}
+
+/** The smallest unit that splits `span` into at most about 30 periods. */
+function selectPeriodUnit({ firstDay, lastDay }: DaySpan): PeriodUnit {
+  const dayCount = countDaysBetween(firstDay, lastDay) + 1;
+  if (dayCount <= 31) return 'day';
+  if (dayCount <= 183) return 'week';
+  return dayCount <= 731 ? 'month' : 'year';
+}
