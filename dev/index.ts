@@ -4,12 +4,14 @@ import { createServices } from '@/platform/services/createServices';
 import { registerRootComponent } from 'expo';
 
 import { createFakeFoodSources } from '../test/fakes/fakeFoodSources';
+import { createFakeGuidedModel } from '../test/fakes/fakeGuidedModel';
 import { seedSampleJournal } from './samples/sampleJournal';
 
 async function createDemoServices(): Promise<Services> {
   const services: Services = {
     ...(await createServices('demo')),
     foodSources: createFakeFoodSources(),
+    guidedModel: createFakeGuidedModel(),
   };
   await seedSampleJournal(services);
   return services;

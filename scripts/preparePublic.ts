@@ -9,6 +9,7 @@ const OUTPUT_DIRECTORY = 'public/generated';
 const WASM_MODULES = [
   '@sqlite.org/sqlite-wasm/sqlite3.wasm',
   'zxing-wasm/reader/zxing_reader.wasm',
+  'canvaskit-wasm/bin/full/canvaskit.wasm',
 ];
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

@@ -1,3 +1,4 @@
+import { createFakeGuidedModel } from './fakeGuidedModel';
 import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeFoodSources } from './fakeFoodSources';
@@ -37,6 +38,7 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     foodSources: createFakeFoodSources(),
     network: createFakeNetwork(),
     hardwareKeyboard: createFakeHardwareKeyboard(),
+    guidedModel: createFakeGuidedModel(),
   } satisfies Services;
   return { ...services, connection: sqlDriver.connection };
 }

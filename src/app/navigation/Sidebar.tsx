@@ -57,7 +57,7 @@ function SidebarItem({ name, isSelected }: { name: SectionName; isSelected: bool
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  sidebar: { width: '15%', minWidth: 168, maxWidth: 210 },
+  sidebar: { width: '15%', minWidth: 180, maxWidth: 210 },
   brand: { padding: SPACING.small },
   brandName: { fontSize: 20, lineHeight: 28 },
   items: { flexGrow: 1, gap: SPACING.small },

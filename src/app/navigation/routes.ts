@@ -1,3 +1,4 @@
+import { TAG_SECTIONS, type TagSectionParams } from '@/app/tagTree/routes';
 import { PLANNER_SECTIONS, type PlannerSectionParams } from '@/app/planner/routes';
 import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
 import { MEAL_SECTIONS, type MealSectionParams } from '@/app/meals/routes';
@@ -15,6 +16,7 @@ import { SEARCH_SECTIONS, type SearchSectionParams } from '@/app/search/routes';
 import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
 type FeatureSectionParams = FeedSectionParams &
+  TagSectionParams &
   PlannerSectionParams &
   PersonSectionParams &
   MealSectionParams &
@@ -40,6 +42,7 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
   ...PLANNER_SECTIONS,
   ...MEAL_SECTIONS,
   ...SEARCH_SECTIONS,
+  ...TAG_SECTIONS,
   ...RECIPE_SECTIONS,
   ...PERSON_SECTIONS,
   ...SETTINGS_SECTIONS,

@@ -1,4 +1,5 @@
 import { openDatabase, type Database, type DatabaseOptions } from '@/core/database/database';
+import { updateGuidedLinks } from '@/core/guided/guidedLinks';
 import { refreshUpcomingDishes } from '@/core/meals/refreshDishes';
 import { preserveDeletedFoods } from '@/core/recipes/ingredientRows';
 import { updateSearchIndex } from '@/core/search/searchIndex';
@@ -6,6 +7,7 @@ import { updateTagIndex } from '@/core/tags/tagIndex';
 
 /** Each hook also sees the rows that the hooks before it wrote. */
 const BEFORE_COMMIT_HOOKS = [
+  updateGuidedLinks,
   refreshUpcomingDishes,
   preserveDeletedFoods,
   updateTagIndex,

@@ -1,3 +1,4 @@
+import type { GuidedModel } from '@/core/guided/guidedModel';
 import type { HardwareKeyboard } from '@/core/shortcuts/shortcuts';
 import type { Network } from '@/core/network/network';
 import type { FoodSources } from '@/core/foods/foodSource';
@@ -23,6 +24,7 @@ export type Services = MediaServices & {
   loadEmbedder: EmbedderLoader;
   recoveryStorage: RecoveryStorage;
   secrets: SecretStore;
+  guidedModel: GuidedModel;
   hardwareKeyboard: HardwareKeyboard;
   network: Network;
   foodSources: FoodSources;

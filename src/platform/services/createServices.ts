@@ -1,3 +1,4 @@
+import { guidedModel } from '@/platform/guided/guidedModel';
 import { hardwareKeyboard } from '@/platform/keyboard/hardwareKeyboard';
 import { createNetwork } from '@/platform/network/network';
 import { createFoodSources } from '@/platform/foods/foodSources';
@@ -31,6 +32,7 @@ export async function createServices(journalName: string): Promise<Services> {
     loadEmbedder,
     recoveryStorage,
     secrets,
+    guidedModel,
     hardwareKeyboard,
     network: createNetwork(),
     foodSources: createFoodSources({ clock, device, secrets }),

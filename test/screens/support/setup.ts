@@ -15,5 +15,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('@shopify/react-native-skia', () => ({
+  Canvas: 'SkiaCanvas',
+  Circle: 'SkiaCircle',
+  DashPathEffect: 'SkiaDashPathEffect',
+}));
 
 configure({ asyncUtilTimeout: 20_000 });

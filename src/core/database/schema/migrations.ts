@@ -1,3 +1,4 @@
+import { GUIDED_SCHEMA } from './guided';
 import { ROUTINES_SCHEMA } from './routines';
 import { RECIPES_SCHEMA } from './recipes';
 import { CALENDAR_SCHEMA } from './calendar';
@@ -33,6 +34,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...RECIPES_SCHEMA,
     ...CUSTOM_TABLES_SCHEMA,
     ...ROUTINES_SCHEMA,
+    ...GUIDED_SCHEMA,
   ],
 ];
 

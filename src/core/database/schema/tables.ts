@@ -1,3 +1,4 @@
+import type { GuidedTables } from './guided';
 import type { TemplateFileViews } from './routines';
 import type { RoutineTables } from './routines';
 import type { FileRemovalTables } from './attachments';
@@ -22,6 +23,7 @@ import type { TagTables } from './tags';
 
 /** The user's data. These rows are versioned, and change only through a `Writer`. */
 export type JournalTables = { entries: EntryRow } & AttachmentTables &
+  GuidedTables &
   RoutineTables &
   RecipeTables &
   CalendarTables &
