@@ -263,7 +263,7 @@ describe('events', () => {
 
   test('a renamed event keeps its date', async () => {
     await write(saveTag, { label: '!trip', day: '2027-01-20' });
-    await write(renameTag, { label: '!trip', newLabel: '!rome' });
+    await renameTag(services.database, { label: '!trip', newLabel: '!rome' });
 
     expect(await listJanuaryEvents()).toEqual(['2027-01-20 !rome']);
   });
@@ -274,7 +274,7 @@ describe('renaming', () => {
 
   test('changes the tag and its descendants, and no other text', async () => {
     const entry = await addEntry(services, { body: '#House, #house/roof, #household, `#house`' });
-    await write(renameTag, RENAME);
+    await renameTag(services.database, RENAME);
 
     expect(await getBody(entry)).toBe('#life/home, #life/home/roof, #household, `#house`');
   });
@@ -284,7 +284,7 @@ describe('renaming', () => {
     await addChip(entry, '#house/roof');
     await write(addReply, { entryId: entry.id, body: 'Sold the #house' });
     await addEntry(services, { isHidden: 1, body: '#house' });
-    await write(renameTag, RENAME);
+    await renameTag(services.database, RENAME);
 
     const viewer = { canSeeHidden: true, revealedEntryIds: 'all' };
     expect(await listVisibleLabels(viewer)).toEqual(['#life', '#life/home', '#life/home/roof']);
@@ -296,7 +296,7 @@ describe('renaming', () => {
   test('to an existing label merges the two', async () => {
     const first = await addEntry(services, { body: '#house' });
     const second = await addEntry(services, { body: '#life/home' });
-    await write(renameTag, RENAME);
+    await renameTag(services.database, RENAME);
 
     expect(await listFilteredIds('#life/home')).toEqual([first.id, second.id]);
   });
@@ -304,13 +304,13 @@ describe('renaming', () => {
   test('can change the letter case alone', async () => {
     await addEntry(services, { body: '@anna' });
     await addEntry(services, { body: '@Anna' });
-    await write(renameTag, { label: '@anna', newLabel: '@Anna' });
+    await renameTag(services.database, { label: '@anna', newLabel: '@Anna' });
 
     expect(await listVisibleLabels()).toEqual(['@Anna']);
   });
 
   test('refuses to make a tag its own ancestor', async () => {
-    const rename = write(renameTag, { label: '#house', newLabel: '#House/old' });
+    const rename = renameTag(services.database, { label: '#house', newLabel: '#House/old' });
 
     await expect(rename).rejects.toThrow('inside itself');
   });
@@ -319,14 +319,14 @@ describe('renaming', () => {
 describe('deleting', () => {
   test('leaves the text reading as it did', async () => {
     const entry = await addEntry(services, { body: 'Painted the #house with @anna' });
-    await write(deleteTag, '#house');
+    await deleteTag(services.database, '#house');
 
     expect(toPlainText(await getBody(entry))).toBe('Painted the #house with @anna');
   });
 
   test('is not undone by saving the entry again', async () => {
     const entry = await addEntry(services, { title: 'The #house', body: 'Our #house/roof' });
-    await write(deleteTag, '#house');
+    await deleteTag(services.database, '#house');
     await editEntry(entry, { body: `${await getBody(entry)} leaks` });
 
     expect(await listVisibleLabels()).toEqual([]);
@@ -337,7 +337,7 @@ describe('deleting', () => {
     const document = createDocument({ ...entry, body: 'Our #house is sold' });
     const edit = { base: createDocument(entry), document };
     await write(storeDraft, { id: 'draft', replacedIds: [], edit });
-    await write(deleteTag, '#house');
+    await deleteTag(services.database, '#house');
     await write(saveEdit, (await read((reader) => getEditorSource(reader, entry.id))).edit);
 
     expect(await getBody(entry)).toBe('Our \\#house is sold');
