@@ -20,7 +20,8 @@ const AUTOSAVE_LABELS: Record<AutosaveState['status'], string> = {
   failed: 'Draft not saved',
 };
 
-export function EditorHeader({ draft }: { draft: EntryDraft }) {
+export function EditorHeader({ draft, autoFocus }: { draft: EntryDraft; autoFocus: boolean }) {
+  const { updateEntry } = draft;
   const { entry } = draft.document;
   const { status } = draft.autosave;
   return (
@@ -29,9 +30,9 @@ export function EditorHeader({ draft }: { draft: EntryDraft }) {
         label="Title"
         placeholder={entry.mealSlot ? MEAL_SLOT_LABELS[entry.mealSlot] : 'Title'}
         variant="title"
-        autoFocus={draft.isNewEntry && status === 'unchanged' && entry.contentKind !== 'meal'}
+        autoFocus={autoFocus}
         value={entry.title}
-        onChangeText={(title) => draft.updateEntry({ title })}
+        onChangeText={(title) => updateEntry({ title })}
         style={styles.title}
       />
       <Row>

@@ -1,98 +1,92 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AttachmentButtons } from '@/app/attachments/AttachmentButtons';
-import { DraftAttachments } from '@/app/attachments/DraftAttachments';
-import { useIsAttaching } from '@/app/attachments/useAttachFiles';
 import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { useEntryDraft } from '@/app/entries/useEntryDraft';
+import { GuideButton } from '@/app/guided/GuideButton';
 import { MealDraftFields } from '@/app/meals/entrySlots';
-import { OverlapNotice } from '@/app/planner/OverlapNotice';
-import { getTimeRange } from '@/core/entries/entry';
 import { TagField } from '@/app/tags/TagField';
-import { FormatBar } from '@/app/writing/FormatBar';
-import { MarkdownEditor } from '@/app/writing/MarkdownEditor';
-import { useMarkdownEditor } from '@/app/writing/useMarkdownEditor';
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
-import { ScrollScreen } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
+import { ScrollArea } from '@/components/common/ScrollArea';
 import { Spacer } from '@/components/common/Spacer';
 import { Column } from '@/components/common/Stack';
 import { BackButton } from '@/components/ui/BackButton';
+import { SPACING } from '@/constants/layout';
 import type { OpenEdit } from '@/core/drafts/drafts';
-import { describeError, getFieldError } from '@/core/errors/userError';
+import { canGuideEntry, splitBody } from '@/core/guided/guidedSession';
 
+import { BodyField } from './BodyField';
 import { DiscardButton } from './DiscardButton';
+import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { EntryTimeFields } from './EntryTimeFields';
-import { PrivacyButtons } from './PrivacyButtons';
+import { useBodyEditors } from './useBodyEditors';
 import { useSaveEntry } from './useSaveEntry';
 
 export function EntryEditor({ source }: { source: OpenEdit }) {
   const draft = useEntryDraft(source);
-  const editor = useMarkdownEditor();
-  const save = useSaveEntry(draft);
-  const isAttaching = useIsAttaching(draft);
-  const { entry } = draft.document;
-  const range = getTimeRange(entry);
-
-  // An invalid time range is already named beside its field.
-  const saveError = getFieldError(save.error, 'durationMs') ? null : save.error;
-  const error = saveError ?? (draft.autosave.status === 'failed' ? draft.autosave.error : null);
+  // Controls without an input of their own use this, so that a keystroke is painted before them.
+  const deferredDraft = useDeferredValue(draft);
+  const { document, updateEntry } = draft;
+  const { entry } = document;
+  const editors = useBodyEditors({ hasAnswerInput: splitBody(document).answer !== null });
+  const { saveEntry, canSave, saveError } = useSaveEntry(draft);
+  const initialFocus = getInitialFocus(source);
 
   return (
-    <ScrollScreen
-      header={<EditorHeader draft={draft} />}
+    <Screen
+      header={<EditorHeader draft={draft} autoFocus={initialFocus === 'title'} />}
       footer={
-        <Column>
-          {error !== null && (
-            <Notice tone="red" icon={TriangleAlert} message={describeError(error)} />
-          )}
-          {range && (
-            <OverlapNotice
-              entryId={entry.id}
-              range={range}
-              onMove={({ startAt }) => draft.updateEntry({ startAt })}
-            />
-          )}
-          <DraftAttachments draft={draft} />
-          <FormatBar editor={editor}>
-            <AttachmentButtons draft={draft} />
-            <PrivacyButtons draft={draft} />
-          </FormatBar>
-        </Column>
+        <EditorFooter draft={deferredDraft} editor={editors.activeEditor} saveError={saveError} />
       }
       actions={
         <>
           <BackButton />
-          <DiscardButton draft={draft} />
-          <Spacer />
+          <DiscardButton draft={deferredDraft} />
+          {canGuideEntry(deferredDraft.document) ? (
+            <GuideButton draft={deferredDraft} />
+          ) : (
+            <Spacer />
+          )}
           <Button
             label="Save"
             shortcut="save"
             variant="primary"
-            isDisabled={save.isPending || isAttaching}
-            onPress={save.mutate}
+            isDisabled={!canSave}
+            onPress={saveEntry}
             style={styles.save}
           />
         </>
       }
     >
-      {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
-      {entry.contentKind === 'meal' && <MealDraftFields draft={draft} />}
-      <MarkdownEditor
-        editor={editor}
-        value={entry.body}
-        onChange={(body) => draft.updateEntry({ body })}
-      />
-      <Column>
-        <TagField draft={draft} />
-        {entry.contentKind !== 'meal' && (
-          <EntryTimeFields entry={entry} onChange={draft.updateEntry} />
-        )}
-      </Column>
-    </ScrollScreen>
+      <ScrollArea keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
+        {entry.contentKind === 'meal' && <MealDraftFields draft={draft} />}
+        <BodyField
+          draft={draft}
+          editors={editors}
+          autoFocus={initialFocus === 'body'}
+          onSave={saveEntry}
+        />
+        <Column>
+          <TagField draft={deferredDraft} />
+          {entry.contentKind !== 'meal' && <EntryTimeFields entry={entry} onChange={updateEntry} />}
+        </Column>
+      </ScrollArea>
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({ save: { minWidth: 96 } });
+/** Only a new entry opens with the caret in a field. */
+function getInitialFocus({ edit, draftId, isNewEntry }: OpenEdit): 'title' | 'body' | null {
+  const { contentKind } = edit.document.entry;
+  if (!isNewEntry || draftId !== null) return null;
+  if (contentKind === 'journal') return 'body';
+  return contentKind === 'note' || contentKind === 'checklist' ? 'title' : null;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.large },
+  save: { minWidth: 80 },
+});

@@ -1,32 +1,55 @@
 import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
+import { useIsAttaching } from '@/app/attachments/useAttachFiles';
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
 import type { NewEntryParams } from '@/app/entries/useEntryNavigation';
+import type { Writer } from '@/core/database/transaction';
+import type { PrepareDocument } from '@/core/drafts/draftSession';
+import type { EntryDocument } from '@/core/entries/entryDocument';
+import { prepareGuidedDocument } from '@/core/guided/prepareGuided';
 import { prepareMealDocument } from '@/core/meals/prepareMeal';
 import { showToast } from '@/stores/toast';
 import { useViewerStore } from '@/stores/viewer';
+
+/** Each passes through the documents that are not of its kind. */
+const PREPARE_STEPS: PrepareDocument[] = [prepareMealDocument, prepareGuidedDocument];
+
+async function prepareDocument(writer: Writer, draftDocument: EntryDocument) {
+  let document = draftDocument;
+  for (const prepare of PREPARE_STEPS) document = await prepare(writer, document);
+  return document;
+}
 
 /** Saves the draft and goes to the entry's detail, unless the entry is now hidden. */
 export function useSaveEntry(draft: EntryDraft) {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<{ EntryEditor: NewEntryParams }>>();
   const canSeeHidden = useViewerStore((viewer) => viewer.canSeeHidden);
-  const { entry } = draft.document;
+  const isAttaching = useIsAttaching(draft);
+  const { document, commitDocument } = draft;
+  const { id: entryId, isHidden } = document.entry;
 
   function leaveEditor() {
-    if (entry.isHidden && !canSeeHidden) {
+    if (isHidden && !canSeeHidden) {
       navigation.dispatch(StackActions.popToTop());
       showToast({ message: 'Saved and hidden. “Show hidden” in Settings shows it again.' });
     } else if (params.afterSave === 'back') {
       navigation.goBack();
     } else {
-      navigation.dispatch(StackActions.popTo('Entry', { entryId: entry.id }));
+      navigation.dispatch(StackActions.popTo('Entry', { entryId }));
     }
   }
 
-  return useMutation({
-    mutationFn: () => draft.commitDocument(prepareMealDocument),
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: () => commitDocument(prepareDocument),
     onSuccess: leaveEditor,
   });
+  const canSave = !isPending && !isSuccess && !isAttaching;
+
+  function saveEntry() {
+    if (canSave) mutate();
+  }
+
+  return { saveEntry, canSave, saveError: error };
 }

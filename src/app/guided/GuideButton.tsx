@@ -1,0 +1,85 @@
+import Compass from 'lucide-react-native/icons/compass';
+import { useState } from 'react';
+
+import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { MenuDialog } from '@/components/common/MenuDialog';
+import { Text } from '@/components/common/Text';
+import { FLOW_NAMES } from '@/core/guided/flows';
+import { endSession, getSession, startSession } from '@/core/guided/guidedSession';
+
+import { DownloadDialog } from './DownloadDialog';
+import { FLOW_DETAILS } from './flowDetails';
+import { useModelAvailability } from './queries';
+
+type ButtonProps = Pick<EntryDraft, 'updateDocument'>;
+
+export function GuideButton({ draft: { document, updateDocument } }: { draft: EntryDraft }) {
+  const session = getSession(document);
+  if (!session) return <StartButton updateDocument={updateDocument} />;
+  return <EndButton hasSteps={session.steps !== null} updateDocument={updateDocument} />;
+}
+
+/** Explains why "Guide me" is disabled. */
+export function UnsupportedGuideNote() {
+  if (useModelAvailability().availability !== 'unavailable') return null;
+  return (
+    <Text variant="small" color="secondaryText" isCentered>
+      Guided journaling needs a device with on-device AI
+    </Text>
+  );
+}
+
+function StartButton({ updateDocument }: ButtonProps) {
+  const { availability, refetch } = useModelAvailability();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeDialog = () => setIsDialogOpen(false);
+  const flowItems = FLOW_NAMES.map((flowName) => ({
+    ...FLOW_DETAILS[flowName],
+    onPress: () => updateDocument((current) => startSession(current, flowName)),
+  }));
+
+  return (
+    <>
+      <Button
+        label="Guide me"
+        icon={Compass}
+        isFlexible
+        isDisabled={availability === undefined || availability === 'unavailable'}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && availability === 'downloadable' && (
+        <DownloadDialog onDownloaded={() => void refetch()} onClose={closeDialog} />
+      )}
+      {isDialogOpen && availability === 'available' && (
+        <MenuDialog title="What is on your mind?" items={flowItems} onClose={closeDialog} />
+      )}
+    </>
+  );
+}
+
+function EndButton({ hasSteps, updateDocument }: ButtonProps & { hasSteps: boolean }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const endGuide = () => updateDocument(endSession);
+  return (
+    <>
+      <Button
+        label="End guide"
+        icon={Compass}
+        isFlexible
+        isActive
+        onPress={hasSteps ? () => setIsConfirming(true) : endGuide}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Discard the next steps?"
+          message="Your entry stays as it is."
+          confirmLabel="Discard"
+          onConfirm={endGuide}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
