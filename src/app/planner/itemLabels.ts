@@ -8,7 +8,7 @@ import { formatDuration, type Formatter } from '@/core/time/formatter';
 const MAX_NAMED_OVERLAPS = 2;
 
 export function getItemName(item: PlannerItem): string {
-  return item.type === 'block' ? getEntryName(item.block) : item.event.title;
+  return item.type === 'event' ? item.event.title : getEntryName(item.block);
 }
 
 /** "11:00 – 11:45 | Calendar", naming the first day if the item began before `day`. */
@@ -16,7 +16,12 @@ export function formatItemTime(item: PlannerItem, day: Day, formatter: Formatter
   const startDay = toDay(item.startAt);
   const dayPrefix = startDay === day ? '' : `${formatter.formatDay(startDay)} `;
   const time = item.isAllDay ? 'All day' : dayPrefix + formatter.formatTimeRange(item);
-  return joinLabels(time, item.type === 'event' && 'Calendar', !item.isBusy && 'Free');
+  return joinLabels(
+    time,
+    item.type === 'event' && 'Calendar',
+    item.type === 'run' && 'Routine',
+    !item.isBusy && 'Free',
+  );
 }
 
 /** "Fri 8 Jan | 12:30 – 13:15 | 45 min" */

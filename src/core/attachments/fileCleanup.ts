@@ -20,6 +20,7 @@ const SWEEP_BATCH_SIZE = 2_000;
 function buildIsReferencedExpression(column: string) {
   return sql<boolean>`(
     exists (select 1 from attachments where attachments.fileId = ${sql.ref(column)})
+    or ${sql.ref(column)} in (select fileId from templateFiles)
     or ${sql.ref(column)} in (
       select attachment.value ->> 'fileId'
       from drafts, json_each(drafts.edit, '$.document.attachments') as attachment))`;

@@ -1,12 +1,16 @@
 import { listCalendarEvents, type CalendarEvent } from '@/core/calendar/calendarEvents';
 import type { Reader } from '@/core/database/transaction';
+import { listPlannedRuns, type PlannedRun } from '@/core/routines/plannedRuns';
 import type { TimeRange } from '@/core/time/clock';
 import { getDayRange } from '@/core/time/days';
 
 import { listBlocks, type Block } from './blocks';
 import { sortRanges } from './overlaps';
 
-type ItemSource = { type: 'block'; block: Block } | { type: 'event'; event: CalendarEvent };
+type ItemSource =
+  | { type: 'block'; block: Block }
+  | { type: 'run'; block: PlannedRun }
+  | { type: 'event'; event: CalendarEvent };
 
 /** Anything that occupies time in the planner. */
 export type PlannerItem = TimeRange &
@@ -21,6 +25,10 @@ function toBlockItem(block: Block): PlannerItem {
   const { id, startAt, durationMs } = block;
   const endAt = startAt + durationMs;
   return { type: 'block', block, id, startAt, endAt, isBusy: true, isAllDay: false };
+}
+
+function toRunItem(run: PlannedRun): PlannerItem {
+  return { ...toBlockItem(run), type: 'run', block: run };
 }
 
 function toEventItem(event: CalendarEvent): PlannerItem {
@@ -38,12 +46,17 @@ export async function listPlannerItems(
 ): Promise<PlannerItem[]> {
   if (ranges.length === 0) return [];
   const blocks = await listBlocks(reader, ranges);
+  const runs = await listPlannedRuns(reader, ranges);
   const events = await listCalendarEvents(reader, ...ranges);
-  return sortRanges([...blocks.map(toBlockItem), ...events.map(toEventItem)]);
+  return sortRanges([
+    ...blocks.map(toBlockItem),
+    ...runs.map(toRunItem),
+    ...events.map(toEventItem),
+  ]);
 }
 
 export function isPrivateItem(item: PlannerItem): boolean {
-  return item.type === 'block' && item.block.access === 'private';
+  return item.type !== 'event' && item.block.access === 'private';
 }
 
 export function canMoveItem(item: PlannerItem): boolean {

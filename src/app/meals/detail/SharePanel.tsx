@@ -17,7 +17,7 @@ import { DayTotalLink } from '../DayTotalLink';
 import { MealFigures } from '../MealFigures';
 
 /** What one person has of a meal, and where that leaves their day. */
-export function SharePanel({ share, day }: { share: MealShare; day: Day }) {
+export function SharePanel({ share, day }: { share: MealShare; day?: Day }) {
   const { person, dishes, nutrition } = share;
   return (
     <Panel gap="medium" role="group" aria-label={person.name}>
@@ -25,7 +25,7 @@ export function SharePanel({ share, day }: { share: MealShare; day: Day }) {
       {dishes.map((dishAmount) => (
         <DishLine key={dishAmount.dish.id} {...dishAmount} />
       ))}
-      <DayTotalLink day={day} personId={person.id} caption="Whole day" />
+      {day !== undefined && <DayTotalLink day={day} personId={person.id} caption="Whole day" />}
     </Panel>
   );
 }

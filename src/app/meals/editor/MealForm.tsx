@@ -28,15 +28,21 @@ import { PersonToggles } from './PersonToggles';
 import { useRemoveDish } from './useRemoveDish';
 import { SlotControl } from '../scheduling/SlotControl';
 
-export function MealForm({ draft }: { draft: EntryDraft }) {
+type MealFormProps = {
+  draft: EntryDraft;
+  /** Leaves out the day, which a template does not have. */
+  isUndated?: boolean;
+};
+
+export function MealForm(props: MealFormProps) {
   return (
     <QueryView query={usePersons()}>
-      {(persons) => <MealFields draft={draft} persons={persons} />}
+      {(persons) => <MealFields {...props} persons={persons} />}
     </QueryView>
   );
 }
 
-function MealFields({ draft, persons }: { draft: EntryDraft; persons: readonly Person[] }) {
+function MealFields({ draft, isUndated, persons }: MealFormProps & { persons: readonly Person[] }) {
   const { database, generateId } = useServices();
   const { params } = useRoute<RouteProp<{ EntryEditor: NewEntryParams }>>();
   const { document, updateDocument, updateEntry } = draft;
@@ -75,13 +81,15 @@ function MealFields({ draft, persons }: { draft: EntryDraft; persons: readonly P
     <Column gap="large">
       <Column>
         <SlotControl value={slot} onChange={(value) => updateEntry(getSlotValues(value))} />
-        <FormRow label="Day">
-          <DateField
-            label="Date"
-            value={document.entry.day}
-            onChange={(day) => updateEntry({ day })}
-          />
-        </FormRow>
+        {!isUndated && (
+          <FormRow label="Day">
+            <DateField
+              label="Date"
+              value={document.entry.day}
+              onChange={(day) => updateEntry({ day })}
+            />
+          </FormRow>
+        )}
         <PersonToggles persons={persons} selectedIds={personIds} onChange={selectPersons} />
       </Column>
       <Column>

@@ -36,7 +36,8 @@ export function ItemTile({ tile, item, overlaps, isLifted, onOpen, onAdjust }: I
   const position = getTilePosition(tile, minuteHeight);
   const style = [
     tileStyles.tile,
-    overlapText ? tileStyles.overlapping : item.type !== 'block' && tileStyles.outlined,
+    overlapText ? tileStyles.overlapping : item.type === 'event' && tileStyles.outlined,
+    item.type === 'run' && tileStyles.outlined,
     isLifted && tileStyles.lifted,
     position,
   ];
