@@ -9,7 +9,13 @@ import { createRowWriter } from './rowWriter';
 import { runMigrations } from './runMigrations';
 import type { SqlDriver } from './sqlDriver';
 import { trackReadTables, trackWrittenTables } from './tableTracking';
-import { DEFAULT_VIEWER, type Reader, type Viewer, type Writer } from './transaction';
+import {
+  DEFAULT_VIEWER,
+  type CommitHook,
+  type Reader,
+  type Viewer,
+  type Writer,
+} from './transaction';
 
 export type Commit = { tableNames: string[]; changes: readonly RowChange[] };
 
@@ -33,7 +39,7 @@ export type DatabaseOptions = {
   clock: Clock;
   generateId: () => string;
   /** Run in order at the end of each write, to derive data from `writer.changes`. */
-  beforeCommitHooks: readonly ((writer: Writer) => Promise<void>)[];
+  beforeCommitHooks: readonly CommitHook[];
 };
 
 export async function openDatabase(options: DatabaseOptions): Promise<Database> {
@@ -70,6 +76,9 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
           }),
           generateId,
           changes,
+          logMergedChanges(mergedChanges) {
+            for (const change of mergedChanges) changes.push({ ...change, isMerged: true });
+          },
         };
         const runResult = await run(writer);
         for (const runHook of beforeCommitHooks) await runHook(writer);

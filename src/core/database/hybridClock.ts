@@ -12,6 +12,24 @@ const COUNTER_LIMIT = 16 ** COUNTER_LENGTH;
 /** Loses to every real edit and deletion. */
 export const LOWEST_CLOCK: HybridClock = '0';
 
+const CLOCK_PATTERN = /^(0|[0-7][0-9a-f]{27})$/;
+
+export function isValidClock(text: string): boolean {
+  return CLOCK_PATTERN.test(text);
+}
+
+export function getClockDeviceId(clock: HybridClock): string {
+  return clock.slice(TIME_LENGTH + COUNTER_LENGTH);
+}
+
+export function joinClocks(clocks: readonly HybridClock[]): string {
+  return clocks.join(' ');
+}
+
+export function splitClocks(joinedClocks: string): HybridClock[] {
+  return joinedClocks === '' ? [] : joinedClocks.split(' ');
+}
+
 /** Returns a clock greater than `lastClock`, even if `now` has moved backwards. */
 export function getNextClock(lastClock: HybridClock, now: number, deviceId: string): HybridClock {
   const lastTime = parseHex(lastClock.slice(0, TIME_LENGTH));

@@ -7,9 +7,12 @@ export type ColumnValues = Record<string, SqlValue>;
 export type JournalRow = ColumnValues & { id: string };
 
 /** One write to a journal row. `row` is the new row of an insert, and otherwise the previous row. */
-export type RowChange = { tableName: JournalTableName; row: JournalRow } & (
-  { type: 'insert' } | { type: 'update'; values: ColumnValues } | { type: 'delete' }
-);
+export type RowChange = {
+  tableName: JournalTableName;
+  row: JournalRow;
+  /** Set if the write came from another device or a backup. */
+  isMerged?: boolean;
+} & ({ type: 'insert' } | { type: 'update'; values: ColumnValues } | { type: 'delete' });
 
 /** Returns the defined `values` that differ from those of `row`. */
 export function pickChangedValues<Row extends ColumnValues>(

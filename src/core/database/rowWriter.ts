@@ -24,7 +24,7 @@ export type RowWriter = {
 };
 
 // Keeps a statement well under SQLite's limit of 32,766 parameters.
-const ROWS_PER_INSERT = 250;
+export const ROWS_PER_INSERT = 250;
 
 /** Creates a `RowWriter` that stamps rows with `getClock()` and appends to `changes`. */
 export function createRowWriter(
@@ -74,7 +74,7 @@ export function createRowWriter(
     const rows = await selectRows(tableName, rowIds);
     if (rows.length === 0) return;
     await db.deleteFrom(tableName).where('id', 'in', toValueList(rowIds)).execute();
-    await stampDelete(db, { tableName, rowIds: getIds(rows), clock: await getClock() });
+    await stampDelete(db, { tableName, clock: await getClock() }, rows);
     for (const row of rows) changes.push({ type: 'delete', tableName, row });
   }
 

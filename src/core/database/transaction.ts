@@ -33,4 +33,17 @@ export type Writer = Reader &
     generateId: () => string;
     /** The journal rows written so far. */
     changes: readonly RowChange[];
+    /** For `mergeRows`, which writes rows with the clocks that they already have. */
+    logMergedChanges: (changes: readonly RowChange[]) => void;
   };
+
+export type CommitHook = (writer: Writer) => Promise<void>;
+
+/**
+ * Wraps a commit hook that writes journal rows. The device that made a merged change has already
+ * run the hook, and running it again would turn old values into new edits.
+ */
+export function skipMergedChanges(runHook: CommitHook): CommitHook {
+  return (writer) =>
+    runHook({ ...writer, changes: writer.changes.filter((change) => !change.isMerged) });
+}

@@ -1,3 +1,5 @@
+import { SYNC_SCHEMA, type SyncTables } from './sync';
+
 /** The clocks of one journal row. It outlives the row as a tombstone without content. */
 export type RowVersionRow = {
   rowId: string;
@@ -7,9 +9,13 @@ export type RowVersionRow = {
   /** A JSON object that maps each updated column to the clock of its last update. */
   columnClocks: string;
   deleteClock: string | null;
+  /** The row's version vector at its last merge, which later updates of a column do not erase. */
+  mergedClocks: string;
+  /** Set on the tombstone of a part, so that it is synced together with its owner. */
+  ownerId: string | null;
 };
 
-export type SystemTables = {
+export type SystemTables = SyncTables & {
   rowVersions: RowVersionRow;
   deviceState: { deviceId: string; lastClock: string };
 };
@@ -21,8 +27,12 @@ export const SYSTEM_SCHEMA = [
     insertClock text not null,
     columnClocks text not null,
     deleteClock text,
+    mergedClocks text not null default '',
+    ownerId text,
     primary key (rowId, tableName)
   ) strict, without rowid`,
+  `create index tombstonesByOwner on rowVersions (ownerId) where ownerId is not null`,
   `create table deviceState (deviceId text not null, lastClock text not null) strict`,
   `insert into deviceState values (lower(hex(randomblob(6))), '')`,
+  ...SYNC_SCHEMA,
 ];

@@ -1,0 +1,76 @@
+import { joinClocks, splitClocks } from '@/core/database/hybridClock';
+import type { JournalTableName } from '@/core/database/schema/tables';
+import type { SqlValue } from '@/core/database/sqlDriver';
+import { CONFLICT_SEPARATOR, mergeTexts } from '@/core/text/mergeTexts';
+
+import { getColumnClock, type LiveState, type RowState, type Tombstone } from './rowState';
+import { coversClocks, createVersionVector } from './versionVector';
+
+type ColumnVersion = { value: SqlValue; clock: string };
+
+type TextColumn = { column: string; separator: string };
+
+/** The columns that keep both of two concurrent edits. In all others, the newer edit wins. */
+export const TEXT_COLUMNS: Partial<Record<JournalTableName, TextColumn>> = {
+  entries: { column: 'body', separator: CONFLICT_SEPARATOR },
+  replies: { column: 'body', separator: CONFLICT_SEPARATOR },
+  checklistItems: { column: 'note', separator: '\n\nEdited in two places. The other version:\n' },
+  recipes: { column: 'steps', separator: '\nThe other version of the steps:\n' },
+};
+
+/**
+ * Merges two states of one row, with the same result in either order. It creates no new clock, so a
+ * device that repeats an old merge cannot override what was written after it.
+ */
+export function mergeStates(left: RowState, right: RowState): RowState {
+  const seenClocks = createVersionVector([...left.seenClocks, ...right.seenClocks]);
+  return { ...mergeContents(left, right), seenClocks };
+}
+
+function mergeContents(left: RowState, right: RowState): RowState {
+  if (left.row) return right.row ? mergeLiveStates(left, right) : applyDeletion(left, right);
+  if (right.row) return applyDeletion(right, left);
+  return left.deleteClock > right.deleteClock ? left : right;
+}
+
+function applyDeletion(state: LiveState, tombstone: Tombstone): RowState {
+  return coversClocks(tombstone.seenClocks, state.seenClocks) ? tombstone : state;
+}
+
+function mergeLiveStates(left: LiveState, right: LiveState): LiveState {
+  const insertClock = left.insertClock > right.insertClock ? left.insertClock : right.insertClock;
+  const merged: LiveState = { ...left, row: { ...left.row }, insertClock, columnClocks: {} };
+  for (const column of Object.keys(left.row)) {
+    const { value, clock } = mergeColumn(left, right, column);
+    merged.row[column] = value;
+    if (clock !== insertClock) merged.columnClocks[column] = clock;
+  }
+  return merged;
+}
+
+function mergeColumn(leftState: LiveState, rightState: LiveState, column: string): ColumnVersion {
+  const left = getColumnVersion(leftState, column);
+  const right = getColumnVersion(rightState, column);
+  const isLeftSeen = coversClocks(rightState.seenClocks, splitClocks(left.clock));
+  const isRightSeen = coversClocks(leftState.seenClocks, splitClocks(right.clock));
+  if (isLeftSeen !== isRightSeen) return isLeftSeen ? right : left;
+
+  const [newer, older] = isNewerVersion(left, right) ? [left, right] : [right, left];
+  const textColumn = TEXT_COLUMNS[leftState.tableName];
+  const isConcurrent = !isLeftSeen;
+  if (!isConcurrent || textColumn?.column !== column) return newer;
+  return {
+    value: mergeTexts(String(newer.value), String(older.value), textColumn.separator),
+    clock: joinClocks(createVersionVector([newer.clock, older.clock].flatMap(splitClocks))),
+  };
+}
+
+function getColumnVersion(state: LiveState, column: string): ColumnVersion {
+  return { value: state.row[column] ?? null, clock: getColumnClock(state, column) };
+}
+
+// Generated rows share `LOWEST_CLOCK` but can differ between devices, so values break ties.
+function isNewerVersion(version: ColumnVersion, other: ColumnVersion): boolean {
+  if (version.clock !== other.clock) return version.clock > other.clock;
+  return JSON.stringify(version.value) > JSON.stringify(other.value);
+}
