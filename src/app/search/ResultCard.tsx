@@ -17,7 +17,7 @@ import { createThemedStyles } from '@/stores/theme';
 const SOURCE_LABELS: Partial<Record<SearchResult['snippetSource'], string>> = {
   replies: 'Reply',
   attachments: 'File name',
-  tags: 'Tags',
+  entryTags: 'Tags',
 };
 
 export function ResultCard({ result }: { result: SearchResult }) {

@@ -3,11 +3,11 @@ import { toValueList } from '@/core/database/valueList';
 import type { Entry } from '@/core/entries/entry';
 import { selectOpenEntries } from '@/core/entries/entryAccess';
 
-import { TEXT_SOURCE_NAMES, TEXT_SOURCES, type TextSourceName } from './textSources';
+import { selectPartText, TEXT_TABLE_NAMES } from './textSources';
 
 export type EntrySummary = Pick<Entry, (typeof SUMMARY_COLUMNS)[number]>;
 
-export type TextPart = { source: 'body' | TextSourceName; text: string };
+export type TextPart = { source: (typeof PART_SOURCES)[number]; text: string };
 
 /** All that an entry can be found by: its title, and those of its other texts that are not empty. */
 export type EntryText = { entry: EntrySummary; parts: TextPart[] };
@@ -24,7 +24,8 @@ const SUMMARY_COLUMNS = [
   'title',
 ] as const;
 
-const PART_SOURCES = ['body', ...TEXT_SOURCE_NAMES] as const;
+/** In the order in which they are considered for a snippet. */
+const PART_SOURCES = ['body', ...TEXT_TABLE_NAMES] as const;
 
 /** Maps those of `entryIds` that are open to the viewer to their texts, with one query. */
 export async function getEntryTexts(
@@ -34,7 +35,7 @@ export async function getEntryTexts(
   if (entryIds.length === 0) return new Map();
   const rows = await selectOpenEntries(reader)
     .select([...SUMMARY_COLUMNS, 'body'])
-    .select(TEXT_SOURCE_NAMES.map((name) => TEXT_SOURCES[name].text.as(name)))
+    .select(TEXT_TABLE_NAMES.map(selectPartText))
     .where('entry.id', 'in', toValueList(entryIds))
     .execute();
 

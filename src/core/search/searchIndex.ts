@@ -1,5 +1,7 @@
 import { chunkArray } from '@/core/collections/arrays';
+import type { RowChange } from '@/core/database/rowChange';
 import type { SearchIndexRow } from '@/core/database/schema/search';
+import type { JournalTableName } from '@/core/database/schema/tables';
 import { UNRESTRICTED_VIEWER, type Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
 
@@ -7,26 +9,30 @@ import { DOCUMENT_ID_COLUMNS, insertSearchDocuments } from './documentIds';
 import { getEntryTexts, type EntryText } from './entryTexts';
 import { foldText } from './foldText';
 import { deleteEmbeddings, queueEmbeddings } from './meaning/embeddingStore';
-import { filterChanges, TEXT_SOURCES } from './textSources';
+import { PART_TEXT_COLUMNS } from './textSources';
 
-const INDEXED_ENTRY_COLUMNS = ['title', 'body', 'mealSlot', ...DOCUMENT_ID_COLUMNS];
+const INDEXED_COLUMNS: Partial<Record<JournalTableName, string[]>> = {
+  ...PART_TEXT_COLUMNS,
+  entries: ['title', 'body', 'mealSlot', ...DOCUMENT_ID_COLUMNS],
+};
+
 const ENTRIES_PER_BATCH = 1_000;
 
 /** A commit hook that reindexes each entry whose text changed, and queues it for embedding. */
 export async function updateSearchIndex(writer: Writer): Promise<void> {
-  const entryIds = await listChangedEntryIds(writer);
+  const entryIds = [...new Set(writer.changes.filter(isIndexedChange).map(getEntryId))];
   if (entryIds.length === 0) return;
   await removeFromIndex(writer, entryIds);
   for (const batch of chunkArray(entryIds, ENTRIES_PER_BATCH)) await addToIndex(writer, batch);
 }
 
-async function listChangedEntryIds(writer: Writer): Promise<string[]> {
-  const entryChanges = filterChanges(writer.changes, 'entries', INDEXED_ENTRY_COLUMNS);
-  const entryIds = new Set(entryChanges.map(({ row }) => row.id));
-  for (const source of Object.values(TEXT_SOURCES)) {
-    for (const id of await source.listChangedEntryIds(writer.changes, writer)) entryIds.add(id);
-  }
-  return [...entryIds];
+function isIndexedChange(change: RowChange): boolean {
+  const columns = INDEXED_COLUMNS[change.tableName] ?? [];
+  return columns.some((column) => change.type !== 'update' || column in change.values);
+}
+
+function getEntryId({ tableName, row }: RowChange): string {
+  return tableName === 'entries' ? row.id : String(row.entryId);
 }
 
 async function removeFromIndex(writer: Writer, entryIds: readonly string[]): Promise<void> {
