@@ -51,12 +51,8 @@ export function SearchResults({ request }: { request: SearchRequest }) {
     if (isError) return <LoadFailure onRetry={() => void refetch()} />;
     if (!hasQuery) return <Message icon={Search} message={INTRODUCTION} />;
     if (results.length === 0) {
-      const advice = isFilterActive(request.filter) ? 'remove a filter' : 'fewer of them';
-      return (
-        !isLoading && (
-          <Message icon={SearchX} message={`Nothing found. Try other words, or ${advice}.`} />
-        )
-      );
+      const advice = isFilterActive(request.filter) ? 'Try without a filter.' : 'Try other words.';
+      return !isLoading && <Message icon={SearchX} message={`Nothing found. ${advice}`} />;
     }
     return (
       <ResultList

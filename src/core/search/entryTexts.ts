@@ -1,7 +1,9 @@
+import { getIds } from '@/core/collections/arrays';
 import type { Reader } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
 import type { Entry } from '@/core/entries/entry';
 import { selectOpenEntries } from '@/core/entries/entryAccess';
+import { getRowTexts } from '@/core/tables/rowText';
 
 import { selectPartText, TEXT_TABLE_NAMES } from './textSources';
 
@@ -11,6 +13,8 @@ export type TextPart = { source: (typeof PART_SOURCES)[number]; text: string };
 
 /** All that an entry can be found by: its title, and those of its other texts that are not empty. */
 export type EntryText = { entry: EntrySummary; parts: TextPart[] };
+
+type EntryTextRow = EntrySummary & Record<TextPart['source'], string | null | undefined>;
 
 const SUMMARY_COLUMNS = [
   'id',
@@ -25,9 +29,9 @@ const SUMMARY_COLUMNS = [
 ] as const;
 
 /** In the order in which they are considered for a snippet. */
-const PART_SOURCES = ['body', ...TEXT_TABLE_NAMES] as const;
+const PART_SOURCES = ['cells', 'body', ...TEXT_TABLE_NAMES] as const;
 
-/** Maps those of `entryIds` that are open to the viewer to their texts, with one query. */
+/** Maps those of `entryIds` that are open to the viewer to their texts. */
 export async function getEntryTexts(
   reader: Reader,
   entryIds: readonly string[],
@@ -38,12 +42,16 @@ export async function getEntryTexts(
     .select(TEXT_TABLE_NAMES.map(selectPartText))
     .where('entry.id', 'in', toValueList(entryIds))
     .execute();
+  const tableRowIds = getIds(rows.filter((row) => row.contentKind === 'row'));
+  const cellTexts = tableRowIds.length > 0 ? await getRowTexts(reader, tableRowIds) : undefined;
 
   return new Map(
-    rows.map((row) => {
-      const entry = Object.fromEntries(SUMMARY_COLUMNS.map((column) => [column, row[column]]));
-      const parts = PART_SOURCES.map((source) => ({ source, text: row[source]?.trim() ?? '' }));
-      return [row.id, { entry: entry as EntrySummary, parts: parts.filter((part) => part.text) }];
-    }),
+    rows.map((row) => [row.id, toEntryText({ ...row, cells: cellTexts?.get(row.id) })]),
   );
+}
+
+function toEntryText(row: EntryTextRow): EntryText {
+  const entry = Object.fromEntries(SUMMARY_COLUMNS.map((column) => [column, row[column]]));
+  const parts = PART_SOURCES.map((source) => ({ source, text: row[source]?.trim() ?? '' }));
+  return { entry: entry as EntrySummary, parts: parts.filter((part) => part.text !== '') };
 }

@@ -1,9 +1,13 @@
+import { sql } from 'kysely';
+
 import { chunkArray } from '@/core/collections/arrays';
 import type { RowChange } from '@/core/database/rowChange';
+import type { Flag } from '@/core/database/schema/columns';
 import type { SearchIndexRow } from '@/core/database/schema/search';
 import type { JournalTableName } from '@/core/database/schema/tables';
 import { UNRESTRICTED_VIEWER, type Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
+import { listChangedRowIds } from '@/core/tables/changedRows';
 
 import { DOCUMENT_ID_COLUMNS, insertSearchDocuments } from './documentIds';
 import { getEntryTexts, type EntryText } from './entryTexts';
@@ -18,9 +22,13 @@ const INDEXED_COLUMNS: Partial<Record<JournalTableName, string[]>> = {
 
 const ENTRIES_PER_BATCH = 1_000;
 
+/** Erasing this many documents one by one costs as much as rewriting an index of 100,000. */
+const BULK_DELETE_COUNT = 300;
+
 /** A commit hook that reindexes each entry whose text changed, and queues it for embedding. */
 export async function updateSearchIndex(writer: Writer): Promise<void> {
-  const entryIds = [...new Set(writer.changes.filter(isIndexedChange).map(getEntryId))];
+  const changedIds = writer.changes.filter(isIndexedChange).map(getEntryId);
+  const entryIds = [...new Set([...changedIds, ...(await listChangedRowIds(writer))])];
   if (entryIds.length === 0) return;
   await removeFromIndex(writer, entryIds);
   for (const batch of chunkArray(entryIds, ENTRIES_PER_BATCH)) await addToIndex(writer, batch);
@@ -44,11 +52,27 @@ async function removeFromIndex(writer: Writer, entryIds: readonly string[]): Pro
   if (documents.length === 0) return;
 
   const documentIds = documents.map((document) => document.id);
-  await writer.db
-    .deleteFrom('searchIndex')
-    .where('rowid', 'in', toValueList(documentIds))
-    .execute();
   await deleteEmbeddings(writer, documentIds);
+  if (documentIds.length < BULK_DELETE_COUNT) await deleteIndexRows(writer, documentIds);
+  else await deleteIndexRowsInBulk(writer, documentIds);
+}
+
+async function deleteIndexRows({ db }: Writer, documentIds: readonly number[]): Promise<void> {
+  await db.deleteFrom('searchIndex').where('rowid', 'in', toValueList(documentIds)).execute();
+}
+
+/** Marks the rows as deleted, and then rewrites the index without their words. */
+async function deleteIndexRowsInBulk(writer: Writer, documentIds: readonly number[]) {
+  await setSecureDelete(writer, 0);
+  await deleteIndexRows(writer, documentIds);
+  await sql`insert into searchIndex (searchIndex) values ('optimize')`.execute(writer.db);
+  await setSecureDelete(writer, 1);
+}
+
+async function setSecureDelete({ db }: Writer, isOn: Flag): Promise<void> {
+  await sql`
+    insert into searchIndex (searchIndex, rank)
+    values ('secure-delete', ${sql.lit(isOn)})`.execute(db);
 }
 
 async function addToIndex(writer: Writer, entryIds: readonly string[]): Promise<void> {

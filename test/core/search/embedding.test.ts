@@ -27,7 +27,10 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 function countSignatureBytes() {
-  return services.connection.prepare('select total(length(records)) from signatureBlocks').pluck().get();
+  return services.connection
+    .prepare('select total(length(records)) from signatureBlocks')
+    .pluck()
+    .get();
 }
 
 test('entries are embedded in the background after they are saved', async () => {
@@ -55,7 +58,9 @@ test('embedding resumes after a restart with the entries that were left', async 
 test('an entry that is edited during its batch stays queued', async () => {
   const { id } = await addEntry(services, { title: 'Heron' });
   async function editAndLoadEmbedder() {
-    await services.database.write((writer) => writer.updateRows('entries', [id], { title: 'Otter' }));
+    await services.database.write((writer) =>
+      writer.updateRows('entries', [id], { title: 'Otter' }),
+    );
     return createFakeEmbedder();
   }
 

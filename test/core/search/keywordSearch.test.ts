@@ -161,7 +161,12 @@ describe('filters', () => {
 
   test('by date, with a time block on its local day', async () => {
     const day = '2020-06-02';
-    await addBlock(services, { title: 'Swim eve', day: '2020-06-01', start: '23:30', end: '23:45' });
+    await addBlock(services, {
+      title: 'Swim eve',
+      day: '2020-06-01',
+      start: '23:30',
+      end: '23:45',
+    });
     await addBlock(services, { title: 'Swim early', day, start: '00:10', end: '00:30' });
     await addBlock(services, { title: 'Swim late', day, start: '23:30', end: '23:45' });
 
@@ -172,15 +177,18 @@ describe('filters', () => {
 });
 
 describe('privacy', () => {
-  test.each(['isHidden', 'isBlurred'])('%s entries are neither listed nor counted', async (flag) => {
-    await addSensitiveEntries(services, { [flag]: 1 });
+  test.each(['isHidden', 'isBlurred'])(
+    '%s entries are neither listed nor counted',
+    async (flag) => {
+      await addSensitiveEntries(services, { [flag]: 1 });
 
-    const page = await services.database.read((reader) =>
-      getKeywordPage(reader, { query: MARKER, filter: {} }, null),
-    );
+      const page = await services.database.read((reader) =>
+        getKeywordPage(reader, { query: MARKER, filter: {} }, null),
+      );
 
-    expect(page).toEqual({ results: [], matchCount: 0, nextCursor: null });
-  });
+      expect(page).toEqual({ results: [], matchCount: 0, nextCursor: null });
+    },
+  );
 
   test('only the blurred entry that was revealed is found', async () => {
     const { id } = await addEntry(services, { title: 'Secret one', isBlurred: 1 });

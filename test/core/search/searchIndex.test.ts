@@ -1,6 +1,11 @@
+import { getIds } from '@/core/collections/arrays';
 import { revertChanges } from '@/core/database/revertChanges';
 import { deleteEntries } from '@/core/entries/deleteEntries';
+import { insertDocuments } from '@/core/entries/entryDocument';
 import { addReply } from '@/core/replies/replies';
+import { parseRowDocument } from '@/core/tables/rowDocument';
+import { saveTable } from '@/core/tables/saveTable';
+import { createTable, STARTERS } from '@/core/tables/starters';
 
 import { createMemoryFile } from '../../fakes/fakeFiles';
 import { createTestServices } from '../../fakes/testServices';
@@ -8,7 +13,7 @@ import { addEntryWithFiles } from '../../support/attachments';
 import { addChecklist } from '../../support/checklists';
 import { addEntry } from '../../support/entries';
 import { addMeal, buildQuickDish } from '../../support/meals';
-import { formatSegments, getTitles, searchByKeyword } from '../../support/search';
+import { addEntries, formatSegments, getTitles, searchByKeyword } from '../../support/search';
 
 let services;
 beforeEach(async () => {
@@ -34,12 +39,21 @@ test.each([
   ['replies', 'An [otter]!', () => addEntryWithReply('An otter!')],
   ['entryTags', '#wild/[otters]', () => addEntryWithTag('#wild/otters')],
   ['dishes', '[Otter] ale', () => addMeal(services, [buildQuickDish('Otter ale', 200)])],
-  ['attachments', '[otter]_1.pdf', () => addEntryWithFiles(services, [createMemoryFile('otter_1.pdf', 'PDF')])],
-  ['checklistItems', 'Feed the [otter]', () => addChecklist(services, { lines: ['Feed the otter'] })],
+  [
+    'attachments',
+    '[otter]_1.pdf',
+    () => addEntryWithFiles(services, [createMemoryFile('otter_1.pdf', 'PDF')]),
+  ],
   [
     'checklistItems',
-    'Zoo See the [otter]',
-    () => addChecklist(services, { lines: ['Zoo'], itemValues: { Zoo: { note: 'See the otter' } } }),
+    'Feed the [otter]',
+    () => addChecklist(services, { lines: ['Feed the otter'] }),
+  ],
+  [
+    'checklistItems',
+    'Zoo · See the [otter]',
+    () =>
+      addChecklist(services, { lines: ['Zoo'], itemValues: { Zoo: { note: 'See the otter' } } }),
   ],
 ])('text in %s is found as "%s"', async (source, snippet, addText) => {
   await addText();
@@ -87,13 +101,43 @@ test('a deleted reply is found again only after Undo', async () => {
   expect(await searchByKeyword(services, 'otter')).toHaveLength(1);
 });
 
-test('the words of a deleted entry leave the database file', async () => {
+test('the words of deleted entries leave the database file, in bulk and singly', async () => {
   await addEntry(services, { body: 'An entry that stays' });
-  const { id } = await addEntry(services, { title: 'Quokka', body: 'Xylophone' });
 
-  await services.database.write((writer) => deleteEntries(writer, [id]));
+  for (const entryCount of [400, 1]) {
+    const text = { title: 'Quokka', body: 'Xylophone' };
+    const entries = await addEntries(services, Array(entryCount).fill(text));
+    await services.database.write((writer) => deleteEntries(writer, getIds(entries)));
 
-  expect(services.connection.serialize().toString('latin1')).not.toMatch(/uokka|ylophone/);
+    const fileText = services.connection.serialize().toString('latin1');
+    expect(fileText.match(/uokka|ylophone/g)).toBeNull();
+  }
+});
+
+describe('a table row', () => {
+  let table;
+  beforeEach(async () => {
+    const { database, clock, generateId } = services;
+    table = createTable(generateId(), STARTERS.weight, generateId);
+    const context = { entryId: generateId(), now: clock.now(), decimalSeparator: '.' };
+    await database.write((writer) => saveTable(writer, { table }));
+    const row = parseRowDocument(table, { Weight: '72.5' }, context);
+    await database.write((writer) => insertDocuments(writer, [row]));
+  });
+
+  test('is found by its value', async () => {
+    const [result] = await searchByKeyword(services, '72.5');
+
+    expect(formatSegments(result.snippet)).toBe('Weight · Weight: [72.5] kg');
+  });
+
+  test('is found by the new name of its table', async () => {
+    await services.database.write((writer) =>
+      writer.updateRows('customTables', [table.id], { name: 'Scales' }),
+    );
+
+    expect(await searchByKeyword(services, 'scales', { kind: 'row' })).toHaveLength(1);
+  });
 });
 
 test('a change that leaves the text alone does not write to the index', async () => {
