@@ -7,7 +7,7 @@ import type { EntryDocument } from '@/core/entries/entryDocument';
 import { UserError } from '@/core/errors/userError';
 import { canInstantiate } from '@/core/templates/resolveTemplate';
 import { hasOwnTime } from '@/core/templates/templateDocument';
-import { getTemplate, hasTemplate, listTemplates, type Template } from '@/core/templates/templates';
+import { hasTemplate, listTemplates, type Template } from '@/core/templates/templates';
 import { getWeekday, toDate, type Day } from '@/core/time/days';
 
 import { listNextRuns } from './runs';
@@ -87,7 +87,7 @@ export function getRoutineRow({ db }: Reader, routineId: string): Promise<Routin
 
 /** Inserts or updates a routine. A change applies from now on, so it makes no past entry. */
 export async function saveRoutine(writer: Writer, input: RoutineInput): Promise<void> {
-  if (!(await getTemplate(writer, input.templateId))) {
+  if (!(await hasTemplate(writer, input.templateId))) {
     throw new UserError('Choose a template.', { field: 'templateId' });
   }
   if (input.frequency === 'weekly' && input.weekdays === '') {

@@ -12,7 +12,7 @@ import { instantiateDocument } from '@/core/templates/templateDocument';
 import { getTemplate } from '@/core/templates/templates';
 
 import { getRoutineRow, isRowLeftPending, listActiveRoutines } from './routines';
-import { filterPendingRuns, getRunPartId, listLatestRuns, type Run } from './runs';
+import { filterPendingRuns, listLatestRuns, type Run } from './runs';
 
 export const MAX_MISSED_RUN_COUNT = 31;
 
@@ -69,10 +69,10 @@ function countRows(document: EntryDocument): number {
 
 function createRunDocument(routine: RoutineRow, source: EntryDocument, run: Run): EntryDocument {
   const document = instantiateDocument(source, {
+    entryId: run.entryId,
     day: run.day,
     time: routine.time,
     createdAt: run.runAt,
-    getNewId: (id) => (id === source.entry.id ? run.entryId : getRunPartId(run, id)),
   });
   return isRowLeftPending(routine, document) ? toPendingRow(document) : document;
 }

@@ -19,11 +19,6 @@ function toRun(routineId: string, occurrence: Occurrence): Run {
   return { ...occurrence, entryId: deriveUuid(`${routineId}/${occurrence.day}`, RUN_NAMESPACE) };
 }
 
-/** The id of the copy that `run` makes of the template's part `sourceId`. */
-export function getRunPartId(run: Run, sourceId: string): string {
-  return deriveUuid(sourceId, run.entryId);
-}
-
 export function listRuns(routine: ScheduledRoutine, range: TimeRange): Run[] {
   const startAt = Math.max(range.startAt, routine.activeSince);
   return listOccurrences(routine, { ...range, startAt }).map((item) => toRun(routine.id, item));

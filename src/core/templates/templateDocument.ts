@@ -1,3 +1,5 @@
+import { v5 as deriveUuid } from 'uuid';
+
 import { copyDocument } from '@/core/entries/copyDocument';
 import { getLocalDateTime } from '@/core/entries/entry';
 import type { EntryDocument } from '@/core/entries/entryDocument';
@@ -6,12 +8,9 @@ import { applyTextChanges, type TextChange } from '@/core/markdown/textChange';
 import { setCellValue } from '@/core/tables/rowDocument';
 import { addDays, countDaysBetween, toInstant, type Day, type LocalTime } from '@/core/time/days';
 
-type InstanceOptions = {
-  day: Day;
-  time: LocalTime;
-  createdAt: number;
-  getNewId: (sourceId: string) => string;
-};
+type InstanceOptions = { entryId: string; day: Day; time: LocalTime; createdAt: number };
+
+const PART_NAMESPACE = '5e8b2c70-1d4a-4f93-b6e5-a07c3d91f248';
 
 /** Clears the ticks, and keeps a block's start as a wall-clock time, which no time zone moves. */
 export function toTemplateDocument(document: EntryDocument): EntryDocument {
@@ -45,9 +44,11 @@ export function moveDocument(
 /** Builds a new entry from a template's document. The same `options` give the same rows. */
 export function instantiateDocument(
   document: EntryDocument,
-  { day, time, createdAt, getNewId }: InstanceOptions,
+  { entryId, day, time, createdAt }: InstanceOptions,
 ): EntryDocument {
-  const copy = copyDocument(moveDocument(document, day, time), getNewId);
+  const copy = copyDocument(moveDocument(document, day, time), (sourceId) =>
+    sourceId === document.entry.id ? entryId : deriveUuid(`${entryId}/${sourceId}`, PART_NAMESPACE),
+  );
   let instance: EntryDocument = {
     ...copy,
     entry: { ...copy.entry, createdAt, updatedAt: createdAt },

@@ -25,7 +25,7 @@ export async function createDraftFromTemplate(
     day,
     time: hasOwnTime(template.document) ? template.document.entry.time : toLocalTime(writer.now),
     createdAt: writer.now,
-    getNewId: () => writer.generateId(),
+    entryId: writer.generateId(),
   });
   const base = createDocument(createEntryRow(document.entry.id, writer.now));
   await storeDraft(writer, { id: writer.generateId(), replacedIds: [], edit: { base, document } });
