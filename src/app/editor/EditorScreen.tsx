@@ -6,10 +6,11 @@ import type { ScreenProps } from '@/app/routing/routeTypes';
 import { QueryView } from '@/components/common/QueryView';
 import { useViewerStore } from '@/stores/viewer';
 
+import { EditorFromTemplate } from './EditorFromTemplate';
 import { EntryEditor } from './EntryEditor';
 import { createNewDocument } from './newDocument';
 
-export type EditorParams = NewEntryParams & { entryId: string };
+export type EditorParams = NewEntryParams & { entryId: string; fromTemplateId?: string };
 
 export function EditorScreen({ route: { params } }: ScreenProps<EditorParams>) {
   // When access is withdrawn, remounting stores the draft before it is read again.
@@ -25,6 +26,15 @@ function EditorLoader({ params }: { params: EditorParams }) {
       {(source) => {
         if (source.status === 'open') return <EntryEditor source={source} />;
         if (source.status === 'blurred') return <BlurredEntry entryId={entryId} />;
+        if (source.status === 'missing' && params.fromTemplateId) {
+          return (
+            <EditorFromTemplate
+              entryId={entryId}
+              templateId={params.fromTemplateId}
+              day={params.day}
+            />
+          );
+        }
 
         const document =
           source.status === 'missing' && createNewDocument(entryId, clock.now(), params);
