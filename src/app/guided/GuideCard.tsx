@@ -15,12 +15,19 @@ import { FLOW_DETAILS } from './flowDetails';
 type GuideCardProps = {
   flowName: FlowName;
   stageLabel: string;
+  isFinishing?: boolean;
   onFinish: () => void;
   children: ReactNode;
 };
 
 /** The outlined box in which the guide appears inside the entry. */
-export function GuideCard({ flowName, stageLabel, onFinish, children }: GuideCardProps) {
+export function GuideCard({
+  flowName,
+  stageLabel,
+  isFinishing,
+  onFinish,
+  children,
+}: GuideCardProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -28,7 +35,7 @@ export function GuideCard({ flowName, stageLabel, onFinish, children }: GuideCar
       <Row>
         <Hexagon size={11} fill={colors.outline} />
         <Caption isFlexible>{joinLabels(FLOW_DETAILS[flowName].label, stageLabel)}</Caption>
-        <Touchable label="Finish" onPress={onFinish} style={styles.finish}>
+        <Touchable label="Finish" isDisabled={isFinishing} onPress={onFinish} style={styles.finish}>
           <Text variant="captionStrong">Finish</Text>
         </Touchable>
       </Row>

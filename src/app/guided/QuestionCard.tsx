@@ -34,16 +34,17 @@ export function QuestionCard({ draft, session, onSave }: QuestionCardProps) {
 
   function finishQuestions() {
     const needsSteps = FLOWS[flowName].hasNextSteps && getWrittenText(draft.document) !== '';
-    if (!needsSteps) onSave();
-    // The model has not proposed any steps, so the user writes their own.
-    else if (isRequestingSteps) draft.updateDocument((current) => setSteps(current, ['']));
-    else sendRequest({ type: 'steps' });
+    if (!needsSteps) return onSave();
+    if (!isRequestingSteps) return sendRequest({ type: 'steps' });
+    // The request for steps has failed, so the user writes their own.
+    draft.updateDocument((current) => setSteps(current, ['']));
   }
 
   return (
     <GuideCard
       flowName={flowName}
       stageLabel={`Question ${Math.max(questionNumber, 1)} of ${MAX_QUESTION_COUNT}`}
+      isFinishing={isRequestingSteps && state.status === 'pending'}
       onFinish={finishQuestions}
     >
       <Column aria-live="polite">

@@ -42,7 +42,7 @@ const KIND_OPTIONS: Option<TagKind | null>[] = [
 ];
 
 export function TagsScreen() {
-  const { hasListPane: hasChartPane } = useWindowLayout();
+  const { hasListPane } = useWindowLayout();
   const usage = useTagUsage();
   const { rewriteTag, progress } = useRewriteTag();
   const [query, setQuery] = useState('');
@@ -52,6 +52,8 @@ export function TagsScreen() {
   const [isCreating, setIsCreating] = useState(false);
 
   const tags = usage.data ?? [];
+  const hasNoTags = usage.data?.length === 0;
+  const hasChartPane = hasListPane && !hasNoTags;
   const selectedTag = tags.find((tag) => tag.id === selectedTagId);
   const deferredQuery = useDeferredValue(query);
   const matches = searchTags(tags, deferredQuery).filter((tag) => !kind || tag.kind === kind);
@@ -78,26 +80,28 @@ export function TagsScreen() {
             />
           }
           footer={
-            <Column>
-              {progress !== null && (
-                <Notice
-                  message="Updating your entries"
-                  action={<ProgressRing progress={progress} />}
-                />
-              )}
-              <Row>
-                <Select label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
-                {!hasChartPane && (
-                  <SegmentedControl
-                    role="tab"
-                    label="View"
-                    options={VIEW_OPTIONS}
-                    value={view}
-                    onChange={setView}
+            !hasNoTags && (
+              <Column>
+                {progress !== null && (
+                  <Notice
+                    message="Updating your entries"
+                    action={<ProgressRing progress={progress} />}
                   />
                 )}
-              </Row>
-            </Column>
+                <Row>
+                  <Select label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+                  {!hasChartPane && (
+                    <SegmentedControl
+                      role="tab"
+                      label="View"
+                      options={VIEW_OPTIONS}
+                      value={view}
+                      onChange={setView}
+                    />
+                  )}
+                </Row>
+              </Column>
+            )
           }
           actions={
             <>

@@ -30,10 +30,10 @@ export function paginateBubbleTags(tags: readonly TagUsage[], frame: ChartFrame)
 export function layOutBubbles(tags: readonly TagUsage[], frame: ChartFrame): Bubble[] {
   const { width, height, minRadius } = frame;
   let maxRadius = minRadius * MAX_RADIUS_RATIO;
-  let cluster = packCluster(tags, minRadius, maxRadius);
+  let cluster = packCluster(tags, frame, maxRadius);
   while ((cluster.width > width || cluster.height > height) && maxRadius > minRadius) {
     maxRadius = Math.max(minRadius, maxRadius - RADIUS_STEP);
-    cluster = packCluster(tags, minRadius, maxRadius);
+    cluster = packCluster(tags, frame, maxRadius);
   }
 
   const offsetX = (width - cluster.width) / 2 - cluster.left;
@@ -47,12 +47,24 @@ export function layOutBubbles(tags: readonly TagUsage[], frame: ChartFrame): Bub
 }
 
 /** A bubble's area beyond the minimum is proportional to its `entryCount`. */
-function packCluster(tags: readonly TagUsage[], minRadius: number, maxRadius: number) {
+function packCluster(tags: readonly TagUsage[], frame: ChartFrame, maxRadius: number) {
+  const { minRadius } = frame;
   const maxCount = Math.max(...tags.map((tag) => tag.entryCount));
   const getRadius = ({ entryCount }: TagUsage) =>
     Math.sqrt(minRadius ** 2 + ((maxRadius ** 2 - minRadius ** 2) * entryCount) / maxCount);
   const circles = packSiblings(tags.map((tag) => ({ tag, r: getRadius(tag) + BUBBLE_MARGIN })));
 
+  // Aligning the long sides of the cluster and the frame leaves room for larger bubbles.
+  const cluster = measureCluster(circles);
+  if (isPortrait(cluster) === isPortrait(frame)) return cluster;
+  return measureCluster(circles.map((circle) => ({ ...circle, x: circle.y, y: circle.x })));
+}
+
+function isPortrait({ width, height }: Pick<ChartFrame, 'width' | 'height'>): boolean {
+  return height > width;
+}
+
+function measureCluster(circles: readonly Bubble[]) {
   const left = Math.min(...circles.map(({ x, r }) => x - r));
   const right = Math.max(...circles.map(({ x, r }) => x + r));
   const top = Math.min(...circles.map(({ y, r }) => y - r));

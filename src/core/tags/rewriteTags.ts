@@ -1,7 +1,7 @@
 import { chunkArray, getIds } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
 import type { Reader, Writer } from '@/core/database/transaction';
-import type { EntryDocument } from '@/core/entries/entryDocument';
+import { parseDocument } from '@/core/entries/parseDocument';
 import { UserError } from '@/core/errors/userError';
 
 import { mapDocumentTags, type LabelMapper } from './documentTags';
@@ -100,8 +100,11 @@ async function listAffectedEntryIds({ db }: Reader, rootLabel: string): Promise<
 async function rewriteTemplates(writer: Writer, mapLabel: LabelMapper): Promise<void> {
   const templates = await writer.db.selectFrom('templates').select(['id', 'document']).execute();
   for (const template of templates) {
-    const document = mapDocumentTags(JSON.parse(template.document) as EntryDocument, mapLabel);
-    await writer.updateRows('templates', [template.id], { document: JSON.stringify(document) });
+    const stored = parseDocument(template.document);
+    if (!stored) continue;
+    const document = JSON.stringify(mapDocumentTags(stored, mapLabel));
+    if (document === JSON.stringify(stored)) continue;
+    await writer.updateRows('templates', [template.id], { document });
   }
 }
 

@@ -196,6 +196,7 @@ describe('bubbles', () => {
     ['#work/career', ['#work/', 'career']],
     ['!cabin-weekend', ['!cabin-', 'weekend']],
     ['#house/garden/vegetables', ['#house/garden/', 'vegetables']],
+    ['@Alexandra-Berg', ['@Alexandra-', 'Berg']],
     ['#photography', ['#photo', 'graphy']],
   ])('the label %s wraps to %j', (label, expected) => {
     expect(wrapBubbleLabel(label, 9)).toEqual(expected);

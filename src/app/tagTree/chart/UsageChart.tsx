@@ -16,7 +16,7 @@ import type { TagUsage } from '@/core/tagTree/tagUsage';
 
 import { loadSkia } from './loadSkia';
 
-const MIN_BUBBLE_RADIUS = 34;
+const MIN_BUBBLE_RADIUS = 36;
 
 const BubbleChart = createLazyScreen(
   () => loadSkia().then(() => import('./BubbleChart')),
