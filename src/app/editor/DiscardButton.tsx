@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
-import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
 import { IconButton } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { showErrorToast } from '@/stores/toast';
@@ -19,7 +19,7 @@ const SAVED_ENTRY = {
   message: 'The entry goes back to how it was last saved.',
 };
 
-export function DiscardButton({ draft }: { draft: EntryDraft }) {
+export function DiscardButton({ draft }: { draft: AutosavedDraft }) {
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { icon, label, message } = draft.isNewEntry ? NEW_ENTRY : SAVED_ENTRY;

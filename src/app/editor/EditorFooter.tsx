@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { AttachmentButtons } from '@/app/attachments/AttachmentButtons';
 import { DraftAttachments } from '@/app/attachments/DraftAttachments';
-import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
 import { UnsupportedGuideNote } from '@/app/guided/GuideButton';
 import { OverlapNotice } from '@/app/planner/OverlapNotice';
 import { FormatBar } from '@/app/writing/FormatBar';
@@ -15,7 +15,7 @@ import { canGuideEntry } from '@/core/guided/guidedSession';
 
 import { PrivacyButtons } from './PrivacyButtons';
 
-type EditorFooterProps = { draft: EntryDraft; editor: EditorStore; saveError: Error | null };
+type EditorFooterProps = { draft: AutosavedDraft; editor: EditorStore; saveError: Error | null };
 
 export function EditorFooter({ draft, editor, saveError }: EditorFooterProps) {
   const { document, autosave, updateEntry } = draft;

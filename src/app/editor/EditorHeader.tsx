@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
-import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
 import { Caption } from '@/components/common/Caption';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
@@ -20,7 +20,7 @@ const AUTOSAVE_LABELS: Record<AutosaveState['status'], string> = {
   failed: 'Draft not saved',
 };
 
-export function EditorHeader({ draft, autoFocus }: { draft: EntryDraft; autoFocus: boolean }) {
+export function EditorHeader({ draft, autoFocus }: { draft: AutosavedDraft; autoFocus: boolean }) {
   const { updateEntry } = draft;
   const { entry } = draft.document;
   const { status } = draft.autosave;

@@ -2,7 +2,7 @@ import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-na
 import { useMutation } from '@tanstack/react-query';
 
 import { useIsAttaching } from '@/app/attachments/useAttachFiles';
-import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
 import type { NewEntryParams } from '@/app/entries/useEntryNavigation';
 import type { Writer } from '@/core/database/transaction';
 import type { PrepareDocument } from '@/core/drafts/draftSession';
@@ -22,7 +22,7 @@ async function prepareDocument(writer: Writer, draftDocument: EntryDocument) {
 }
 
 /** Saves the draft and goes to the entry's detail, unless the entry is now hidden. */
-export function useSaveEntry(draft: EntryDraft) {
+export function useSaveEntry(draft: AutosavedDraft) {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<{ EntryEditor: NewEntryParams }>>();
   const canSeeHidden = useViewerStore((viewer) => viewer.canSeeHidden);

@@ -6,7 +6,10 @@ import type { EntryRow } from '@/core/database/schema/entries';
 import type { OpenEdit } from '@/core/drafts/drafts';
 import { createDraftSession } from '@/core/drafts/draftSession';
 
-export type EntryDraft = ReturnType<typeof useEntryDraft>;
+export type AutosavedDraft = ReturnType<typeof useEntryDraft>;
+
+/** What a field needs to edit a document, whether it is an entry's or a template's. */
+export type EntryDraft = Pick<AutosavedDraft, 'document' | 'updateDocument' | 'updateEntry'>;
 
 /** The document being edited. It is saved as a draft on a timer, on leaving and on backgrounding. */
 export function useEntryDraft(source: OpenEdit) {
