@@ -5,10 +5,8 @@ export type WeightedValue = {
   weight: number;
 };
 
-export type Distribution = {
-  values: number[];
-  cumulativeWeights: number[];
-};
+/** Each value is drawn with a probability proportional to its weight. */
+export type Distribution = WeightedValue[];
 
 /** Marsaglia's xorshift32. Returns values in [0, 1); `seed` must not be 0. */
 export function createRandom(seed: number): Random {
@@ -32,22 +30,31 @@ export function scaleWeights(share: number, weightedValues: WeightedValue[]): We
   }));
 }
 
-export function createDistribution(weightedValues: WeightedValue[]): Distribution {
-  let totalWeight = 0;
-  return {
-    values: weightedValues.map(({ value }) => value),
-    cumulativeWeights: weightedValues.map(({ weight }) => (totalWeight += weight)),
+/**
+ * Returns a function that draws from the distribution at an index, or gives `undefined` if that is
+ * empty. Training is bound by cache misses, so all the distributions are packed into flat arrays.
+ */
+export function createSampler(distributions: Distribution[], random: Random) {
+  let valueCount = 0;
+  const ends = Int32Array.from(distributions, ({ length }) => (valueCount += length));
+  const values = Int32Array.from(distributions.flat(), ({ value }) => value);
+  const cumulativeShares = Float32Array.from(distributions.flatMap(listCumulativeShares));
+
+  return function sampleValue(distributionIndex: number): number | undefined {
+    let low = distributionIndex === 0 ? 0 : (ends[distributionIndex - 1] ?? 0);
+    let high = (ends[distributionIndex] ?? 0) - 1;
+    if (high < low) return undefined;
+    const targetShare = random();
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((cumulativeShares[middle] ?? 0) <= targetShare) low = middle + 1;
+      else high = middle;
+    }
+    return values[low];
   };
 }
 
-export function sampleValue({ values, cumulativeWeights }: Distribution, random: Random): number {
-  let low = 0;
-  let high = values.length - 1;
-  const targetWeight = random() * (cumulativeWeights[high] ?? 0);
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((cumulativeWeights[middle] ?? 0) <= targetWeight) low = middle + 1;
-    else high = middle;
-  }
-  return values[low] ?? 0;
+function listCumulativeShares(distribution: Distribution): number[] {
+  let totalShare = 0;
+  return scaleWeights(1, distribution).map(({ weight }) => (totalShare += weight));
 }

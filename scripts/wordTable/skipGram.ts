@@ -1,21 +1,26 @@
 /** Skip-gram with negative sampling: the first word of a random walk predicts the words after it. */
 import { DIMENSION_COUNT } from '@/core/embeddings/embedder';
 
-import { createDistribution, type Distribution, type Random, sampleValue } from './sampling';
+import { createSampler, type Distribution, type Random } from './sampling';
 import type { VocabularyWord } from './vocabulary';
 
-const WALK_COUNT = 24_000_000;
-const ROUND_COUNT = 200;
+const ROUND_COUNT = 160;
+const BATCHES_PER_ROUND = 12_000;
 const CONTEXT_WORDS_PER_WALK = 5;
-const NEGATIVES_PER_CONTEXT_WORD = 4;
+const NEGATIVE_WORDS_PER_WALK = 20;
+/** The walks of a batch share their negative words, whose vectors then stay in the CPU's cache. */
+const WALKS_PER_BATCH = 10;
 const INITIAL_LEARNING_RATE = 0.04;
 const START_FREQUENCY_EXPONENT = 0.5;
 const NEGATIVE_FREQUENCY_EXPONENT = 0.75;
 
-function createWordDistribution(vocabulary: VocabularyWord[], exponent: number): Distribution {
-  return createDistribution(
-    vocabulary.map(({ frequency }, value) => ({ value, weight: frequency ** exponent })),
-  );
+function createWordSampler(vocabulary: VocabularyWord[], exponent: number, random: Random) {
+  const words = vocabulary.map(({ frequency }, value) => ({
+    value,
+    weight: frequency ** exponent,
+  }));
+  const sampleValue = createSampler([words], random);
+  return () => sampleValue(0) ?? 0;
 }
 
 /** Returns one vector per word: the sum of its input and output vectors. */
@@ -26,19 +31,19 @@ export function trainVectors(
 ): Float32Array[] {
   // An imported binding is read through a getter, which is too slow for the inner loops.
   const size = DIMENSION_COUNT;
-  // V8 runs those loops over twice as fast on 64-bit arrays as on 32-bit ones.
+
   const inputs = new Float64Array(vocabulary.length * size).map(() => (random() - 0.5) / size);
   const outputs = new Float64Array(inputs.length);
   const input = new Float64Array(size);
   const updatedInput = new Float64Array(size);
-  const startWords = createWordDistribution(vocabulary, START_FREQUENCY_EXPONENT);
-  const negativeWords = createWordDistribution(vocabulary, NEGATIVE_FREQUENCY_EXPONENT);
+  const sampleStartWord = createWordSampler(vocabulary, START_FREQUENCY_EXPONENT, random);
+  const sampleNegativeWord = createWordSampler(vocabulary, NEGATIVE_FREQUENCY_EXPONENT, random);
+  const sampleNeighbor = createSampler(graph, random);
 
   function walkToNextWord(word: number): number {
     let node = word;
     do {
-      const edges = graph[node];
-      node = edges?.values.length ? sampleValue(edges, random) : word;
+      node = sampleNeighbor(node) ?? word;
     } while (node >= vocabulary.length);
     return node;
   }
@@ -57,24 +62,25 @@ export function trainVectors(
     }
   }
 
-  function trainWalk(learningRate: number): void {
-    const startWord = sampleValue(startWords, random);
+  function trainWalk(negativeWords: number[], learningRate: number): void {
+    const startWord = sampleStartWord();
     input.set(inputs.subarray(startWord * size, (startWord + 1) * size));
     updatedInput.set(input);
     let contextWord = startWord;
     for (let position = 0; position < CONTEXT_WORDS_PER_WALK; position++) {
       contextWord = walkToNextWord(contextWord);
       trainPair(contextWord, 1, learningRate);
-      for (let sample = 0; sample < NEGATIVES_PER_CONTEXT_WORD; sample++) {
-        trainPair(sampleValue(negativeWords, random), 0, learningRate);
-      }
     }
+    for (const negativeWord of negativeWords) trainPair(negativeWord, 0, learningRate);
     inputs.set(updatedInput, startWord * size);
   }
 
   for (let round = 0; round < ROUND_COUNT; round++) {
     const learningRate = INITIAL_LEARNING_RATE * (1 - round / ROUND_COUNT);
-    for (let walk = 0; walk < WALK_COUNT / ROUND_COUNT; walk++) trainWalk(learningRate);
+    for (let batch = 0; batch < BATCHES_PER_ROUND; batch++) {
+      const negativeWords = Array.from({ length: NEGATIVE_WORDS_PER_WALK }, sampleNegativeWord);
+      for (let walk = 0; walk < WALKS_PER_BATCH; walk++) trainWalk(negativeWords, learningRate);
+    }
     console.log(`Trained round ${round + 1} of ${ROUND_COUNT}`);
   }
 

@@ -1,11 +1,6 @@
 import { extractContentWords } from '@/core/embeddings/contentWords';
 
-import {
-  createDistribution,
-  type Distribution,
-  scaleWeights,
-  type WeightedValue,
-} from './sampling';
+import { type Distribution, scaleWeights, type WeightedValue } from './sampling';
 import type { VocabularyWord } from './vocabulary';
 import type { Synset } from './wordNet';
 
@@ -77,5 +72,5 @@ export function buildWordGraph(vocabulary: VocabularyWord[], synsets: Synset[]):
     ...scaleWeights(WORD_EDGE_SHARES.mentions, mentionEdges),
   ]);
 
-  return [...wordEdges, ...synsetEdges].map(createDistribution);
+  return [...wordEdges, ...synsetEdges];
 }

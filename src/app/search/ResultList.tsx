@@ -1,8 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 
-import { ListCell } from '@/components/common/ListCell';
 import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/constants/layout';
@@ -10,23 +8,29 @@ import type { SearchResult } from '@/core/search/searchResult';
 
 import { ResultCard } from './ResultCard';
 
+const INITIAL_ROW_COUNT = 7;
+
 type ResultListProps = {
   /** Keyword matches, then matches by meaning. */
   results: SearchResult[];
+  emptyState: ReactElement;
   /** The list returns to its top when this changes. */
   resetKey: string;
   onEndReached: () => void;
 };
 
-export function ResultList({ results, resetKey, onEndReached }: ResultListProps) {
-  const listRef = useRef<FlashListRef<SearchResult>>(null);
+/** FlatList shows new results in one pass. FlashList measures them first, taking twice as long. */
+export function ResultList({ results, emptyState, resetKey, onEndReached }: ResultListProps) {
+  const listRef = useRef<FlatList<SearchResult>>(null);
   const firstRelated = results.find((result) => result.matchType === 'meaning');
 
-  useEffect(() => listRef.current?.scrollToTop(), [resetKey]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
+      role="region"
+      aria-label="Search results"
       data={results}
       keyExtractor={({ entry }) => entry.id}
       renderItem={({ item }) => (
@@ -39,17 +43,20 @@ export function ResultList({ results, resetKey, onEndReached }: ResultListProps)
           <ResultCard result={item} />
         </Column>
       )}
-      CellRendererComponent={ListCell}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       // In a browser this would blur the field on any scroll, including that of `resetKey`.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   row: { paddingBottom: SPACING.medium },
   heading: { paddingTop: SPACING.small },
 });

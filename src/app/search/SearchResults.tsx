@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/common/Caption';
 import { Chip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { LoadingIndicator } from '@/components/common/LoadingIndicator';
 import { LoadFailure } from '@/components/common/QueryView';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Column } from '@/components/common/Stack';
@@ -14,7 +14,7 @@ import { isFilterActive, type SearchRequest } from '@/core/search/searchFilter';
 import { formatCount } from '@/core/text/formatCount';
 import { joinLabels } from '@/core/text/joinLabels';
 
-import { useKeywordPages, useRelatedResults } from './queries';
+import { useKeywordResults, useMatchCount, useRelatedResults } from './queries';
 import { ResultList } from './ResultList';
 
 /** Below this many matches, the related entries are a short scroll away. */
@@ -25,79 +25,64 @@ const INTRODUCTION =
 
 export function SearchResults({ request }: { request: SearchRequest }) {
   const [relatedOnlyQuery, setRelatedOnlyQuery] = useState<string | null>(null);
-  const { data, isError, isPlaceholderData, refetch, fetchNextPage } = useKeywordPages(request);
-  const related = useRelatedResults(request);
+  const keyword = useKeywordResults(request);
+  // These two start only once the keyword results have loaded, so they never delay them.
+  const matchCount = useMatchCount(keyword.loadedRequest);
+  const related = useRelatedResults(keyword.loadedRequest);
+  const { query, filter } = keyword.loadedRequest;
+  const hasQuery = query !== '';
 
-  const matchCount = data?.pages[0]?.matchCount ?? 0;
-  const matches = data?.pages.flatMap((page) => page.results) ?? [];
   // Until they reload, the related results are those of the previous query, and may now match.
-  const matchedIds = new Set(matches.map(({ entry }) => entry.id));
-  const relatedResults = related.results.filter(({ entry }) => !matchedIds.has(entry.id));
-
-  const hasShortcut = matchCount >= RELATED_SHORTCUT_MATCH_COUNT && relatedResults.length > 0;
-  const isRelatedOnly = hasShortcut && relatedOnlyQuery === request.query;
-  const results = isRelatedOnly ? relatedResults : [...matches];
-  if (!isRelatedOnly && !data?.pages.at(-1)?.nextCursor) results.push(...relatedResults);
-  const isLoading = isPlaceholderData || related.isLoading;
-  const hasQuery = request.query !== '';
-
-  const summary = joinLabels(
-    formatMatchCount(matchCount),
-    relatedResults.length > 0 && `${relatedResults.length} related`,
-    related.isIncomplete && 'Still reading entries for meaning',
+  const matchedIds = new Set(keyword.results.map(({ entry }) => entry.id));
+  const relatedResults = related.results.filter(
+    ({ entry }) => hasQuery && !matchedIds.has(entry.id),
   );
+  const allResults = keyword.hasNextPage
+    ? keyword.results
+    : [...keyword.results, ...relatedResults];
+  const hasShortcut =
+    keyword.results.length >= RELATED_SHORTCUT_MATCH_COUNT && relatedResults.length > 0;
+  const isRelatedOnly = hasShortcut && relatedOnlyQuery === query;
 
-  function renderContent() {
-    if (isError) return <LoadFailure onRetry={() => void refetch()} />;
-    if (!hasQuery) return <Message icon={Search} message={INTRODUCTION} />;
-    if (results.length === 0) {
-      const advice = isFilterActive(request.filter) ? 'Try without a filter.' : 'Try other words.';
-      return !isLoading && <Message icon={SearchX} message={`Nothing found. ${advice}`} />;
-    }
-    return (
-      <ResultList
-        results={results}
-        resetKey={JSON.stringify([request, isRelatedOnly])}
-        onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
-      />
+  const summary =
+    hasQuery &&
+    matchCount !== null &&
+    joinLabels(
+      formatMatchCount(matchCount),
+      relatedResults.length > 0 && `${relatedResults.length} related`,
+      related.isIncomplete && 'Still reading for meaning',
     );
+
+  function renderEmptyState() {
+    if (keyword.isError) return <LoadFailure onRetry={keyword.retryLoad} />;
+    if (!hasQuery) return <EmptyState icon={Search} message={INTRODUCTION} />;
+    if (related.isLoading || related.isIncomplete) return <LoadingIndicator />;
+    const advice = isFilterActive(filter) ? 'Try without a filter.' : 'Try other words.';
+    return <EmptyState icon={SearchX} message={`Nothing found. ${advice}`} />;
   }
 
   return (
     <Column gap="medium" isFlexible>
       <ScreenHeader
         title="Search"
-        subtitle={
-          <Caption aria-live="polite">{hasQuery ? summary : 'By word and by meaning'}</Caption>
-        }
+        subtitle={<Caption aria-live="polite">{summary || 'By word and by meaning'}</Caption>}
         trailing={
-          hasQuery &&
           hasShortcut && (
             <Chip
               text={isRelatedOnly ? 'Show matches' : 'Show related'}
-              onPress={() => setRelatedOnlyQuery(isRelatedOnly ? null : request.query)}
+              onPress={() => setRelatedOnlyQuery(isRelatedOnly ? null : query)}
             />
           )
         }
       />
-      <Column
-        role="region"
-        aria-label="Search results"
-        aria-busy={hasQuery && isLoading}
-        isFlexible
-      >
-        {renderContent()}
-      </Column>
-    </Column>
-  );
-}
 
-/** Scrolls, since the keyboard leaves a small phone less height than the drawing needs. */
-function Message(props: Parameters<typeof EmptyState>[0]) {
-  return (
-    <ScrollView contentContainerStyle={styles.message}>
-      <EmptyState {...props} />
-    </ScrollView>
+      <ResultList
+        results={isRelatedOnly ? relatedResults : allResults}
+        emptyState={renderEmptyState()}
+        resetKey={JSON.stringify([query, filter, isRelatedOnly])}
+        onEndReached={keyword.loadNextPage}
+      />
+    </Column>
   );
 }
 
@@ -106,5 +91,3 @@ function formatMatchCount(matchCount: number): string {
   if (matchCount === MAX_MATCH_COUNT) return `${MAX_MATCH_COUNT}+ matches`;
   return formatCount(matchCount, 'match', 'matches');
 }
-
-const styles = StyleSheet.create({ message: { flexGrow: 1 } });

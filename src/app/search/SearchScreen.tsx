@@ -13,10 +13,12 @@ import { FilterChips } from './FilterChips';
 import { SearchField } from './SearchField';
 import { SearchFilterDialog } from './SearchFilterDialog';
 import { SearchResults } from './SearchResults';
+import { useSearchWarmUp } from './useSearchWarmUp';
 
 export function SearchScreen() {
   // The query and the tag filter can quote an entry that is no longer shown.
   const generation = useViewerStore((viewer) => viewer.generation);
+  useSearchWarmUp();
   return <SearchSession key={generation} />;
 }
 

@@ -2,24 +2,46 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/app/data/services';
 import { usePagedRead, useRead } from '@/app/data/useRead';
-import { getKeywordPage, type KeywordPage } from '@/core/search/keywordSearch';
+import { countKeywordMatches, getKeywordPage, type KeywordPage } from '@/core/search/keywordSearch';
 import { listPendingEmbeddings } from '@/core/search/meaning/embeddingStore';
 import { listRelatedResults } from '@/core/search/meaning/relatedResults';
 import { createShortlist } from '@/core/search/meaning/shortlist';
 import type { SearchRequest } from '@/core/search/searchFilter';
 
-/** Lets the keyword results paint first, and skips the scan between fast keystrokes. */
-const MEANING_DELAY_MS = 60;
+/** Over one frame, so that the keyword results are painted before the scan starts. */
+const MEANING_DELAY_MS = 20;
 
 /** A cached or paused result could briefly show an entry that has since been hidden. */
 const RESULT_OPTIONS = { keepsPreviousData: true, isAlwaysSubscribed: true, gcTime: 0 };
 
-export function useKeywordPages(request: SearchRequest) {
-  return usePagedRead<KeywordPage>(
+export function useKeywordResults(request: SearchRequest) {
+  const { data, isError, refetch, fetchNextPage } = usePagedRead<
+    KeywordPage & { request: SearchRequest }
+  >(
     ['keywordResults', request],
-    (reader, cursor) => getKeywordPage(reader, request, cursor),
+    async (reader, cursor) => ({ ...(await getKeywordPage(reader, request, cursor)), request }),
     RESULT_OPTIONS,
   );
+  const pages = data?.pages ?? [];
+  return {
+    /** The request that the results are for: the previous one until `request` has loaded. */
+    loadedRequest: pages[0]?.request ?? request,
+    results: pages.flatMap((page) => page.results),
+    hasNextPage: Boolean(pages.at(-1)?.nextCursor),
+    isError,
+    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
+    retryLoad: () => void refetch(),
+  };
+}
+
+/** `null` for an empty query, and until the first count has loaded. */
+export function useMatchCount(request: SearchRequest): number | null {
+  const { data = null } = useRead(
+    ['matchCount', request],
+    async (reader) => (request.query === '' ? null : countKeywordMatches(reader, request)),
+    RESULT_OPTIONS,
+  );
+  return data;
 }
 
 export function useRelatedResults(request: SearchRequest) {
