@@ -44,8 +44,9 @@ test('the kind filter narrows the results', async () => {
 });
 
 test('the query is cleared when a revealed entry is blurred again', async () => {
-  revealEntry((await addEntry(services, { title: 'Confession', isBlurred: 1 })).id);
+  const { id } = await addEntry(services, { title: 'Confession', isBlurred: 1 });
   await enterQuery('confession');
+  act(() => revealEntry(id));
   await screen.findByText('Confession');
 
   act(resetViewer);

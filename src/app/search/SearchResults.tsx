@@ -37,9 +37,7 @@ export function SearchResults({ request }: { request: SearchRequest }) {
   const relatedResults = related.results.filter(
     ({ entry }) => hasQuery && !matchedIds.has(entry.id),
   );
-  const allResults = keyword.hasNextPage
-    ? keyword.results
-    : [...keyword.results, ...relatedResults];
+  const allResults = keyword.results.concat(keyword.isComplete ? relatedResults : []);
   const hasShortcut =
     keyword.results.length >= RELATED_SHORTCUT_MATCH_COUNT && relatedResults.length > 0;
   const isRelatedOnly = hasShortcut && relatedOnlyQuery === query;
@@ -56,7 +54,8 @@ export function SearchResults({ request }: { request: SearchRequest }) {
   function renderEmptyState() {
     if (keyword.isError) return <LoadFailure onRetry={keyword.retryLoad} />;
     if (!hasQuery) return <EmptyState icon={Search} message={INTRODUCTION} />;
-    if (related.isLoading || related.isIncomplete) return <LoadingIndicator />;
+    if (related.isLoading) return <LoadingIndicator />;
+    if (related.isIncomplete) return <EmptyState icon={Search} message="Nothing found yet." />;
     const advice = isFilterActive(filter) ? 'Try without a filter.' : 'Try other words.';
     return <EmptyState icon={SearchX} message={`Nothing found. ${advice}`} />;
   }

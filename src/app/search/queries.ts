@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useServices } from '@/app/data/services';
 import { usePagedRead, useRead } from '@/app/data/useRead';
 import { countKeywordMatches, getKeywordPage, type KeywordPage } from '@/core/search/keywordSearch';
-import { listPendingEmbeddings } from '@/core/search/meaning/embeddingStore';
+import { getEmbeddingStatus, type EmbeddingStatus } from '@/core/search/meaning/embeddingStore';
 import { listRelatedResults } from '@/core/search/meaning/relatedResults';
 import { createShortlist } from '@/core/search/meaning/shortlist';
 import type { SearchRequest } from '@/core/search/searchFilter';
+
+type LoadedPage = KeywordPage & { request: SearchRequest };
 
 /** Over one frame, so that the keyword results are painted before the scan starts. */
 const MEANING_DELAY_MS = 20;
@@ -15,19 +18,25 @@ const MEANING_DELAY_MS = 20;
 const RESULT_OPTIONS = { keepsPreviousData: true, isAlwaysSubscribed: true, gcTime: 0 };
 
 export function useKeywordResults(request: SearchRequest) {
-  const { data, isError, refetch, fetchNextPage } = usePagedRead<
-    KeywordPage & { request: SearchRequest }
-  >(
-    ['keywordResults', request],
-    async (reader, cursor) => ({ ...(await getKeywordPage(reader, request, cursor)), request }),
-    RESULT_OPTIONS,
-  );
+  const { data, hasNextPage, isError, isPlaceholderData, refetch, fetchNextPage } =
+    usePagedRead<LoadedPage>(
+      ['keywordResults', request],
+      async (reader, cursor) => ({ ...(await getKeywordPage(reader, request, cursor)), request }),
+      RESULT_OPTIONS,
+    );
   const pages = data?.pages ?? [];
+
+  // The first page is small, to be painted sooner, and may not fill the window.
+  const isFirstPageOnly = pages.length === 1 && hasNextPage && !isPlaceholderData;
+  useEffect(() => {
+    if (isFirstPageOnly) void fetchNextPage({ cancelRefetch: false });
+  }, [isFirstPageOnly, fetchNextPage]);
+
   return {
     /** The request that the results are for: the previous one until `request` has loaded. */
     loadedRequest: pages[0]?.request ?? request,
     results: pages.flatMap((page) => page.results),
-    hasNextPage: Boolean(pages.at(-1)?.nextCursor),
+    isComplete: !pages.at(-1)?.nextCursor,
     isError,
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
     retryLoad: () => void refetch(),
@@ -45,12 +54,8 @@ export function useMatchCount(request: SearchRequest): number | null {
 }
 
 export function useRelatedResults(request: SearchRequest) {
-  const hasPendingEmbeddings = useHasPendingEmbeddings();
-  const {
-    data: shortlist,
-    dataUpdatedAt,
-    isPending,
-  } = useShortlist(request.query, hasPendingEmbeddings);
+  const { data: status } = useRead(['embeddingStatus'], getEmbeddingStatus);
+  const { data: shortlist, dataUpdatedAt, isPending } = useShortlist(request.query, status);
   const related = useRead(
     ['relatedResults', request, dataUpdatedAt],
     async (reader) => (shortlist ? listRelatedResults(reader, request, shortlist) : []),
@@ -59,23 +64,15 @@ export function useRelatedResults(request: SearchRequest) {
   return {
     results: related.data ?? [],
     isLoading: related.isPending || related.isPlaceholderData,
-    isIncomplete: hasPendingEmbeddings && Boolean(shortlist),
+    isIncomplete: Boolean(shortlist && status?.hasPending),
   };
 }
 
-function useHasPendingEmbeddings(): boolean {
-  const { data = false } = useRead(
-    ['hasPendingEmbeddings'],
-    async (reader) => (await listPendingEmbeddings(reader, 1)).length > 0,
-  );
-  return data;
-}
-
-/** Scans again when the embedding queue has emptied, and not after each of its batches. */
-function useShortlist(query: string, hasPendingEmbeddings: boolean) {
+/** Scans again when `status` changes. A tracked read would restart after every batch. */
+function useShortlist(query: string, status: EmbeddingStatus | undefined) {
   const services = useServices();
   return useQuery({
-    queryKey: ['shortlist', query, hasPendingEmbeddings],
+    queryKey: ['shortlist', query, status],
     async queryFn({ signal }) {
       await new Promise((resolve) => setTimeout(resolve, MEANING_DELAY_MS));
       return createShortlist(services, query, signal);

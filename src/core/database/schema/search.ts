@@ -25,8 +25,8 @@ export type SearchTables = {
 
 export const SEARCH_SCHEMA = [
   `create table searchDocuments (id integer primary key, entryId text not null unique) strict`,
-  // Without the prefix indexes, a first keystroke would merge the postings of thousands of words.
-  `create virtual table searchIndex using fts5 (title, content, tokenize = 'ascii', prefix = '1 2')`,
+  // Without the prefix index, a first keystroke would merge the postings of thousands of words.
+  `create virtual table searchIndex using fts5 (title, content, tokenize = 'ascii', prefix = '1')`,
   // By default, FTS5 keeps deleted words in the file until it next merges their segment.
   `insert into searchIndex (searchIndex, rank) values ('secure-delete', 1)`,
   `create table embeddings (

@@ -9,9 +9,9 @@ import { concatRecords, omitRecords } from '@/core/embeddings/signatures';
 const FULL_BLOCK_BYTE_COUNT = 32_000;
 
 export async function queueEmbeddings({ db }: Writer, documentIds: readonly number[]) {
-  await sql`insert into embeddings (documentId) select value from ${toValueList(documentIds)}`.execute(
-    db,
-  );
+  await sql`
+    insert into embeddings (documentId)
+    select value from ${toValueList(documentIds)}`.execute(db);
 }
 
 /** The queued embeddings of the newest entries. */
@@ -24,6 +24,17 @@ export function listPendingEmbeddings({ db }: Reader, limit: number) {
     .orderBy('documentId', 'desc')
     .limit(limit)
     .execute();
+}
+
+/** `lastId` changes whenever an entry is added or its text is edited. */
+export type EmbeddingStatus = { lastId: number | null; hasPending: boolean };
+
+export async function getEmbeddingStatus(reader: Reader): Promise<EmbeddingStatus> {
+  const { lastId } = await reader.db
+    .selectFrom('embeddings')
+    .select(({ fn }) => fn.max<number | null>('id').as('lastId'))
+    .executeTakeFirstOrThrow();
+  return { lastId, hasPending: (await listPendingEmbeddings(reader, 1)).length > 0 };
 }
 
 /** Skips an embedding that is no longer pending: its entry changed, or another window stored it. */
