@@ -6,8 +6,11 @@ import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'w
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { clientsClaim } from 'workbox-core';
 
+import { handleShareTarget } from '@/platform/capture/shareTarget';
+
 declare const self: { __WB_MANIFEST: PrecacheEntry[] };
 
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
+registerRoute('/share', handleShareTarget, 'POST');
 clientsClaim();

@@ -1,0 +1,2 @@
+/** Only Android starts the app to draw a widget. */
+export function registerWidgetTask(_refreshWidgets: () => Promise<unknown>): void {}
