@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { CalendarEventDialog } from '@/app/calendar/CalendarEventDialog';
@@ -5,13 +6,16 @@ import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import type { CalendarEvent } from '@/core/calendar/calendarEvents';
 import type { PlannerItem } from '@/core/planner/plannerItems';
 
-/** `openItem` shows a block's entry or an event's details. The caller renders `itemDialog`. */
+/** `openItem` shows the item's entry, routine or event. The caller renders `itemDialog`. */
 export function useItemOpener() {
+  const navigation = useNavigation();
   const { openEntry } = useEntryNavigation();
   const [event, setEvent] = useState<CalendarEvent | null>(null);
 
   function openItem(item: PlannerItem) {
     if (item.type === 'event') setEvent(item.event);
+    else if (item.type === 'run')
+      navigation.navigate('Routine', { routineId: item.block.routineId });
     else openEntry(item.id);
   }
 

@@ -1,0 +1,102 @@
+import { CardGallery } from '@/app/attachments/CardGallery';
+import { FileRow } from '@/app/attachments/FileRow';
+import { useRead } from '@/app/data/useRead';
+import { SharePanel } from '@/app/meals/detail/SharePanel';
+import { usePersons } from '@/app/persons/queries';
+import { Markdown } from '@/app/writing/Markdown';
+import { Chip } from '@/components/common/Chip';
+import { Panel } from '@/components/common/Panel';
+import { Column, Row } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { sortAttachments } from '@/core/attachments/attachments';
+import { isMedia } from '@/core/attachments/mediaTypes';
+import type { EntryDocument } from '@/core/entries/entryDocument';
+import { listMealShares } from '@/core/meals/mealSummaries';
+import { formatCell } from '@/core/tables/formatCell';
+import { toRowValues } from '@/core/tables/rowValues';
+import { getTable } from '@/core/tables/tables';
+import { listDocumentLabels } from '@/core/tags/documentTags';
+import { useLocale } from '@/stores/locale';
+import { showToast } from '@/stores/toast';
+
+import { ItemsPreview } from './ItemsPreview';
+
+type PreviewProps = { document: EntryDocument };
+
+function explainReadOnlyTask() {
+  showToast({ message: 'A template keeps no ticks. Use it, and tick the new entry.' });
+}
+
+/** The read-only content of a document that is not a stored entry. */
+export function DocumentPreview({ document, hasTitle }: PreviewProps & { hasTitle: boolean }) {
+  const { title, body, contentKind } = document.entry;
+  const tagLabels = listDocumentLabels(document);
+  return (
+    <>
+      {hasTitle && title !== '' && <Text variant="heading">{title}</Text>}
+      {contentKind === 'checklist' && <ItemsPreview document={document} />}
+      {contentKind === 'meal' && <MealPreview document={document} />}
+      {contentKind === 'row' && <RowPreview document={document} />}
+      {body.trim() !== '' && <Markdown source={body} onChangeTask={explainReadOnlyTask} />}
+      {document.attachments.length > 0 && <FilesPreview document={document} />}
+      {tagLabels.length > 0 && (
+        <Row role="group" aria-label="Tags" isWrapping>
+          {tagLabels.map((label) => (
+            <Chip key={label} text={label} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+function MealPreview({ document }: PreviewProps) {
+  const { data: persons = [] } = usePersons();
+  return (
+    <Column>
+      {listMealShares(document, persons).map((share) => (
+        <SharePanel key={share.person.id} share={share} />
+      ))}
+    </Column>
+  );
+}
+
+function RowPreview({ document }: PreviewProps) {
+  const locale = useLocale();
+  const { tableId } = document.entry;
+  const { data: table } = useRead(['table', tableId], (reader) => getTable(reader, tableId));
+  const values = toRowValues(document.cells);
+  if (!table) return null;
+  return (
+    <Panel gap="medium">
+      <Text variant="heading">{table.name}</Text>
+      {table.fields.map((field) => {
+        const value = values[field.id];
+        return (
+          <Row key={field.id} gap="medium">
+            <Text color="secondaryText" isFlexible>
+              {field.label}
+            </Text>
+            <Text isFlexible>
+              {value === undefined ? 'Blank' : formatCell(field, value, locale)}
+            </Text>
+          </Row>
+        );
+      })}
+    </Panel>
+  );
+}
+
+function FilesPreview({ document }: PreviewProps) {
+  const attachments = sortAttachments(document.attachments);
+  return (
+    <Column role="group" aria-label="Attachments">
+      <CardGallery attachments={attachments.filter(isMedia)} />
+      {attachments
+        .filter((attachment) => !isMedia(attachment))
+        .map((attachment) => (
+          <FileRow key={attachment.id} attachment={attachment} />
+        ))}
+    </Column>
+  );
+}
