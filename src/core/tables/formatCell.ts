@@ -34,7 +34,7 @@ export function formatPlainValue(field: Field, value: CellValue, decimalSeparato
 }
 
 /** "72.5 kg", "12.50 €" or "-$3" */
-export function formatQuantity(
+function formatQuantity(
   value: number,
   unit: string,
   { formatNumber }: Formatter,
@@ -47,6 +47,12 @@ export function formatQuantity(
   return /^[$£¥₹]$/.test(unit)
     ? amount.replace(/\d/, (digit) => unit + digit)
     : `${amount} ${unit}`;
+}
+
+/** A sum or average, rounded to two decimals or three significant digits, whichever is finer. */
+export function formatAggregate(value: number, unit: string, formatter: Formatter): string {
+  const fractionDigits = 2 - Math.min(0, Math.floor(Math.log10(Math.abs(value))));
+  return formatQuantity(value, unit, formatter, Math.min(fractionDigits, MAX_FRACTION_DIGITS));
 }
 
 /** `value` for display, in the device's locale. */

@@ -31,6 +31,11 @@ export function createRowDocument(
   return createDocument(entry, { cells });
 }
 
+/** The cells of the previous table stay in the draft, and are dropped on Save. */
+export function setRowTable(document: EntryDocument, tableId: string): EntryDocument {
+  return { ...document, entry: { ...document.entry, tableId } };
+}
+
 /** A `value` of `null` makes the cell blank. */
 export function setCellValue(
   document: EntryDocument,

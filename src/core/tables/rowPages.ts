@@ -22,6 +22,8 @@ type RowCursor = CellValue[];
 
 export type RowPage = { rows: TableRow[]; nextCursor: RowCursor | null };
 
+export const NEWEST_FIRST: RowSort = { direction: 'desc' };
+
 // SQLite orders every number before every text.
 const BLANK_SORT_VALUES = { asc: '\u{10FFFF}', desc: -Number.MAX_VALUE };
 

@@ -1,0 +1,73 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { NoTables } from '@/app/tables/NoTables';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryView } from '@/components/common/QueryView';
+import { Row } from '@/components/common/Stack';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
+import type { WidgetData } from '@/core/dashboard/widgetData';
+import type { Widget } from '@/core/dashboard/widgets';
+
+import { AddWidgetButton } from './AddWidgetButton';
+import { useDashboard } from './queries';
+import { WidgetCard } from './widgets/WidgetCard';
+import { WidgetDialog } from './widgets/WidgetDialog';
+import { WidgetMenu } from './widgets/WidgetMenu';
+
+export function DashboardView() {
+  const { isWide } = useWindowLayout();
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const [menuData, setMenuData] = useState<WidgetData | null>(null);
+  const [editedWidget, setEditedWidget] = useState<Widget | null>(null);
+  const setOffset = ({ id }: Widget, offset: number) =>
+    setOffsets((current) => ({ ...current, [id]: offset }));
+
+  return (
+    <QueryView query={useDashboard(offsets)}>
+      {({ tables, widgets }) => (
+        <ScrollView contentContainerStyle={styles.content}>
+          {tables.length === 0 && <NoTables />}
+          {tables.length > 0 && widgets.length === 0 && (
+            <EmptyState
+              icon={ChartLine}
+              message="See a count, a sum, an average or a trend from any of your tables."
+            >
+              <AddWidgetButton isLabelled />
+            </EmptyState>
+          )}
+          <Row gap={isWide ? 'medium' : 'small'} isWrapping style={styles.grid}>
+            {widgets.map((data) => (
+              <WidgetCard
+                key={data.widget.id}
+                data={data}
+                onStep={(offset) => setOffset(data.widget, offset)}
+                onOpenMenu={() => setMenuData(data)}
+              />
+            ))}
+          </Row>
+          {menuData && (
+            <WidgetMenu
+              data={menuData}
+              widgets={widgets}
+              onEdit={() => setEditedWidget(menuData.widget)}
+              onClose={() => setMenuData(null)}
+            />
+          )}
+          {editedWidget && (
+            <WidgetDialog
+              title="Edit widget"
+              initialWidget={editedWidget}
+              tables={tables}
+              onSaved={() => setOffset(editedWidget, 0)}
+              onClose={() => setEditedWidget(null)}
+            />
+          )}
+        </ScrollView>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, grid: { alignItems: 'stretch' } });
