@@ -52,7 +52,12 @@ module.exports = {
   // The first screen test of a run also transpiles React Native.
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, displayName: 'core', testMatch: ['<rootDir>/test/core/**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'core',
+      transform: { '\\.(ts|m?js)$': 'babel-jest' },
+      testMatch: ['<rootDir>/test/core/**/*.test.ts'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

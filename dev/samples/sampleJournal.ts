@@ -1,3 +1,5 @@
+import { seedRoutines } from './routines';
+import { seedOlderEntries } from './search';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import type { Services } from '@/core/services/services';
 
@@ -7,6 +9,7 @@ import { seedChecklists } from './checklists';
 import { seedMeals } from './meals';
 import { seedPlanner } from './planner';
 import { seedRecipes } from './recipes';
+import { seedTables } from './tables';
 import { seedWriting } from './writing';
 
 /** Fills an empty journal with sample data, dated relative to today. */
@@ -23,6 +26,9 @@ export async function seedSampleJournal(services: Services): Promise<void> {
     await seedCalendar(writer);
     await seedPlanner(writer);
     await seedMeals(writer);
+    await seedTables(writer);
+    await seedOlderEntries(writer);
+    await seedRoutines(writer);
   });
   await seedAttachments(services);
 }

@@ -1,3 +1,4 @@
+import { createFakeSyncPlatform } from './fakeSyncPlatform';
 import { createFakeGuidedModel } from './fakeGuidedModel';
 import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
 import { createFakeNetwork } from './fakeNetwork';
@@ -11,6 +12,8 @@ import { openJournal } from '@/core/journal/openJournal';
 import type { Services } from '@/core/services/services';
 
 import { createFakeAuthenticator } from './fakeAuthenticator';
+import { createFakeCaptureInbox } from './fakeCaptureInbox';
+import { createFakeHomeWidgets } from './fakeHomeWidgets';
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice, createFakeRecoveryStorage } from './fakeDevice';
 import { createFakeEmbedder } from './fakeEmbedder';
@@ -37,8 +40,11 @@ export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
     pageFetcher: createFakePageFetcher(),
     foodSources: createFakeFoodSources(),
     network: createFakeNetwork(),
+    captureInbox: createFakeCaptureInbox(),
     hardwareKeyboard: createFakeHardwareKeyboard(),
+    homeWidgets: createFakeHomeWidgets(),
     guidedModel: createFakeGuidedModel(),
+    syncPlatform: createFakeSyncPlatform(),
   } satisfies Services;
   return { ...services, connection: sqlDriver.connection };
 }

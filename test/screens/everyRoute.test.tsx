@@ -18,13 +18,23 @@ beforeAll(async () => {
   await seedSampleJournal(services);
   const hiddenEntry = await addSensitiveEntries(services, { isHidden: 1 });
   const blurredEntry = await addSensitiveEntries(services, { isBlurred: 1 });
-  const selectFirstId = (tableName) =>
-    services.connection.prepare(`select id from ${tableName} limit 1`).pluck().all();
+  const selectIds = (sql) => services.connection.prepare(sql).pluck().all();
+  const selectFirstId = (tableName) => selectIds(`select id from ${tableName} limit 1`);
   parameterValues = {
     day: [TEST_DAY],
+    kind: ['note'],
     entryId: [hiddenEntry.id, blurredEntry.id],
     foodId: selectFirstId('foods'),
     recipeId: selectFirstId('recipes'),
+    tab: ['dashboard', 'tables'],
+    tableId: services.connection
+      .prepare('select tableId from entries where tableId is not null and (isHidden or isBlurred)')
+      .pluck()
+      .all(),
+    routineId: selectIds(
+      'select routines.id from routines join templates on templates.id = templateId group by isHidden, isBlurred',
+    ),
+    templateId: selectIds('select id from templates group by isHidden, isBlurred'),
     view: ['day', 'week', 'month'],
   };
 });

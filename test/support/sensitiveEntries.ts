@@ -7,6 +7,8 @@ import { addMonths, toInstant } from '@/core/time/days';
 
 import { addBlock, addEntry } from './entries';
 import { addMeal, buildQuickDish } from './meals';
+import { insertRoutine } from './routines';
+import { addRow, addTable, RUNS } from './tables';
 import { TEST_DAY } from '../fakes/fakeClock';
 
 export const MARKER = 'zanzibar';
@@ -34,6 +36,7 @@ async function addEntryWithParts(writer, values) {
   });
 
   await insertDocuments(writer, [document]);
+  await insertRoutine(writer, document, { time: '15:00' });
   await writer.insertRows('replies', [
     createPart({ parentReplyId: null, createdAt: writer.now, editedAt: null, body: MARKER }),
   ]);
@@ -51,6 +54,8 @@ export async function addSensitiveEntries(services, flags) {
   const { database } = services;
   await addBlock(services, { title: 'Overlapping', start: '09:30', end: '10:30' });
   await addEntry(services, { ...TEXT, ...flags, day: addMonths(TEST_DAY, -12) });
+  const table = await addTable(services, { ...RUNS, name: `Runs ${Object.keys(flags)}` });
+  await addRow(services, table, { remark: MARKER }, { ...TEXT, ...flags });
   await addMeal(services, [buildQuickDish(MARKER, 500)], { ...TEXT, ...flags });
   await database.write((writer) =>
     addEntryWithParts(writer, { ...flags, contentKind: 'checklist' }),

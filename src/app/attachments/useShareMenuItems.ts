@@ -1,6 +1,7 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Share from 'lucide-react-native/icons/share';
 
+import { useRowText } from '@/app/tables/entry/queries';
 import type { MenuItem } from '@/components/common/MenuDialog';
 import { getEntryName } from '@/constants/entryKinds';
 import { sortAttachments } from '@/core/attachments/attachments';
@@ -17,12 +18,13 @@ export function useShareMenuItems(entryId: string): MenuItem[] {
   const locale = useLocale();
   const share = useShare();
   const { data: document } = useEntryDocument(entryId);
-  if (!document) return [];
+  const { data: rowText } = useRowText(entryId);
+  if (!document || rowText === undefined) return [];
 
   const shareEntry = (sharedAttachments: readonly AttachmentRow[]) =>
     share.mutate({
       title: getEntryName({ ...document.entry, access: 'open' }),
-      text: formatEntryText(document, locale),
+      text: formatEntryText(document, locale, rowText),
       attachments: sharedAttachments,
     });
 

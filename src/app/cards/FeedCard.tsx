@@ -5,6 +5,7 @@ import { useHasRouteParam } from '@/app/routing/useHasRouteParam';
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import { getMealCaption, MealCardContent } from '@/app/meals/MealCardContent';
 import { CardGallery } from '@/app/attachments/CardGallery';
+import { getRowName, RowCardContent } from '@/app/tables/entry/RowCardContent';
 import { CardFooter } from '@/app/writing/CardFooter';
 import { OverlapLine } from '@/app/planner/OverlapLine';
 import { BlurredContent } from '@/components/ui/cards/BlurredContent';
@@ -25,7 +26,8 @@ export function FeedCard({ item }: { item: FeedItem }) {
   const isOpen = useHasRouteParam('entryId', entry.id);
   const kind = ENTRY_KINDS[getEntryKind(entry)];
   const cardProps = {
-    name: item.meal?.name ?? getEntryName(entry),
+    name: item.row ? getRowName(entry, item.row) : (item.meal?.name ?? getEntryName(entry)),
+    isDashed: entry.isPending === 1,
     isSelected: isOpen,
     hasRedEdge: item.overlaps.length > 0,
   };
@@ -50,7 +52,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
       icon={kind.icon}
       caption={joinLabels(
         time,
-        item.meal ? getMealCaption(entry, item.meal) : kind.label,
+        item.meal ? getMealCaption(entry, item.meal) : (item.row?.table.name ?? kind.label),
         entry.isHidden === 1 && 'Hidden',
       )}
       onPress={() => openEntry(entry.id)}
@@ -65,6 +67,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
 
 function KindContent({ item }: { item: FeedItem }) {
   const { entry } = item;
+  if (item.row) return <RowCardContent entry={entry} summary={item.row} />;
   if (item.meal) return <MealCardContent summary={item.meal} />;
   if (entry.contentKind === 'checklist') {
     return <ChecklistCardContent entry={entry} summary={item.checklist} />;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import AppWindow from 'lucide-react-native/icons/app-window';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -26,7 +27,7 @@ export function EditEntryButton({ entry }: { entry: Entry }) {
 
 export function EntryMenuButton({ entry }: { entry: Entry }) {
   const navigation = useNavigation();
-  const { device } = useServices();
+  const { device, generateId } = useServices();
   const { editEntry } = useEntryNavigation();
   const shareItems = useShareMenuItems(entry.id);
   const copyText = useCopyText();
@@ -39,6 +40,15 @@ export function EntryMenuButton({ entry }: { entry: Entry }) {
 
   const items: MenuItem[] = [
     { label: 'Edit entry', icon: Pencil, onPress: () => editEntry(entry.id) },
+    {
+      label: 'Save as template',
+      icon: CopyPlus,
+      onPress: () =>
+        navigation.navigate('TemplateEditor', {
+          templateId: generateId(),
+          sourceEntryId: entry.id,
+        }),
+    },
     ...shareItems,
     { label: 'Copy link', icon: Link, onPress: () => copyText(link, 'Link copied') },
     ...(openWindow

@@ -4,6 +4,7 @@ import { MealDetailContent } from '@/app/meals/entrySlots';
 import { ReplyField } from '@/app/replies/ReplyField';
 import { ReplyThread } from '@/app/replies/ReplyThread';
 import { createLazyScreen } from '@/app/routing/lazyScreen';
+import { RowDetail, RowHeader } from '@/app/tables/entry/RowDetail';
 import { EntryTagChips } from '@/app/tags/TagChips';
 import { EntryBody } from '@/app/writing/EntryBody';
 import { ScrollScreen } from '@/components/common/Screen';
@@ -52,7 +53,7 @@ export function EntryDetail({ entry }: { entry: Entry }) {
 
   return (
     <ScrollScreen
-      header={<EntryHeader entry={entry} />}
+      header={entry.tableId ? <RowHeader entry={entry} /> : <EntryHeader entry={entry} />}
       actions={
         <>
           <BackButton />
@@ -63,6 +64,7 @@ export function EntryDetail({ entry }: { entry: Entry }) {
         </>
       }
     >
+      {entry.contentKind === 'row' && <RowDetail entry={entry} />}
       {entry.contentKind === 'meal' && <MealDetailContent entry={entry} />}
       {content}
       {replies}

@@ -12,6 +12,7 @@ export type NewEntryParams = {
   slot?: string;
   personId?: string;
   recipeId?: string;
+  tableId?: string;
   /** "back" returns to the previous screen on Save, instead of opening the detail. */
   afterSave?: string;
 };

@@ -31,6 +31,7 @@ export function GlobalShortcuts() {
   useShortcut('openFeed', () => openSection({ screen: 'Feed' }));
   useShortcut('openPlanner', () => openSection({ screen: 'Planner' }));
   useShortcut('openMeals', () => openSection({ screen: 'Meals' }));
+  useShortcut('openTrack', () => openSection({ screen: 'Track' }));
   useShortcut('openSettings', () => openSection({ screen: 'Settings' }));
 
   if (openDialog === 'newEntry') return <AddEntryMenu onClose={closeDialog} />;

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 
+import { CaptureHost } from '@/app/capture/CaptureHost';
 import { listScreenConfigs } from '@/app/routing/routeTypes';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { FADE_DURATION_MS } from '@/constants/motion';
@@ -58,6 +59,7 @@ export function RootNavigator() {
         ))}
       </Stack.Navigator>
       <GlobalShortcuts />
+      <CaptureHost />
     </NavigationContainer>
   );
 }

@@ -1,3 +1,11 @@
+import { ROUTINE_ROUTES, type RoutineRouteParams } from '@/app/routines/routes';
+import { ROUTINE_SECTIONS, type RoutineSectionParams } from '@/app/routines/routes';
+import {
+  TRACK_ROUTES,
+  TRACK_SECTIONS,
+  type TrackRouteParams,
+  type TrackSectionParams,
+} from '@/app/track/routes';
 import { TAG_SECTIONS, type TagSectionParams } from '@/app/tagTree/routes';
 import { PLANNER_SECTIONS, type PlannerSectionParams } from '@/app/planner/routes';
 import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
@@ -8,6 +16,7 @@ import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
 import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import { CAPTURE_ROUTES, type CaptureRouteParams } from '@/app/capture/routes';
 import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
 import { EDITOR_ROUTES, type EditorRouteParams } from '@/app/editor/routes';
 import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
@@ -16,18 +25,23 @@ import { SEARCH_SECTIONS, type SearchSectionParams } from '@/app/search/routes';
 import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
 type FeatureSectionParams = FeedSectionParams &
+  RoutineSectionParams &
   TagSectionParams &
   PlannerSectionParams &
   PersonSectionParams &
   MealSectionParams &
+  TrackSectionParams &
   RecipeSectionParams &
   SearchSectionParams &
   SettingsSectionParams;
 
 type FeatureRouteParams = DetailRouteParams &
+  RoutineRouteParams &
   RecipeRouteParams &
   FoodRouteParams &
+  TrackRouteParams &
   CalendarRouteParams &
+  CaptureRouteParams &
   EditorRouteParams;
 
 export type SectionName = keyof FeatureSectionParams;
@@ -41,25 +55,30 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
   ...FEED_SECTIONS,
   ...PLANNER_SECTIONS,
   ...MEAL_SECTIONS,
+  ...TRACK_SECTIONS,
   ...SEARCH_SECTIONS,
   ...TAG_SECTIONS,
   ...RECIPE_SECTIONS,
   ...PERSON_SECTIONS,
+  ...ROUTINE_SECTIONS,
   ...SETTINGS_SECTIONS,
 };
 
 export const ROUTES: RouteTable<FeatureRouteParams> = {
   ...DETAIL_ROUTES,
   ...EDITOR_ROUTES,
+  ...ROUTINE_ROUTES,
   ...RECIPE_ROUTES,
   ...FOOD_ROUTES,
+  ...TRACK_ROUTES,
   ...CALENDAR_ROUTES,
+  ...CAPTURE_ROUTES,
 };
 
 export const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 
 /** The sections that have a tab on a phone. The others are listed under More. */
-export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed', 'Planner', 'Meals'];
+export const TAB_SECTION_NAMES: readonly SectionName[] = ['Feed', 'Planner', 'Meals', 'Track'];
 
 declare global {
   namespace ReactNavigation {

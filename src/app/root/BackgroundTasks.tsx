@@ -1,11 +1,15 @@
+import { useRoutineRunner } from '@/app/routines/useRoutineRunner';
 import { useFileCleanup } from '@/app/attachments/useFileCleanup';
 import { useCalendarRefresh } from '@/app/calendar/useCalendarRefresh';
 import { useBackgroundEmbedding } from '@/app/search/useBackgroundEmbedding';
+import { useWidgetRefresh } from '@/app/widgets/useWidgetRefresh';
 
 /** The work that continues for as long as the app is open, whichever screen is shown. */
 export function BackgroundTasks() {
   useBackgroundEmbedding();
   useCalendarRefresh();
   useFileCleanup();
+  useWidgetRefresh();
+  useRoutineRunner();
   return null;
 }

@@ -1,6 +1,7 @@
 import { PlannerSettings } from '@/app/planner/PlannerSettings';
 import { FoodSettings } from '@/app/foods/FoodSettings';
 import { CalendarSettings } from '@/app/calendar/CalendarSettings';
+import { AutomationSettings } from '@/app/capture/AutomationSettings';
 import { PrivacySettings } from '@/app/lock/PrivacySettings';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         <PlannerSettings />
         <CalendarSettings />
         <FoodSettings />
+        <AutomationSettings />
       </Column>
     </ScrollScreen>
   );

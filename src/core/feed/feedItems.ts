@@ -8,6 +8,7 @@ import type { PlannerItem } from '@/core/planner/plannerItems';
 import { getAttachmentsByEntry } from '@/core/attachments/attachments';
 import type { AttachmentRow } from '@/core/database/schema/attachments';
 import { countRepliesByEntry } from '@/core/replies/replies';
+import { getRowSummaries, type RowSummary } from '@/core/tables/rowValues';
 import type { Tag } from '@/core/tags/tagLabel';
 import { getTagsByEntry } from '@/core/tags/tagQueries';
 import { getMealSummaries, type MealSummary } from '@/core/meals/mealSummaries';
@@ -17,6 +18,7 @@ export type FeedItem = {
   entry: Entry;
   checklist: ChecklistSummary | undefined;
   meal: MealSummary | undefined;
+  row: RowSummary | undefined;
   overlaps: PlannerItem[];
   attachments: AttachmentRow[];
   tags: Tag[];
@@ -37,6 +39,7 @@ export async function getFeedItems(reader: Reader, entries: readonly Entry[]): P
 
   const checklists = await getChecklistSummaries(reader, getIdsOfKind('checklist'));
   const meals = await getMealSummaries(reader, getIdsOfKind('meal'));
+  const rows = await getRowSummaries(reader, entries);
   const overlaps = await getOverlapsByEntry(reader, entries);
   const attachments = await getAttachmentsByEntry(reader, getIds(entries));
   const tags = await getTagsByEntry(reader, getIds(entries));
@@ -46,6 +49,7 @@ export async function getFeedItems(reader: Reader, entries: readonly Entry[]): P
     entry: toExcerpt(entry),
     checklist: checklists.get(entry.id),
     meal: meals.get(entry.id),
+    row: rows.get(entry.id),
     overlaps: overlaps.get(entry.id) ?? [],
     attachments: attachments.get(entry.id) ?? [],
     tags: tags.get(entry.id) ?? [],

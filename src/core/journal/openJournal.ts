@@ -1,15 +1,18 @@
 import { openDatabase, type Database, type DatabaseOptions } from '@/core/database/database';
+import { skipMergedChanges } from '@/core/database/transaction';
 import { updateGuidedLinks } from '@/core/guided/guidedLinks';
 import { refreshUpcomingDishes } from '@/core/meals/refreshDishes';
 import { preserveDeletedFoods } from '@/core/recipes/ingredientRows';
 import { updateSearchIndex } from '@/core/search/searchIndex';
+import { updateRowTotals } from '@/core/tables/rowTotals';
 import { updateTagIndex } from '@/core/tags/tagIndex';
 
 /** Each hook also sees the rows that the hooks before it wrote. */
 const BEFORE_COMMIT_HOOKS = [
-  updateGuidedLinks,
-  refreshUpcomingDishes,
-  preserveDeletedFoods,
+  skipMergedChanges(updateGuidedLinks),
+  skipMergedChanges(refreshUpcomingDishes),
+  skipMergedChanges(preserveDeletedFoods),
+  updateRowTotals,
   updateTagIndex,
   updateSearchIndex,
 ];

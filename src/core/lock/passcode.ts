@@ -22,8 +22,12 @@ const SALT_BYTE_COUNT = 16;
 const RECOVERY_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const RECOVERY_CODE_LENGTH = 16;
 
-export function generateRecoveryCode(device: Dependencies['device']): string {
-  const characters = Array.from(device.getRandomBytes(RECOVERY_CODE_LENGTH), (byte) =>
+/** Each of the `length` characters carries five random bits. */
+export function generateRecoveryCode(
+  device: Dependencies['device'],
+  length = RECOVERY_CODE_LENGTH,
+): string {
+  const characters = Array.from(device.getRandomBytes(length), (byte) =>
     RECOVERY_ALPHABET.charAt(byte % RECOVERY_ALPHABET.length),
   );
   return characters.join('').replace(/.{4}(?!$)/g, '$&-');
@@ -89,7 +93,7 @@ function getRemainingDelayMs(
   return lastFailedAt + delayMs - now;
 }
 
-function normalizeRecoveryCode(recoveryCode: string): string {
+export function normalizeRecoveryCode(recoveryCode: string): string {
   return recoveryCode.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 

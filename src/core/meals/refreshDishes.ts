@@ -20,8 +20,11 @@ type SourceIds = { foodIds: string[]; recipeIds: string[] };
 type OutdatedDish = { dish: DishRow; currentValues: DishValues };
 
 /** A commit hook: after a food or recipe is edited, updates its dishes from today on. */
-export async function refreshUpcomingDishes(writer: Writer): Promise<void> {
-  const sourceIds = getEditedSourceIds(writer.changes);
+export function refreshUpcomingDishes(writer: Writer): Promise<void> {
+  return updateUpcomingDishes(writer, getEditedSourceIds(writer.changes));
+}
+
+export async function updateUpcomingDishes(writer: Writer, sourceIds: SourceIds): Promise<void> {
   if (sourceIds.foodIds.length === 0 && sourceIds.recipeIds.length === 0) return;
   const reader = { ...writer, viewer: UNRESTRICTED_VIEWER };
   await updateDishes(writer, await listOutdatedDishes(reader, sourceIds, 'upcoming'));

@@ -1,3 +1,4 @@
+import type { SyncPlatform } from '@/core/sync/syncTarget';
 import type { GuidedModel } from '@/core/guided/guidedModel';
 import type { HardwareKeyboard } from '@/core/shortcuts/shortcuts';
 import type { Network } from '@/core/network/network';
@@ -11,11 +12,14 @@ import type { SecretStore } from '@/core/device/secretStore';
 import type { RecoveryStorage } from '@/core/drafts/draftRecovery';
 import type { EmbedderLoader } from '@/core/embeddings/embedder';
 import type { Authenticator } from '@/core/lock/authenticator';
+import type { CaptureInbox } from '@/core/capture/captureInbox';
+import type { HomeWidgets } from '@/core/widgets/homeWidgets';
 import type { Clock } from '@/core/time/clock';
 
 /** Everything that the app needs from outside itself. An entry point supplies it. */
 export type Services = MediaServices & {
   authenticator: Authenticator;
+  captureInbox: CaptureInbox;
   clock: Clock;
   database: Database;
   device: Device;
@@ -24,8 +28,11 @@ export type Services = MediaServices & {
   loadEmbedder: EmbedderLoader;
   recoveryStorage: RecoveryStorage;
   secrets: SecretStore;
+  syncPlatform: SyncPlatform;
   guidedModel: GuidedModel;
   hardwareKeyboard: HardwareKeyboard;
+  /** `null` on the desktop. */
+  homeWidgets: HomeWidgets | null;
   network: Network;
   foodSources: FoodSources;
   pageFetcher: PageFetcher;

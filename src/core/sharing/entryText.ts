@@ -17,13 +17,18 @@ function formatItem({ item, depth }: ItemNode, { formatDay }: Formatter): string
 }
 
 /** An entry as a message to someone else: title, date, body, items, dishes and tag chips. */
-export function formatEntryText(document: EntryDocument, formatter: Formatter): string {
+export function formatEntryText(
+  document: EntryDocument,
+  formatter: Formatter,
+  rowText = '',
+): string {
   const { entry, checklistItems, dishes, entryTags } = document;
   const day = formatter.formatDay(getLocalDateTime(entry).day, 'full');
   const itemNodes = [...buildItemTree(checklistItems).nodesById.values()];
 
   const paragraphs = [
     [entry.title.trim(), `${day}, ${formatEntryTime(entry, formatter)}`],
+    [rowText],
     [toPlainText(entry.body, { keepsStructure: true })],
     itemNodes.map((node) => formatItem(node, formatter)),
     sortDishes(dishes).map((dish) => `- ${dish.name}`),

@@ -1,3 +1,4 @@
+import { syncPlatform } from '@/platform/sync/syncPlatform';
 import { guidedModel } from '@/platform/guided/guidedModel';
 import { hardwareKeyboard } from '@/platform/keyboard/hardwareKeyboard';
 import { createNetwork } from '@/platform/network/network';
@@ -14,6 +15,8 @@ import { device } from '@/platform/device/device';
 import { generateId } from '@/platform/device/generateId';
 import { createSecretStore } from '@/platform/device/secretStore';
 import { loadEmbedder } from '@/platform/embeddings/loadEmbedder';
+import { createCaptureInbox } from '@/platform/capture/captureInbox';
+import { homeWidgets } from '@/platform/widgets/homeWidgets';
 import { authenticator } from '@/platform/lock/authenticator';
 
 /** Builds the real services for the journal stored under `journalName`. */
@@ -32,8 +35,11 @@ export async function createServices(journalName: string): Promise<Services> {
     loadEmbedder,
     recoveryStorage,
     secrets,
+    syncPlatform,
     guidedModel,
+    captureInbox: createCaptureInbox(),
     hardwareKeyboard,
+    homeWidgets,
     network: createNetwork(),
     foodSources: createFoodSources({ clock, device, secrets }),
     pageFetcher: createPageFetcher({ canFetchAnySite: Platform.OS !== 'web' }),

@@ -8,10 +8,21 @@ import { showErrorToast } from '@/stores/toast';
 
 import { cameraSupport } from './cameraSupport';
 import { useCameraAccess } from './useCameraAccess';
-import { Viewfinder } from './Viewfinder';
+import { Viewfinder, type CodeKind } from './Viewfinder';
+
+type BarcodeCameraProps = {
+  codeKind?: CodeKind;
+  /** Tells the user what to do without a camera. */
+  fallbackInstruction?: string;
+  onScan: (code: string) => void;
+};
 
 /** The viewfinder, or why there is none and how to get it. */
-export function BarcodeCamera({ onScan }: { onScan: (code: string) => void }) {
+export function BarcodeCamera({
+  codeKind = 'barcode',
+  fallbackInstruction = 'Type the barcode below.',
+  onScan,
+}: BarcodeCameraProps) {
   const { access, requestAccess } = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
   const { deniedInstructions, openSettings } = cameraSupport;
@@ -23,7 +34,7 @@ export function BarcodeCamera({ onScan }: { onScan: (code: string) => void }) {
 
   if (access === undefined) return <Notice message="Waiting for the camera…" />;
   if (access === 'granted' && !hasFailed) {
-    return <Viewfinder onScan={onScan} onError={() => setHasFailed(true)} />;
+    return <Viewfinder codeKind={codeKind} onScan={onScan} onError={() => setHasFailed(true)} />;
   }
 
   const isDenied = access === 'denied';
@@ -31,7 +42,7 @@ export function BarcodeCamera({ onScan }: { onScan: (code: string) => void }) {
     <Column>
       <Notice
         icon={CameraOff}
-        message={`${isDenied ? 'The camera is not allowed' : 'No camera is available'}. Type the barcode below.`}
+        message={`${isDenied ? 'The camera is not allowed' : 'No camera is available'}. ${fallbackInstruction}`}
         detail={
           isDenied
             ? deniedInstructions

@@ -11,13 +11,23 @@ import { RADIUS } from '@/constants/layout';
 
 import { cameraSupport } from './cameraSupport';
 
-const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
-const CORNERS_PATH = 'M3 27V3h24M213 3h24v24M237 113v24h-24M27 137H3v-24';
+/** Also the name that the user reads. */
+export type CodeKind = 'barcode' | 'QR code';
 
-type ViewfinderProps = { onScan: (code: string) => void; onError: () => void };
+const SCANNER_SETTINGS: Record<CodeKind, BarcodeSettings> = {
+  barcode: { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] },
+  'QR code': { barcodeTypes: ['qr'] },
+};
+
+const CORNER_PATHS: Record<CodeKind, string> = {
+  barcode: 'M3 57V33h24M213 33h24v24M237 143v24h-24M27 167H3v-24',
+  'QR code': 'M23 27V3h24M193 3h24v24M217 173v24h-24M47 197H23v-24',
+};
+
+type ViewfinderProps = { codeKind: CodeKind; onScan: (code: string) => void; onError: () => void };
 
 /** The live camera. It calls `onScan` once, for the first barcode that it sees. */
-export function Viewfinder({ onScan, onError }: ViewfinderProps) {
+export function Viewfinder({ codeKind, onScan, onError }: ViewfinderProps) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasScanned = useRef(false);
 
@@ -33,20 +43,20 @@ export function Viewfinder({ onScan, onError }: ViewfinderProps) {
         <CameraView
           facing="back"
           enableTorch={isTorchOn}
-          barcodeScannerSettings={SCANNER_SETTINGS}
+          barcodeScannerSettings={SCANNER_SETTINGS[codeKind]}
           onBarcodeScanned={handleScan}
           onMountError={onError}
           style={StyleSheet.absoluteFill}
         />
         <View>
-          <Svg width={240} height={140} fill="none" strokeLinecap="round" strokeLinejoin="round">
-            <Path d={CORNERS_PATH} stroke="black" strokeOpacity={0.45} strokeWidth={5} />
-            <Path d={CORNERS_PATH} stroke="white" strokeWidth={2} />
+          <Svg width={240} height={200} fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <Path d={CORNER_PATHS[codeKind]} stroke="black" strokeOpacity={0.45} strokeWidth={5} />
+            <Path d={CORNER_PATHS[codeKind]} stroke="white" strokeWidth={2} />
           </Svg>
         </View>
       </View>
       <Row>
-        <Caption isFlexible>Hold the barcode inside the frame.</Caption>
+        <Caption isFlexible>Hold the {codeKind} inside the frame.</Caption>
         {cameraSupport.hasTorch && (
           <IconButton
             icon={Flashlight}

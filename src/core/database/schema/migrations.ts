@@ -1,9 +1,11 @@
+import { BACKUP_SCHEMA } from './backup';
 import { GUIDED_SCHEMA } from './guided';
 import { ROUTINES_SCHEMA } from './routines';
 import { RECIPES_SCHEMA } from './recipes';
 import { CALENDAR_SCHEMA } from './calendar';
 import { FOODS_SCHEMA } from './foods';
 import { ATTACHMENTS_SCHEMA } from './attachments';
+import { CAPTURE_SCHEMA } from './capture';
 import { CHECKLISTS_SCHEMA } from './checklists';
 import { CUSTOM_TABLES_SCHEMA } from './customTables';
 import { ENTRIES_SCHEMA } from './entries';
@@ -24,6 +26,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...ENTRIES_SCHEMA,
     ...ATTACHMENTS_SCHEMA,
     ...CHECKLISTS_SCHEMA,
+    ...CAPTURE_SCHEMA,
     ...LOCK_SCHEMA,
     ...MEALS_SCHEMA,
     ...REPLIES_SCHEMA,
@@ -35,6 +38,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...CUSTOM_TABLES_SCHEMA,
     ...ROUTINES_SCHEMA,
     ...GUIDED_SCHEMA,
+    ...BACKUP_SCHEMA,
   ],
 ];
 

@@ -1,3 +1,4 @@
+import type { BackupStateTables } from './backup';
 import type { GuidedTables } from './guided';
 import type { TemplateFileViews } from './routines';
 import type { RoutineTables } from './routines';
@@ -11,6 +12,7 @@ import type { CalendarTables } from './calendar';
 import type { FoodCacheTables } from './foods';
 import type { FoodTables } from './foods';
 import type { AttachmentTables } from './attachments';
+import type { CaptureTables } from './capture';
 import type { ChecklistTables } from './checklists';
 import type { CustomTableTables, RowTotalTables } from './customTables';
 import type { DraftRow, EntryRow } from './entries';
@@ -35,13 +37,15 @@ export type JournalTables = { entries: EntryRow } & AttachmentTables &
   TagTables;
 
 /** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
-type DeviceTables = { drafts: DraftRow } & TemplateFileViews &
+type DeviceTables = { drafts: DraftRow } & BackupStateTables &
+  TemplateFileViews &
   FileRemovalTables &
   ReplyDraftTables &
   TagIndexTables &
   RecipeDraftTables &
   CalendarDeviceTables &
   FoodCacheTables &
+  CaptureTables &
   LockTables &
   RowTotalTables &
   SearchTables &
