@@ -21,16 +21,19 @@ export function createPlannerRow(
   hasOverlap: boolean,
   { day, formatter, canShowTitles }: RowContext,
 ): WidgetRow {
-  const { title, defaultTitle, link } =
-    item.type === 'block'
-      ? { title: item.block.title, defaultTitle: 'Time block', link: getEntryLink(item.id) }
-      : { title: item.event.title, defaultTitle: 'Calendar event', link: getPlannerLink(day) };
+  const { title, defaultTitle } =
+    item.type === 'event'
+      ? { title: item.event.title, defaultTitle: 'Calendar event' }
+      : { title: item.block.title, defaultTitle: 'Time block' };
+  // Neither a calendar event nor a routine's coming run has an entry.
+  const hasEntry = item.type === 'block';
+  const defaultMarker = hasEntry ? 'block' : 'event';
   return createRow({
-    marker: hasOverlap ? 'overlap' : item.type,
+    marker: hasOverlap ? 'overlap' : defaultMarker,
     tone: hasOverlap ? 'red' : 'plain',
     title: (canShowTitles && title.trim()) || defaultTitle,
     detail: formatter.formatTimeRange(item),
-    link,
+    link: hasEntry ? getEntryLink(item.id) : getPlannerLink(day),
   });
 }
 
