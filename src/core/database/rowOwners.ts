@@ -1,4 +1,4 @@
-import type { ColumnValues } from './rowChange';
+import type { ColumnValues, JournalRow } from './rowChange';
 import type { JournalTableName } from './schema/tables';
 
 export type RowKey = { tableName: JournalTableName; id: string };
@@ -31,4 +31,12 @@ export function getOwnerReference(tableName: JournalTableName): RowReference | n
 export function getOwnerId(tableName: JournalTableName, values: ColumnValues): string | null {
   const reference = getOwnerReference(tableName);
   return reference && String(values[reference.column]);
+}
+
+/** The key of the row's owner, or of the row itself if it is not a part. */
+export function getOwnerKey(tableName: JournalTableName, row: JournalRow): RowKey {
+  return {
+    tableName: getOwnerReference(tableName)?.targetTableName ?? tableName,
+    id: getOwnerId(tableName, row) ?? row.id,
+  };
 }

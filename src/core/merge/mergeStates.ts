@@ -1,22 +1,12 @@
 import { joinClocks, splitClocks } from '@/core/database/hybridClock';
-import type { JournalTableName } from '@/core/database/schema/tables';
 import type { SqlValue } from '@/core/database/sqlDriver';
-import { CONFLICT_SEPARATOR, mergeTexts } from '@/core/text/mergeTexts';
+import { mergeTexts } from '@/core/text/mergeTexts';
 
 import { getColumnClock, type LiveState, type RowState, type Tombstone } from './rowState';
+import { TEXT_COLUMNS } from './textColumns';
 import { coversClocks, createVersionVector } from './versionVector';
 
 type ColumnVersion = { value: SqlValue; clock: string };
-
-type TextColumn = { column: string; separator: string };
-
-/** The columns that keep both of two concurrent edits. In all others, the newer edit wins. */
-export const TEXT_COLUMNS: Partial<Record<JournalTableName, TextColumn>> = {
-  entries: { column: 'body', separator: CONFLICT_SEPARATOR },
-  replies: { column: 'body', separator: CONFLICT_SEPARATOR },
-  checklistItems: { column: 'note', separator: '\n\nEdited in two places. The other version:\n' },
-  recipes: { column: 'steps', separator: '\nThe other version of the steps:\n' },
-};
 
 /**
  * Merges two states of one row, with the same result in either order. It creates no new clock, so a

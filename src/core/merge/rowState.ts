@@ -1,6 +1,6 @@
 import type { HybridClock } from '@/core/database/hybridClock';
 import type { JournalRow } from '@/core/database/rowChange';
-import type { RowKey } from '@/core/database/rowOwners';
+import { getOwnerKey, getOwnerReference, type RowKey } from '@/core/database/rowOwners';
 
 import type { VersionVector } from './versionVector';
 
@@ -29,6 +29,13 @@ export type RowState = LiveState | Tombstone;
 
 export function formatRowKey({ tableName, id }: RowKey): string {
   return `${tableName}/${id}`;
+}
+
+/** The key of the owner of the row group that `state` belongs to. */
+export function getGroupKey(state: RowState): RowKey {
+  if (state.row) return getOwnerKey(state.tableName, state.row);
+  const tableName = getOwnerReference(state.tableName)?.targetTableName ?? state.tableName;
+  return { tableName, id: state.ownerId ?? state.id };
 }
 
 export function getColumnClock(state: LiveState, column: string): string {

@@ -17,6 +17,8 @@ const MESSAGES = {
   newerFormat: 'A newer version of Daystrand uses that folder. Update this app to sync.',
   damaged: `A file on the server is missing or was altered, so it was not applied. Restore it, or rename the “${ROOT_DIRECTORY_NAME}” folder there and your devices will fill a new one.`,
   missingSecrets: 'This device no longer has its sync login. Turn sync off and set it up again.',
+  deviceFull: 'This device is out of storage. Free some space, and sync will carry on.',
+  unexpected: 'Something went wrong while syncing.',
   turnedOff: 'Sync was turned off.',
 };
 

@@ -14,7 +14,7 @@ export type WebDavRequest = {
 type WebDavResponse = { status: number; bytes: Bytes };
 
 const TIMEOUT_MS = 20_000;
-// Enough for one chunk at 100 kbit/s.
+// Enough for one file chunk at 50 kbit/s.
 const TRANSFER_TIMEOUT_MS = 180_000;
 
 const FAILURES_BY_STATUS: Record<number, SyncFailure> = {
@@ -33,7 +33,13 @@ export async function sendWebDavRequest(
   request: WebDavRequest,
   { login, isCorsEnforced }: { login: ServerLogin; isCorsEnforced: boolean },
 ): Promise<WebDavResponse> {
-  const headers = { ...request.headers, Authorization: formatAuthorization(login) };
+  // Phones ignore the `cache` option of `fetch`. In a browser, the header would need CORS approval.
+  const cacheHeaders = isCorsEnforced ? undefined : { 'Cache-Control': 'no-cache, no-store' };
+  const headers = {
+    ...request.headers,
+    ...cacheHeaders,
+    Authorization: formatAuthorization(login),
+  };
   const sendRequest = () =>
     fetchBytes(request.url, {
       method: request.method,

@@ -1,5 +1,3 @@
-import { SYNC_SCHEMA, type SyncTables } from './sync';
-
 /** The clocks of one journal row. It outlives the row as a tombstone without content. */
 export type RowVersionRow = {
   rowId: string;
@@ -15,7 +13,7 @@ export type RowVersionRow = {
   ownerId: string | null;
 };
 
-export type SystemTables = SyncTables & {
+export type SystemTables = {
   rowVersions: RowVersionRow;
   deviceState: { deviceId: string; lastClock: string };
 };
@@ -34,5 +32,4 @@ export const SYSTEM_SCHEMA = [
   `create index tombstonesByOwner on rowVersions (ownerId) where ownerId is not null`,
   `create table deviceState (deviceId text not null, lastClock text not null) strict`,
   `insert into deviceState values (lower(hex(randomblob(6))), '')`,
-  ...SYNC_SCHEMA,
 ];

@@ -1,0 +1,79 @@
+import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
+import type { Writer } from '@/core/database/transaction';
+import { FIRST_PAGE, type PageCursor } from '@/core/merge/statePages';
+
+import { getBatchPath, type Batch } from './batch';
+import { getHeadMarkerName, getLogDirectoryName } from './folderIndex';
+import { countQueuedRows, dequeuePushedRows, getQueuePage, type QueuedGroup } from './syncQueue';
+import { writeInRun, type SyncRun } from './syncRun';
+import { getCursors, saveCursor, sumBatchCounts } from './syncState';
+
+/** In characters of JSON. Only a single row group can make a batch larger. */
+const MAX_BATCH_LENGTH = 500_000;
+
+/** Uploads the queued rows. A row leaves the queue only after its batch is published. */
+export async function pushChanges(run: SyncRun): Promise<void> {
+  const totalCount = await run.database.read(countQueuedRows);
+  if (totalCount === 0) return;
+
+  const readPage = (cursor: PageCursor) =>
+    run.database.read((reader) => getQueuePage(reader, cursor));
+  let doneCount = 0;
+  let cursor: PageCursor | null = FIRST_PAGE;
+  while (cursor) {
+    const page = await readPage(cursor);
+    for (const groups of splitIntoBatches(page.groups)) {
+      run.onProgress({ step: 'pushChanges', doneCount, totalCount });
+      const states = groups.flatMap((group) => group.states);
+      const queuedRows = groups.flatMap((group) => group.queuedRows);
+      await appendBatch(run, { states, fileIds: [] }, (writer) =>
+        dequeuePushedRows(writer, queuedRows),
+      );
+      doneCount = Math.min(doneCount + queuedRows.length, totalCount);
+    }
+    cursor = page.nextCursor;
+  }
+}
+
+/** Appends `content` to this device's log, and then commits `recordSuccess`. */
+export async function appendBatch(
+  run: SyncRun,
+  content: Pick<Batch, 'states' | 'fileIds'>,
+  recordSuccess: (writer: Writer) => Promise<void>,
+): Promise<void> {
+  const { database, folder, logId } = run;
+  const cursors = await database.read(getCursors);
+  const previousCount = cursors[logId] ?? 0;
+  if (previousCount === 0) await folder.target.createDirectory(getLogDirectoryName(logId));
+
+  const batch: Batch = {
+    schemaVersion: SCHEMA_VERSION,
+    position: sumBatchCounts(cursors),
+    ...content,
+  };
+  let batchNumber = previousCount + 1;
+  // An interrupted push may have taken this number. Its batch stays, since merging twice is harmless.
+  while (!(await folder.pushJson(getBatchPath(logId, batchNumber), batch))) batchNumber++;
+  await folder.createMarker(getHeadMarkerName(logId, batchNumber));
+
+  await writeInRun(run, async (writer) => {
+    await saveCursor(writer, logId, batchNumber);
+    await recordSuccess(writer);
+  });
+  if (previousCount > 0) await folder.target.removeObject(getHeadMarkerName(logId, previousCount));
+}
+
+function splitIntoBatches(groups: readonly QueuedGroup[]): QueuedGroup[][] {
+  const batches: QueuedGroup[][] = [];
+  let batchLength = Infinity;
+  for (const group of groups) {
+    const groupLength = JSON.stringify(group.states).length;
+    if (batchLength + groupLength > MAX_BATCH_LENGTH) {
+      batches.push([]);
+      batchLength = 0;
+    }
+    batches.at(-1)?.push(group);
+    batchLength += groupLength;
+  }
+  return batches;
+}

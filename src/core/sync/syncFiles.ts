@@ -1,0 +1,109 @@
+import { sql } from 'kysely';
+
+import type { Flag } from '@/core/database/schema/columns';
+import type { Reader, Writer } from '@/core/database/transaction';
+import { toValueList } from '@/core/database/valueList';
+import { selectJournalFiles } from '@/core/merge/journalFiles';
+
+import { downloadChunks, uploadChunks } from './fileChunks';
+import { appendBatch } from './pushChanges';
+import { isSyncFailure } from './syncError';
+import { writeInRun, type SyncProgress, type SyncRun } from './syncRun';
+
+type FileSyncResult = { hasMore: boolean; isDamaged: boolean };
+
+/** After this long, transfers pause for a round, so that new writing does not wait for every file. */
+export const TRANSFER_ROUND_MS = 30_000;
+
+/** Transfers the files that only the folder or only this device has, newest first. */
+export async function syncFiles(run: SyncRun): Promise<FileSyncResult> {
+  const files = await run.database.read(listUnsyncedFiles);
+  if (files.length === 0) return { hasMore: false, isDamaged: false };
+
+  const storedIds = new Set(await run.fileStore.listFileIds());
+  const listIds = (state: { isRemote: boolean; isStored: boolean }) =>
+    files
+      .filter(({ isLocal }) => (isLocal !== null) === state.isRemote)
+      .map(({ fileId }) => fileId)
+      .filter((fileId) => storedIds.has(fileId) === state.isStored);
+
+  const downloads = await transferFiles(
+    run,
+    'pullFiles',
+    listIds({ isRemote: true, isStored: false }),
+  );
+  const localIds = [...listIds({ isRemote: true, isStored: true }), ...downloads.fileIds];
+  await writeInRun(run, (writer) => saveSyncedFiles(writer, localIds, { isLocal: 1 }));
+
+  const uploads = await transferFiles(
+    run,
+    'pushFiles',
+    listIds({ isRemote: false, isStored: true }),
+  );
+  if (uploads.fileIds.length > 0) {
+    await appendBatch(run, { states: [], fileIds: uploads.fileIds }, (writer) =>
+      saveSyncedFiles(writer, uploads.fileIds, { isLocal: 1 }),
+    );
+  }
+  return { hasMore: downloads.hasMore || uploads.hasMore, isDamaged: downloads.hasFailure };
+}
+
+/** Records that the folder holds `fileIds`. */
+export async function saveSyncedFiles(
+  { db }: Writer,
+  fileIds: readonly string[],
+  { isLocal }: { isLocal: Flag },
+): Promise<void> {
+  if (fileIds.length === 0) return;
+  await sql`insert or replace into syncFiles select value, ${isLocal} from ${toValueList(fileIds)}`.execute(
+    db,
+  );
+}
+
+/** `isLocal` is `null` for a file that the folder does not hold. */
+function listUnsyncedFiles(reader: Reader) {
+  return reader.db
+    .selectFrom(selectJournalFiles(reader).as('file'))
+    .leftJoin('syncFiles', 'syncFiles.fileId', 'file.fileId')
+    .select(['file.fileId', 'syncFiles.isLocal'])
+    .where('syncFiles.isLocal', 'is not', 1)
+    .orderBy('file.fileId', 'desc')
+    .execute();
+}
+
+async function transferFiles(
+  run: SyncRun,
+  step: Extract<SyncProgress['step'], 'pullFiles' | 'pushFiles'>,
+  pendingIds: readonly string[],
+) {
+  const transferFile = step === 'pullFiles' ? downloadFile : uploadFile;
+  const deadline = run.clock.now() + TRANSFER_ROUND_MS;
+  const fileIds: string[] = [];
+  let hasFailure = false;
+  for (const [doneCount, fileId] of pendingIds.entries()) {
+    if (fileIds.length > 0 && run.clock.now() > deadline)
+      return { fileIds, hasFailure, hasMore: true };
+    run.onProgress({ step, doneCount, totalCount: pendingIds.length });
+    if (await transferFile(run, fileId)) fileIds.push(fileId);
+    else hasFailure = true;
+  }
+  return { fileIds, hasFailure, hasMore: false };
+}
+
+/** Returns `false`, and stores nothing, if a chunk is missing or altered. */
+async function downloadFile(run: SyncRun, fileId: string): Promise<boolean> {
+  try {
+    await run.fileStore.writeFile(fileId, (writeChunk) => downloadChunks(run, fileId, writeChunk));
+    return true;
+  } catch (error) {
+    if (isSyncFailure(error, 'damaged')) return false;
+    throw error;
+  }
+}
+
+/** Returns `false` if the file was removed meanwhile. */
+async function uploadFile(run: SyncRun, fileId: string): Promise<boolean> {
+  const file = await run.fileStore.getFile(fileId);
+  if (file) await uploadChunks(run, fileId, file);
+  return file !== null;
+}

@@ -1,0 +1,69 @@
+import { prepareCheckpoint, publishCheckpoint, skipToCheckpoint } from './checkpoints';
+import { hasAllBatches, listStaleHeadMarkers, type FolderIndex } from './folderIndex';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { SyncError } from './syncError';
+import { syncFiles } from './syncFiles';
+import { openSyncFolder } from './syncFolder';
+import { writeInRun, type SyncRun, type SyncServices } from './syncRun';
+import { getCredentials } from './syncSetup';
+import { getCursors, getSyncState, startNewLog, sumBatchCounts } from './syncState';
+
+/**
+ * Exchanges all changes and files with the folder. It makes no request while sync is off, and can
+ * be interrupted at any point.
+ */
+export function syncJournal(
+  services: SyncServices,
+  onProgress: SyncRun['onProgress'] = () => undefined,
+): Promise<void> {
+  return services.syncPlatform.runExclusively(async () => {
+    let hasMore = true;
+    while (hasMore) {
+      const state = await services.database.read(getSyncState);
+      if (!state) return;
+      const folder = await openSyncFolder(services.syncPlatform, await getCredentials(services));
+      ({ hasMore } = await runRound({ ...services, folder, logId: state.logId, onProgress }));
+    }
+  });
+}
+
+async function runRound(run: SyncRun): Promise<{ hasMore: boolean }> {
+  const startedAt = run.clock.now();
+  const index = await readIntactIndex(run);
+  if (!index) {
+    await writeInRun(run, startNewLog);
+    return { hasMore: true };
+  }
+  await prepareFolder(run, index);
+
+  const changes = await pullChanges(run, index);
+  if (!changes.isDamaged) await prepareCheckpoint(run, index);
+  await pushChanges(run);
+  await publishCheckpoint(run);
+
+  const files = await syncFiles(run);
+  if (files.hasMore) return { hasMore: true };
+  if (changes.isDamaged || files.isDamaged) throw new SyncError('damaged');
+  await writeInRun(run, ({ db }) =>
+    db.updateTable('syncState').set({ lastSyncedAt: startedAt }).execute(),
+  );
+  return { hasMore: false };
+}
+
+/** Returns `null` if the folder has lost data: it was wiped, or restored from an older copy. */
+async function readIntactIndex({ database, folder }: SyncRun): Promise<FolderIndex | null> {
+  const cursors = await database.read(getCursors);
+  const index = await folder.readIndex();
+  if (hasAllBatches(index, cursors)) return index;
+  // One listing can miss a head marker while its device replaces it.
+  const secondIndex = await folder.readIndex();
+  return hasAllBatches(secondIndex, cursors) ? secondIndex : null;
+}
+
+async function prepareFolder(run: SyncRun, index: FolderIndex): Promise<void> {
+  const { database, folder, logId } = run;
+  await folder.createLayout(index);
+  for (const name of listStaleHeadMarkers(index, logId)) await folder.target.removeObject(name);
+  if (sumBatchCounts(await database.read(getCursors)) === 0) await skipToCheckpoint(run, index);
+}
