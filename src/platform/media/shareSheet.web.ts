@@ -1,6 +1,8 @@
 import type { ShareContent, ShareOutcome, ShareSheet } from '@/core/attachments/mediaServices';
+import { createFileNameAllocator } from '@/core/files/fileNames';
 import { runSystemPrompt } from '@/platform/device/systemPrompt';
 import { downloadFile, toBrowserFile, wrapBrowserFile } from '@/platform/files/browserFiles';
+import { fileDialogs } from '@/platform/files/fileDialogs';
 
 /** Returns `false` if the browser has no share sheet, or refuses to open it for `data`. */
 async function presentShareSheet(data: ShareData): Promise<boolean> {
@@ -14,11 +16,19 @@ async function presentShareSheet(data: ShareData): Promise<boolean> {
   }
 }
 
-async function bundleFiles(files: File[], title: string): Promise<File> {
+/** Several files are downloaded as one zip file. */
+async function downloadFiles(files: File[], title: string): Promise<void> {
   const [firstFile] = files;
-  if (firstFile && files.length === 1) return firstFile;
-  const { createZipFile } = await import('./createZipFile');
-  return createZipFile(files, `${title}.zip`);
+  if (firstFile && files.length === 1) return downloadFile(wrapBrowserFile(firstFile));
+
+  const { streamZip, ZIP_MIME_TYPE } = await import('@/core/zip/writeZip');
+  const allocateName = createFileNameAllocator();
+  const content = streamZip(async (zip) => {
+    for (const file of files) {
+      await zip.addFile(allocateName(file.name), wrapBrowserFile(file), file.lastModified);
+    }
+  });
+  await fileDialogs.saveFile({ name: `${title}.zip`, mimeType: ZIP_MIME_TYPE, content });
 }
 
 async function shareContent({ title, text, ...content }: ShareContent): Promise<ShareOutcome> {
@@ -30,7 +40,7 @@ async function shareContent({ title, text, ...content }: ShareContent): Promise<
     return 'copied';
   }
   const textFiles = text === '' ? [] : [new File([text], `${title}.txt`)];
-  downloadFile(wrapBrowserFile(await bundleFiles([...textFiles, ...files], title)));
+  await downloadFiles([...textFiles, ...files], title);
   return 'downloaded';
 }
 

@@ -2,14 +2,20 @@
 export type BackupStateRow = {
   /** The moment that the latest backup holds. */
   lastBackupAt: number | null;
-  reminderDismissedAt: number | null;
+  /** The first edit on this device that the latest backup lacks. */
+  firstPendingEditAt: number | null;
+  lastEditAt: number;
+  reminderDismissedAt: number;
 };
 
 export type BackupStateTables = { backupState: BackupStateRow };
 
 export const BACKUP_SCHEMA = [
-  `create table backupState (lastBackupAt integer, reminderDismissedAt integer) strict`,
+  `create table backupState (
+    lastBackupAt integer,
+    firstPendingEditAt integer,
+    lastEditAt integer not null default 0,
+    reminderDismissedAt integer not null default 0
+  ) strict`,
   `insert into backupState default values`,
-  // Finds the oldest entry that is in no backup.
-  `create index entriesByUpdate on entries (updatedAt)`,
 ];

@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { isStorageFullError, UserError } from '@/core/errors/userError';
+import type { ProblemGroup } from '@/core/transfer/problemLog';
+import type { TransferOptions, TransferProgress } from '@/core/transfer/progress';
+
+export type TransferChoice = { label: string; onPress: () => void };
+
+/** The outcome of one step. `primaryChoice` defaults to closing the dialog. */
+export type TransferReport = {
+  title: string;
+  paragraphs: (string | false)[];
+  warning?: string | false;
+  errorMessage?: string;
+  problems?: ProblemGroup[];
+  choices?: TransferChoice[];
+  primaryChoice?: TransferChoice;
+};
+
+export type RunningTransfer = { title: string; progress: TransferProgress; cancel: () => void };
+
+export type TransferLabels = {
+  runningTitle: string;
+  stoppedTitle: string;
+  /** What a cancelled or interrupted step leaves behind. */
+  stoppedMessage: string;
+};
+
+/** Shows the progress of `runStep`, then its report. A `null` report closes the dialog. */
+export type StartTransfer = (
+  labels: TransferLabels,
+  runStep: (options: TransferOptions) => Promise<TransferReport | null>,
+) => void;
+
+/** The state of the one dialog that backup, restore, export and import share. */
+export function useTransferDialog() {
+  const [view, setView] = useState<RunningTransfer | TransferReport | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const startTransfer: StartTransfer = (labels, runStep) => {
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    const { signal } = controller;
+    const onProgress = (progress: TransferProgress) =>
+      setView({ title: labels.runningTitle, progress, cancel: () => controller.abort() });
+
+    onProgress({ phase: 'checking', percent: 0 });
+    runStep({ signal, onProgress }).then(setView, (error: unknown) =>
+      setView({
+        title: labels.stoppedTitle,
+        errorMessage: signal.aborted ? undefined : describeFailure(error),
+        // Input is refused before anything is written.
+        paragraphs: [
+          error instanceof UserError ? 'Your journal is unchanged.' : labels.stoppedMessage,
+        ],
+      }),
+    );
+  };
+
+  return { view, startTransfer, closeDialog: () => setView(null) };
+}
+
+// `describeError` says that nothing was changed, which is not true of a partial import.
+function describeFailure(error: unknown): string {
+  if (error instanceof UserError) return error.message;
+  return isStorageFullError(error)
+    ? 'This device is out of storage. Free some space and try again.'
+    : 'A file could not be read or written.';
+}

@@ -1,0 +1,52 @@
+import { getIds } from '@/core/collections/arrays';
+import type { Reader } from '@/core/database/transaction';
+import { toValueList } from '@/core/database/valueList';
+
+import type { ImportedEntry } from './importedEntry';
+import type { ImportRun } from './importRun';
+
+/** Returns the entries of `batch` that the journal lacks, and counts the others in `run`. */
+export async function selectNewEntries(
+  reader: Reader,
+  batch: readonly ImportedEntry[],
+  { counts, problemLog, restoresDeleted }: ImportRun,
+): Promise<ImportedEntry[]> {
+  const rowIds = batch.flatMap((imported) => [imported.entry.id, ...listPartIds(imported)]);
+  const statuses = await getRowStatuses(reader, rowIds);
+  const newEntries: ImportedEntry[] = [];
+  for (const imported of batch) {
+    const status = statuses.get(imported.entry.id);
+    const partIds = listPartIds(imported);
+    const unusedPartIds = new Set(partIds.filter((id) => statuses.get(id) !== 'live'));
+    if (status === 'live') {
+      counts.duplicateCount++;
+    } else if (status === 'deleted' && !restoresDeleted) {
+      counts.deletedCount++;
+    } else if (unusedPartIds.size < partIds.length) {
+      problemLog.addProblem(imported.sourceName, 'An “id” in the front matter is used twice.');
+    } else {
+      newEntries.push(imported);
+      for (const id of [imported.entry.id, ...partIds]) statuses.set(id, 'live');
+    }
+  }
+  return newEntries;
+}
+
+/** Maps those of `rowIds` that the journal has, or once had, to their status. */
+async function getRowStatuses({ db }: Reader, rowIds: readonly string[]) {
+  const versions = await db
+    .selectFrom('rowVersions')
+    .select(['rowId', 'deleteClock'])
+    .where('rowId', 'in', toValueList(rowIds))
+    .execute();
+  return new Map<string, 'live' | 'deleted'>(
+    versions.map(({ rowId, deleteClock }) => [rowId, deleteClock === null ? 'live' : 'deleted']),
+  );
+}
+
+function listPartIds({ files, checklistItems = [], replies = [], dishes = [] }: ImportedEntry) {
+  return [
+    ...files.map((file) => file.attachmentId),
+    ...getIds([...checklistItems, ...replies, ...dishes]),
+  ];
+}
