@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'standard-navigation',
   'uuid',
+  'yaml',
 ];
 
 const sharedConfig = {

@@ -3,6 +3,8 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 
+import { BackupReminder } from '@/app/backup/BackupReminder';
+import { SyncNotice } from '@/app/sync/SyncNotice';
 import { AddEntryButton } from '@/app/entries/AddEntryButton';
 import type { ScreenProps } from '@/app/routing/routeTypes';
 import { IconButton } from '@/components/common/Button';
@@ -25,7 +27,13 @@ export function FeedScreen({ route }: ScreenProps<FeedParams | undefined>) {
   return (
     <Screen
       isFullWidth={isWaterfall}
-      footer={isFeedFiltered(view) && <ActiveFilters view={view} onChange={updateParams} />}
+      footer={
+        <>
+          <SyncNotice />
+          <BackupReminder />
+          {isFeedFiltered(view) && <ActiveFilters view={view} onChange={updateParams} />}
+        </>
+      }
       actions={
         <>
           <SearchButton />

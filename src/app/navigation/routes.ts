@@ -1,3 +1,5 @@
+import { BACKUP_ROUTES, type BackupRouteParams } from '@/app/backup/routes';
+import { SYNC_ROUTES, type SyncRouteParams } from '@/app/sync/routes';
 import { ROUTINE_ROUTES, type RoutineRouteParams } from '@/app/routines/routes';
 import { ROUTINE_SECTIONS, type RoutineSectionParams } from '@/app/routines/routes';
 import {
@@ -36,6 +38,8 @@ type FeatureSectionParams = FeedSectionParams &
   SettingsSectionParams;
 
 type FeatureRouteParams = DetailRouteParams &
+  BackupRouteParams &
+  SyncRouteParams &
   RoutineRouteParams &
   RecipeRouteParams &
   FoodRouteParams &
@@ -67,6 +71,8 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
 export const ROUTES: RouteTable<FeatureRouteParams> = {
   ...DETAIL_ROUTES,
   ...EDITOR_ROUTES,
+  ...BACKUP_ROUTES,
+  ...SYNC_ROUTES,
   ...ROUTINE_ROUTES,
   ...RECIPE_ROUTES,
   ...FOOD_ROUTES,

@@ -1,3 +1,4 @@
+import { useSyncScheduler } from '@/app/sync/useSyncScheduler';
 import { useRoutineRunner } from '@/app/routines/useRoutineRunner';
 import { useFileCleanup } from '@/app/attachments/useFileCleanup';
 import { useCalendarRefresh } from '@/app/calendar/useCalendarRefresh';
@@ -11,5 +12,6 @@ export function BackgroundTasks() {
   useFileCleanup();
   useWidgetRefresh();
   useRoutineRunner();
+  useSyncScheduler();
   return null;
 }

@@ -1,3 +1,5 @@
+import { DataSettings } from '@/app/backup/DataSettings';
+import { SyncSettings } from '@/app/sync/SyncSettings';
 import { PlannerSettings } from '@/app/planner/PlannerSettings';
 import { FoodSettings } from '@/app/foods/FoodSettings';
 import { CalendarSettings } from '@/app/calendar/CalendarSettings';
@@ -15,6 +17,8 @@ export function SettingsScreen() {
       <Column gap="section">
         <AppearanceSettings />
         <PrivacySettings />
+        <SyncSettings />
+        <DataSettings />
         <PlannerSettings />
         <CalendarSettings />
         <FoodSettings />

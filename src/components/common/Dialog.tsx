@@ -21,11 +21,13 @@ export type DialogProps = {
   onClose: () => void;
   /** Buttons that stay visible below the scrolling content. */
   actions?: ReactNode;
+  /** Set where closing by accident would be costly. */
+  ignoresScrimPress?: boolean;
   children: ReactNode;
 };
 
 /** A bottom sheet on a phone and a centred modal on a wide screen. It is open while mounted. */
-export function Dialog({ title, onClose, actions, children }: DialogProps) {
+export function Dialog({ title, onClose, actions, ignoresScrimPress, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
@@ -45,7 +47,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={ignoresScrimPress ? undefined : onClose}
       />
       <KeyboardAvoidingView
         behavior="padding"

@@ -6,6 +6,8 @@ export type ReadableFile = {
   /** Empty if unknown. */
   mimeType: string;
   byteCount: number;
+  /** When a picked file was last changed, in epoch milliseconds. */
+  modifiedAt?: number;
   /** Reads from `start` up to `end`, exclusive. The result is shorter at the end of the file. */
   readRange: (start: number, end: number) => Promise<Bytes>;
 };

@@ -1,3 +1,4 @@
+import { recordEditTime } from '@/core/backup/backupState';
 import { openDatabase, type Database, type DatabaseOptions } from '@/core/database/database';
 import { skipMergedChanges } from '@/core/database/transaction';
 import { updateGuidedLinks } from '@/core/guided/guidedLinks';
@@ -13,6 +14,7 @@ const BEFORE_COMMIT_HOOKS = [
   skipMergedChanges(refreshUpcomingDishes),
   skipMergedChanges(preserveDeletedFoods),
   updateRowTotals,
+  recordEditTime,
   updateTagIndex,
   updateSearchIndex,
 ];

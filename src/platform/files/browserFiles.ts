@@ -24,6 +24,7 @@ export function wrapBrowserFile(file: File): PickedFile {
     name: file.name,
     mimeType: file.type,
     byteCount: file.size,
+    modifiedAt: file.lastModified,
     readRange: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
     acquireUri() {
       const uri = createPassiveUrl(file);

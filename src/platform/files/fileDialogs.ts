@@ -14,7 +14,10 @@ async function pickFiles(options: PickOptions = {}): Promise<PickedFile[]> {
   const { assets } = await presentSystemScreen(() =>
     getDocumentAsync({ type: [...mimeTypes], multiple: allowsMultiple }),
   );
-  return (assets ?? []).map(toPickedFile);
+  return (assets ?? []).map((asset) => ({
+    ...toPickedFile(asset),
+    modifiedAt: asset.lastModified,
+  }));
 }
 
 async function pickDirectory(): Promise<Directory | null> {

@@ -1,6 +1,6 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 
-import type { EntryDraft } from '@/app/entries/useEntryDraft';
+import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
 import { DateField, TimeField } from '@/components/common/DateTimeField';
 import { FormRow } from '@/components/common/FormRow';
 import { QueryView } from '@/components/common/QueryView';
@@ -18,7 +18,7 @@ import { CellInput } from './CellInput';
 import { useTables } from './queries';
 
 type RowFormProps = {
-  draft: Pick<EntryDraft, 'document' | 'isNewEntry' | 'updateDocument' | 'updateEntry'>;
+  draft: Pick<AutosavedDraft, 'document' | 'isNewEntry' | 'updateDocument' | 'updateEntry'>;
 };
 
 /** The table, values and date of a row in the entry editor. */

@@ -1,3 +1,4 @@
+import { SYNC_SCHEMA } from './sync';
 import { BACKUP_SCHEMA } from './backup';
 import { GUIDED_SCHEMA } from './guided';
 import { ROUTINES_SCHEMA } from './routines';
@@ -39,6 +40,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...ROUTINES_SCHEMA,
     ...GUIDED_SCHEMA,
     ...BACKUP_SCHEMA,
+    ...SYNC_SCHEMA,
   ],
 ];
 

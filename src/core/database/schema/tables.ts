@@ -1,3 +1,4 @@
+import type { SyncTables } from './sync';
 import type { BackupStateTables } from './backup';
 import type { GuidedTables } from './guided';
 import type { TemplateFileViews } from './routines';
@@ -37,7 +38,8 @@ export type JournalTables = { entries: EntryRow } & AttachmentTables &
   TagTables;
 
 /** Data that belongs to this device. It is written with plain SQL and never leaves the device. */
-type DeviceTables = { drafts: DraftRow } & BackupStateTables &
+type DeviceTables = { drafts: DraftRow } & SyncTables &
+  BackupStateTables &
   TemplateFileViews &
   FileRemovalTables &
   ReplyDraftTables &
