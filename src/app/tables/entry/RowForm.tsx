@@ -1,6 +1,6 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 
-import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
+import type { EntryDraft } from '@/app/entries/useEntryDraft';
 import { DateField, TimeField } from '@/components/common/DateTimeField';
 import { FormRow } from '@/components/common/FormRow';
 import { QueryView } from '@/components/common/QueryView';
@@ -18,25 +18,23 @@ import { CellInput } from './CellInput';
 import { useTables } from './queries';
 
 type RowFormProps = {
-  draft: Pick<AutosavedDraft, 'document' | 'isNewEntry' | 'updateDocument' | 'updateEntry'>;
+  draft: EntryDraft;
+  /** Leave it unset for a saved row, which would lose its values. */
+  canChangeTable?: boolean;
 };
 
 /** The table, values and date of a row in the entry editor. */
-export function RowForm({ draft }: RowFormProps) {
+export function RowForm(props: RowFormProps) {
   return (
     <QueryView query={useTables()}>
       {(tables) =>
-        tables.length > 0 ? (
-          <RowFields draft={draft} tables={tables} />
-        ) : (
-          <NoTables afterSave="back" />
-        )
+        tables.length > 0 ? <RowFields {...props} tables={tables} /> : <NoTables afterSave="back" />
       }
     </QueryView>
   );
 }
 
-function RowFields({ draft, tables }: RowFormProps & { tables: Table[] }) {
+function RowFields({ draft, canChangeTable, tables }: RowFormProps & { tables: Table[] }) {
   const { entry, cells } = draft.document;
   const isOnlyTable = tables.length === 1 && entry.tableId === null;
   const table = tables.find(({ id }) => isOnlyTable || id === entry.tableId);
@@ -61,7 +59,7 @@ function RowFields({ draft, tables }: RowFormProps & { tables: Table[] }) {
 
   return (
     <Column>
-      {draft.isNewEntry ? (
+      {canChangeTable ? (
         <FormRow label="Table">
           <Select {...pickerProps} />
         </FormRow>

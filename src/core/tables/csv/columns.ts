@@ -23,6 +23,7 @@ export type ColumnTarget = 'skip' | EntryColumnName | `field:${string}` | `new:$
 export type ColumnMapping = { target: ColumnTarget; format?: ValueFormat };
 
 const BLANK_MARKER_PATTERN = /^(?:#?n\/?a|null|nan|none|[-–—]*)$/i;
+const DATE_HEADERS = ['date', 'datetime', 'timestamp'];
 const SAMPLE_SIZE = 200;
 const MAX_INFERRED_CHOICE_COUNT = 12;
 
@@ -78,6 +79,7 @@ function findTargetByHeader(header: string, table: Table): ColumnTarget | undefi
     // A column in another unit than the field's is not the same measurement.
     (fieldWithoutUnit?.unit === '' ? fieldWithoutUnit : undefined);
   if (field) return `field:${field.id}`;
+  if (DATE_HEADERS.some(isHeader)) return 'day';
   return ENTRY_COLUMN_NAMES.find((name) => isHeader(ENTRY_HEADERS[name]));
 }
 

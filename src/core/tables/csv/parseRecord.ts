@@ -14,6 +14,7 @@ import {
 import type { SheetRecord } from './readSheet';
 import {
   DECIMAL_SEPARATORS,
+  expandSerialDate,
   parseSheetNumber,
   parseWithFormat,
   type Ambiguity,
@@ -122,7 +123,9 @@ function parseFieldValue(text: string, field: Field, format: ImportColumn['forma
 }
 
 function parseSheetDate(text: string, format: ImportColumn['format']) {
-  return parseWithFormat(DATE_ORDERS, format, (order) => parseDateTime(text, order));
+  return parseWithFormat(DATE_ORDERS, format, (order) =>
+    parseDateTime(expandSerialDate(text), order),
+  );
 }
 
 function truncateText(text: string): string {

@@ -27,6 +27,7 @@ export const MAX_CSV_COLUMN_COUNT = 100;
 // The comma is last, so that decimal commas do not win a tie.
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_SIZE = 50;
+const MAX_TITLE_ROW_COUNT = 15;
 
 /** Reads a CSV file as people save it: any common delimiter, empty rows, a title above the header. */
 export async function readSheet(file: ReadableFile): Promise<Sheet> {
@@ -89,15 +90,13 @@ function detectDelimiter(text: string): string {
   return candidates.find(({ rowCount }) => rowCount === maxRowCount)?.delimiter ?? '\t';
 }
 
-/** The fullest row of words above the first full row of data, or -1 if there is none. */
+/** The fullest of the first rows that has only words, or -1 if none is wide enough. */
 function findHeaderIndex(rows: readonly string[][]): number {
   const countTexts = (texts: string[]) => texts.filter(Boolean).length;
   const dataWidth = Math.max(0, ...rows.filter(hasNumberOrDate).map(countTexts));
-  const dataIndex = rows.findIndex(
-    (texts) => hasNumberOrDate(texts) && countTexts(texts) === dataWidth,
-  );
-  const candidates = rows.slice(0, dataIndex < 0 ? undefined : dataIndex);
-  const widths = candidates.map((texts) => (hasNumberOrDate(texts) ? 0 : countTexts(texts)));
+  const widths = rows
+    .slice(0, MAX_TITLE_ROW_COUNT + 1)
+    .map((texts) => (hasNumberOrDate(texts) ? 0 : countTexts(texts)));
   const headerWidth = Math.max(...widths);
   return headerWidth > dataWidth / 2 ? widths.indexOf(headerWidth) : -1;
 }

@@ -1,3 +1,6 @@
+import { MINUTE_MS } from '@/core/time/clock';
+import { MINUTES_PER_DAY } from '@/core/time/wallClock';
+
 import { removeUnit } from '../parseCell';
 import { DATE_ORDERS, parseDateTime, type DateOrder } from '../parseDate';
 
@@ -21,6 +24,14 @@ const NUMBER_PATTERNS = {
   ',': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?(e[+-]?\d+)?$/i,
 };
 const MAX_NUMBER_LENGTH = 60;
+const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
+
+/** Rewrites a spreadsheet's day number, such as 46054.5, as a date. Other text is returned as is. */
+export function expandSerialDate(text: string): string {
+  if (!/^\d{5}([.,]\d+)?$/.test(text)) return text;
+  const minutes = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
+  return new Date(SERIAL_DATE_EPOCH + minutes * MINUTE_MS).toISOString().replace('Z', '');
+}
 
 /** Reads a number as spreadsheets show it: "1,234.50", "(12)", "$5", "72 kg" or "1E-3". */
 export function parseSheetNumber(
