@@ -1,5 +1,7 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
+const { createNamedElement, setNamedElement } = require('./androidManifest');
+
 const TRANSPORT_PACKAGE = 'com.google.android.datatransport.runtime';
 
 /** The `android:name` of each element to remove from the merged manifest, by tag. */
@@ -23,13 +25,9 @@ module.exports = function withoutMlKitReporting(config) {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
 
     for (const [tag, names] of Object.entries(REMOVED_ELEMENTS)) {
-      const otherElements = (application[tag] ?? []).filter(
-        (element) => !names.includes(element.$['android:name']),
-      );
-      const removals = names.map((name) => ({
-        $: { 'android:name': name, 'tools:node': 'remove' },
-      }));
-      application[tag] = [...otherElements, ...removals];
+      for (const name of names) {
+        setNamedElement(application, tag, createNamedElement(name, { 'tools:node': 'remove' }));
+      }
     }
     return manifestConfig;
   });

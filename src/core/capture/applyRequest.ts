@@ -46,7 +46,7 @@ const ACTIONS = new Map<string, Action>([
     {
       apply: addRow,
       isParameter: (name) =>
-        ['table', 'value'].includes(name) || name.startsWith(FIELD_PARAMETER_PREFIX),
+        ['table', 'field', 'value'].includes(name) || name.startsWith(FIELD_PARAMETER_PREFIX),
     },
   ],
 ]);
@@ -104,13 +104,14 @@ async function addRow(
   request: CaptureRequest,
   { receivedAt, decimalSeparator }: ApplyOptions,
 ): Promise<AppliedRequest> {
-  const { table: reference, value } = request.parameters;
+  const { table: reference, field = '', value } = request.parameters;
   const table = await findTable(writer, reference);
   if (!table) throw new UserError(describeMissingTarget('table', reference));
 
   const texts = Object.fromEntries(listFieldTexts(request));
-  const mainField = table.fields.find(({ type }) => type === 'number') ?? table.fields[0];
-  if (mainField && value !== undefined) texts[mainField.key] = value;
+  const defaultField = table.fields.find(({ type }) => type === 'number') ?? table.fields[0];
+  const fieldName = field.trim() || defaultField?.key;
+  if (fieldName && value !== undefined) texts[fieldName] = value;
 
   const entryId = writer.generateId();
   const document = parseRowDocument(table, texts, { entryId, now: receivedAt, decimalSeparator });

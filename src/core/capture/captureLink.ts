@@ -12,6 +12,8 @@ export type CaptureLink = {
 
 // Only the first "?" or "#" is a separator, so an unescaped "#tag" stays in its text.
 const CAPTURE_LINK_PATTERN = /^(?:daystrand:\/*|https?:\/\/[^/]+\/)add\b\/?([^?#]*)[?#]?(.*)$/is;
+// As in "salt & pepper": no "name=" follows it.
+const LITERAL_AMPERSAND_PATTERN = /&(?![^&=]*=|$)/g;
 
 export function isCaptureLink(url: string): boolean {
   return CAPTURE_LINK_PATTERN.test(url);
@@ -21,7 +23,8 @@ export function isCaptureLink(url: string): boolean {
 export function parseCaptureLink(url: string): CaptureLink {
   const [, path = '', query = ''] = CAPTURE_LINK_PATTERN.exec(url) ?? [];
   const values = new Map<string, string>();
-  for (const [name, value] of new URLSearchParams(query)) {
+  const searchParams = new URLSearchParams(query.replace(LITERAL_AMPERSAND_PATTERN, '%26'));
+  for (const [name, value] of searchParams) {
     const previousValue = values.get(name.toLowerCase());
     values.set(name.toLowerCase(), previousValue ? `${previousValue}\n${value}` : value);
   }

@@ -17,8 +17,8 @@ export function listFieldTexts({ parameters }: CaptureRequest): [string, string]
 /** Everything that `request` carries apart from its destination, including unknown parameters. */
 export function formatRequestContent({ parameters }: CaptureRequest): string {
   const { kind, checklist, table, title, text, value, ...namedValues } = parameters;
-  const namedLines = Object.entries(namedValues).map(
-    ([name, namedValue]) => `${name.replace(FIELD_PARAMETER_PREFIX, '')}: ${namedValue}`,
-  );
+  const namedLines = Object.entries(namedValues)
+    .filter(([, namedValue]) => namedValue !== '')
+    .map(([name, namedValue]) => `${name.replace(FIELD_PARAMETER_PREFIX, '')}: ${namedValue}`);
   return [title, text, value, ...namedLines].filter((line) => line?.trim()).join('\n');
 }

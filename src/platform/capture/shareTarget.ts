@@ -3,7 +3,8 @@ import { getFormText, listFormFiles, readForm, storeInboxMessage } from './inbox
 /** Runs in the service worker, for the `share_target` of the web app manifest. */
 export async function handleShareTarget({ request }: { request: Request }): Promise<Response> {
   const form = await readForm(request);
-  const files = listFormFiles(form);
+  // A share without files can still carry one empty, nameless file.
+  const files = listFormFiles(form).filter(({ name }) => name !== '');
   await storeInboxMessage(
     {
       source: 'share',
