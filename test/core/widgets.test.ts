@@ -32,7 +32,9 @@ async function getContentAt(time, day = TEST_DAY) {
 const getTitles = ({ rows }) => rows.map(({ title }) => title);
 
 const addTeamCall = () =>
-  addEvents(services, getDayRange(TEST_DAY), [{ title: 'Team call', ...createRange('11:00', '11:45') }]);
+  addEvents(services, getDayRange(TEST_DAY), [
+    { title: 'Team call', ...createRange('11:00', '11:45') },
+  ]);
 
 test('overlapping blocks are marked, and each links to its entry', async () => {
   const { deepWork, dentist } = await addOverlappingBlocks(services);
@@ -51,7 +53,10 @@ test('a block leaves the widget when it ends', async () => {
 
   expect(getTitles(await getContentAt('09:59'))).toEqual(['Deep work', 'Dentist']);
   expect(getTitles(await getContentAt('10:00'))).toEqual(['Dentist']);
-  expect(await getContentAt('10:30')).toMatchObject({ rows: [], emptyMessage: 'Nothing more today' });
+  expect(await getContentAt('10:30')).toMatchObject({
+    rows: [],
+    emptyMessage: 'Nothing more today',
+  });
 });
 
 test('the next day begins at midnight', async () => {
@@ -116,7 +121,11 @@ test('with the lock on, rows have no titles', async () => {
   await addDueItem(services, 'Pay rent', TEST_DAY);
   await services.database.write((writer) => updateLockSettings(writer, { isLockOn: 1 }));
 
-  expect(getTitles(await getContentAt('08:00'))).toEqual(['Time block', 'Calendar event', '1 item']);
+  expect(getTitles(await getContentAt('08:00'))).toEqual([
+    'Time block',
+    'Calendar event',
+    '1 item',
+  ]);
   expect(JSON.stringify(await readTimeline())).not.toMatch(/Dentist|Team call|Pay rent|Errands/);
 });
 

@@ -1,6 +1,13 @@
 import { addWeightTable } from '../support/capture';
 import { addChecklist } from '../support/checklists';
-import { getButton, getCard, getTextbox, openSection, pressButton, saveEntry } from './support/actions';
+import {
+  getButton,
+  getCard,
+  getTextbox,
+  openSection,
+  pressButton,
+  saveEntry,
+} from './support/actions';
 import { shareToApp } from './support/capture';
 import { expect, test } from './support/fixtures';
 import { enterPasscode, seedPasscode } from './support/lock';
@@ -13,7 +20,10 @@ async function copyLink(page, name) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
-test('a copied checklist link adds its item once, and leaves the address', async ({ page, openApp }) => {
+test('a copied checklist link adds its item once, and leaves the address', async ({
+  page,
+  openApp,
+}) => {
   await openApp({
     path: '/settings/automations',
     seed: (services) => addChecklist(services, { title: 'Groceries', lines: ['Bread'] }),
@@ -33,7 +43,10 @@ test('a copied table link logs a row @desktop', async ({ page, openApp }) => {
   await expect(page.getByRole('article')).toContainText('72.5 kg');
 });
 
-test('a link without the key asks, also after the lock and a restart', async ({ page, openApp }) => {
+test('a link without the key asks, also after the lock and a restart', async ({
+  page,
+  openApp,
+}) => {
   await openApp({
     path: '/add/entry?title=Idea&text=Plant+garlic',
     seed: (services) => seedPasscode(services, { isLockOn: 1 }),
@@ -48,7 +61,10 @@ test('a link without the key asks, also after the lock and a restart', async ({ 
   await expect(getCard(page, 'Idea')).toContainText('Plant garlic');
 });
 
-test('a postponed request for a missing checklist can be kept as a note', async ({ page, openApp }) => {
+test('a postponed request for a missing checklist can be kept as a note', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: '/add/items?checklist=Camping&text=Tent+pegs' });
   await pressButton(page.getByRole('dialog'), 'Add');
   await page.getByText('There is no checklist named “Camping”.').waitFor();
@@ -77,7 +93,9 @@ test.describe('sharing into the installed app @desktop', () => {
     await openApp();
     await page.evaluate(async () => void (await navigator.serviceWorker.ready));
     await context.setOffline(true);
-    const files = [{ name: 'ticket.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') }];
+    const files = [
+      { name: 'ticket.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') },
+    ];
     await shareToApp(page, { title: 'Night train', text: 'Coach 4', files });
     await expect(getTextbox(page, 'Body')).toHaveText('Coach 4');
     await saveEntry(page);
@@ -85,11 +103,16 @@ test.describe('sharing into the installed app @desktop', () => {
     await expect(page.getByText('ticket.pdf').last()).toBeVisible();
   });
 
-  test('a shared link is not fetched, and can go on to the recipe import', async ({ page, openApp }) => {
+  test('a shared link is not fetched, and can go on to the recipe import', async ({
+    page,
+    openApp,
+  }) => {
     await openApp();
     await shareToApp(page, { title: 'Soup', url: 'https://recipes.example/soup' });
     await getButton(page, 'Import as recipe').click();
 
-    await expect(page.getByRole('textbox', { name: /link/i })).toHaveValue('https://recipes.example/soup');
+    await expect(page.getByRole('textbox', { name: /link/i })).toHaveValue(
+      'https://recipes.example/soup',
+    );
   });
 });

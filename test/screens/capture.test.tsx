@@ -91,7 +91,8 @@ test('a share that arrives while the app is locked opens after unlocking', async
 });
 
 test('turning the lock on removes the titles from the widgets', async () => {
-  const getWidgetTitle = () => services.homeWidgets.updates.at(-1).timeline[0].content.rows[0].title;
+  const getWidgetTitle = () =>
+    services.homeWidgets.updates.at(-1).timeline[0].content.rows[0].title;
   await addBlock(services, { title: 'Dentist', start: '14:00', end: '15:00' });
   renderApp(services);
   await waitFor(() => expect(getWidgetTitle()).toBe('Dentist'));

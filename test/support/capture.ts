@@ -7,7 +7,11 @@ export async function processAllItems(services) {
 }
 
 export function queueLink({ captureInbox, clock }, address) {
-  captureInbox.addMessage({ source: 'link', receivedAt: clock.now(), url: `daystrand://${address}` });
+  captureInbox.addMessage({
+    source: 'link',
+    receivedAt: clock.now(),
+    url: `daystrand://${address}`,
+  });
 }
 
 export async function queueKeyedLink(services, address) {

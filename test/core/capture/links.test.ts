@@ -14,6 +14,7 @@ import {
   readPendingCaptures,
   selectColumn,
 } from '../../support/capture';
+import { PROPERTY_OPTIONS } from '../../support/properties';
 
 let services;
 beforeEach(async () => {
@@ -40,9 +41,12 @@ describe('parsing', () => {
       fc.property(fc.string({ unit: 'grapheme' }), fc.string(), (text, title) => {
         const request = { action: 'entry', parameters: { title, text } };
 
-        expect(parseCaptureLink(formatCaptureLink(prefix, request, 'k'))).toEqual({ request, key: 'k' });
+        expect(parseCaptureLink(formatCaptureLink(prefix, request, 'k'))).toEqual({
+          request,
+          key: 'k',
+        });
       }),
-      { seed: 1 },
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -57,14 +61,17 @@ describe('parsing', () => {
     expect(parseCaptureLink(url).request).toEqual({ action: 'entry', parameters: { text } });
   });
 
-  test.each(['daystrand://entry/1', 'daystrand://address', 'https://journal.example/?a=/add/entry'])(
-    '%s is not a capture link',
-    (url) => expect(isCaptureLink(url)).toBe(false),
-  );
+  test.each([
+    'daystrand://entry/1',
+    'daystrand://address',
+    'https://journal.example/?a=/add/entry',
+  ])('%s is not a capture link', (url) => expect(isCaptureLink(url)).toBe(false));
 
   test('a desktop link keeps its text and key out of the request to the host', () => {
     const request = { action: 'entry', parameters: { text: 'Milk' } };
-    const { pathname, search } = new URL(formatCaptureLink('https://journal.example/', request, 'k'));
+    const { pathname, search } = new URL(
+      formatCaptureLink('https://journal.example/', request, 'k'),
+    );
 
     expect(pathname + search).toBe('/add/entry');
   });
@@ -170,7 +177,8 @@ describe('limits', () => {
   });
 
   test('links beyond the waiting limit are refused', async () => {
-    for (let index = 0; index <= MAX_PENDING_COUNT; index++) queueLink(services, 'add/entry?text=a');
+    for (let index = 0; index <= MAX_PENDING_COUNT; index++)
+      queueLink(services, 'add/entry?text=a');
     const [{ error }] = await processAllItems(services);
 
     expect(error.message).toContain('20 requests are waiting');

@@ -34,9 +34,17 @@ const listItemTexts = () => selectColumn(services, 'checklistItems', 'text');
 
 describe('entries', () => {
   test('a journal entry has its title and text', async () => {
-    const { entryId } = await sendRequest('entry', { kind: 'Journal', title: 'Dawn', text: 'Cold' });
+    const { entryId } = await sendRequest('entry', {
+      kind: 'Journal',
+      title: 'Dawn',
+      text: 'Cold',
+    });
 
-    expect(getEntryRow(entryId)).toMatchObject({ contentKind: 'journal', title: 'Dawn', body: 'Cold' });
+    expect(getEntryRow(entryId)).toMatchObject({
+      contentKind: 'journal',
+      title: 'Dawn',
+      body: 'Cold',
+    });
   });
 
   test('an entry is dated when it was dictated, not when the app next opens', async () => {
@@ -122,7 +130,8 @@ test.each([
 });
 
 describe('delivery', () => {
-  const queueItem = (text) => queueAssistantRequest(services, 'items', { checklist: 'Groceries', text });
+  const queueItem = (text) =>
+    queueAssistantRequest(services, 'items', { checklist: 'Groceries', text });
 
   test('requests are applied in order of arrival, however the inbox lists them', async () => {
     queueItem('Second');
@@ -179,7 +188,9 @@ test('the request of each App Intent in the Swift source is accepted', async () 
     field: '',
   };
   const source = readFileSync('native/modules/CaptureIntents.swift', 'utf8');
-  for (const [, action, dictionary] of source.matchAll(/action: "(\w+)",\s+parameters: \[(.*)\]/g)) {
+  for (const [, action, dictionary] of source.matchAll(
+    /action: "(\w+)",\s+parameters: \[(.*)\]/g,
+  )) {
     const pairs = [...dictionary.matchAll(/"(\w+)": (?:"(\w+)"|(\w+))/g)].map(
       ([, name, literal, variable]) => [name, literal ?? swiftValues[variable]],
     );

@@ -3,7 +3,12 @@ import { readText } from '@/core/files/file';
 
 import { createMemoryFile } from '../../fakes/fakeFiles';
 import { createTestServices } from '../../fakes/testServices';
-import { processAllItems, queueShare, readPendingCaptures, selectColumn } from '../../support/capture';
+import {
+  processAllItems,
+  queueShare,
+  readPendingCaptures,
+  selectColumn,
+} from '../../support/capture';
 
 const LINK = 'https://example.com/soup';
 
@@ -29,11 +34,20 @@ test('each share becomes its own draft, and no entry', async () => {
 });
 
 test.each([
-  [{ title: 'Soup', texts: ['', LINK] }, { title: 'Soup', body: LINK }],
+  [
+    { title: 'Soup', texts: ['', LINK] },
+    { title: 'Soup', body: LINK },
+  ],
   [{ texts: ['Try this', LINK] }, { title: '', body: `Try this\n\n${LINK}` }],
   [{ texts: [`Try ${LINK}`, LINK] }, { title: '', body: `Try ${LINK}` }],
-  [{ title: LINK, texts: [LINK, LINK] }, { title: '', body: LINK }],
-  [{ title: 'Two\nlines', texts: [LINK] }, { title: '', body: `Two\nlines\n\n${LINK}` }],
+  [
+    { title: LINK, texts: [LINK, LINK] },
+    { title: '', body: LINK },
+  ],
+  [
+    { title: 'Two\nlines', texts: [LINK] },
+    { title: '', body: `Two\nlines\n\n${LINK}` },
+  ],
 ])('%j gives %j', async (share, expectedTexts) => {
   queueShare(services, share);
 

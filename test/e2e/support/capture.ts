@@ -8,12 +8,15 @@ export async function shareToApp(page, { files = [], ...texts }) {
   const { share_target: target } = await (await page.request.get('/manifest.webmanifest')).json();
   const form = await page.evaluateHandle(
     ([{ action, method, enctype, params }, values]) => {
-      const createElement = (tag, properties) => Object.assign(document.createElement(tag), properties);
+      const createElement = (tag, properties) =>
+        Object.assign(document.createElement(tag), properties);
       const element = createElement('form', { action, method, enctype });
       for (const [name, value] of Object.entries(values)) {
         element.append(createElement('textarea', { name: params[name], value }));
       }
-      element.append(createElement('input', { name: params.files[0].name, type: 'file', multiple: true }));
+      element.append(
+        createElement('input', { name: params.files[0].name, type: 'file', multiple: true }),
+      );
       return document.body.appendChild(element);
     },
     [target, texts],
