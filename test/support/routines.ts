@@ -34,10 +34,12 @@ export function buildMeal({ clock, generateId }, dishes) {
 }
 
 /** Stores a Weight table, and returns it with an unsaved row of 72 kg. */
-export async function buildWeightRow({ database, clock, generateId }) {
+export async function buildWeightRow({ database, clock, generateId }, name = 'Weight') {
   const table = await database.write(async (writer) => {
     const tableId = generateId();
-    await saveTable(writer, { table: createTable(tableId, STARTERS.weight, generateId) });
+    await saveTable(writer, {
+      table: createTable(tableId, { ...STARTERS.weight, name }, generateId),
+    });
     return getTable(writer, tableId);
   });
   const values = { [table.fields[0].id]: 72 };

@@ -11,13 +11,11 @@ import { useLocale } from '@/stores/locale';
 
 import { NewTemplateMenu } from './NewTemplateMenu';
 import { TemplateList } from './TemplateList';
-import { useStartFromTemplate } from './useStartFromTemplate';
 import { useTemplateNavigation } from './useTemplateNavigation';
 
 export function TemplatePickerScreen() {
   const { today, formatRelativeDay } = useLocale();
-  const { createTemplate, openTemplate } = useTemplateNavigation();
-  const startFromTemplate = useStartFromTemplate();
+  const { createTemplate, openTemplate, startFromTemplate } = useTemplateNavigation();
   const [day, setDay] = useState(today);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 

@@ -1,7 +1,7 @@
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import { deleteTemplate, saveTemplate } from '@/core/templates/saveTemplate';
-import { createDraftFromTemplate } from '@/core/templates/templateDraft';
+
 import { getTemplate, listTemplates } from '@/core/templates/templates';
 
 export function useTemplates() {
@@ -18,8 +18,4 @@ export function useSaveTemplate() {
 
 export function useDeleteTemplate() {
   return useWrite(deleteTemplate);
-}
-
-export function useCreateDraftFromTemplate() {
-  return useWrite(createDraftFromTemplate);
 }

@@ -2,6 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/app/data/services';
 import type { EntryKind } from '@/core/entries/entry';
+import type { OpenTemplate } from '@/core/templates/templates';
+import type { Day } from '@/core/time/days';
+import { revealEntry } from '@/stores/viewer';
 
 export type TemplateParams = { templateId: string };
 
@@ -25,8 +28,16 @@ export function useTemplateNavigation() {
     return params.templateId;
   }
 
+  /** Replaces the screen with the editor of a new entry on `day`. */
+  function startFromTemplate({ id, document }: OpenTemplate, day: Day): void {
+    const entryId = generateId();
+    if (document.entry.isBlurred) revealEntry(entryId);
+    navigation.dispatch(StackActions.replace('EntryEditor', { entryId, fromTemplateId: id, day }));
+  }
+
   return {
     createTemplate,
+    startFromTemplate,
     openTemplate: (templateId: string) =>
       navigation.navigate('Template', { templateId }, { pop: true }),
     editTemplate: (templateId: string, afterSave?: 'back') =>

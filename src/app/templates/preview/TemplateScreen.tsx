@@ -22,7 +22,6 @@ import { DeleteTemplateButton } from '../DeleteTemplateButton';
 import { useTemplate } from '../queries';
 import { describeProblem, summarizeTemplate } from '../templateLabels';
 import { UnavailableTemplate } from '../UnavailableTemplate';
-import { useStartFromTemplate } from '../useStartFromTemplate';
 import { useTemplateNavigation, type TemplateParams } from '../useTemplateNavigation';
 
 export function TemplateScreen({ route }: ScreenProps<TemplateParams>) {
@@ -42,8 +41,7 @@ export function TemplateScreen({ route }: ScreenProps<TemplateParams>) {
 function TemplatePreview({ template }: { template: OpenTemplate }) {
   const navigation = useNavigation();
   const locale = useLocale();
-  const { editTemplate } = useTemplateNavigation();
-  const startFromTemplate = useStartFromTemplate();
+  const { editTemplate, startFromTemplate } = useTemplateNavigation();
   const { id, name, document } = template;
   const problem = describeProblem(template);
   const time = document.entry.startAt !== null && formatEntryTime(document.entry, locale);
