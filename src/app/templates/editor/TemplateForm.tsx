@@ -7,6 +7,7 @@ import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { PrivacyButtons } from '@/app/editor/PrivacyButtons';
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
 import { MealDraftFields } from '@/app/meals/entrySlots';
+import { RowForm } from '@/app/tables/entry/RowForm';
 import { TagField } from '@/app/tags/TagField';
 import { FormatBar } from '@/app/writing/FormatBar';
 import { MarkdownEditor } from '@/app/writing/MarkdownEditor';
@@ -98,6 +99,7 @@ export function TemplateForm({ input, error, isSaving, onUpdate, onSave }: Templ
     >
       {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
       {entry.contentKind === 'meal' && <MealDraftFields draft={draft} isUndated />}
+      {entry.contentKind === 'row' && <RowForm draft={draft} />}
       <MarkdownEditor
         editor={editor}
         placeholder="The text that each entry starts with"

@@ -1,22 +1,20 @@
 import { CardGallery } from '@/app/attachments/CardGallery';
 import { FileRow } from '@/app/attachments/FileRow';
-import { useRead } from '@/app/data/useRead';
 import { SharePanel } from '@/app/meals/detail/SharePanel';
 import { usePersons } from '@/app/persons/queries';
+import { RowValueList } from '@/app/tables/entry/RowDetail';
+import { useTable } from '@/app/tables/queries';
 import { Markdown } from '@/app/writing/Markdown';
 import { Chip } from '@/components/common/Chip';
-import { Panel } from '@/components/common/Panel';
+import { Section } from '@/components/common/Section';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { sortAttachments } from '@/core/attachments/attachments';
 import { isMedia } from '@/core/attachments/mediaTypes';
 import type { EntryDocument } from '@/core/entries/entryDocument';
 import { listMealShares } from '@/core/meals/mealSummaries';
-import { formatCell } from '@/core/tables/formatCell';
 import { toRowValues } from '@/core/tables/rowValues';
-import { getTable } from '@/core/tables/tables';
 import { listDocumentLabels } from '@/core/tags/documentTags';
-import { useLocale } from '@/stores/locale';
 import { showToast } from '@/stores/toast';
 
 import { ItemsPreview } from './ItemsPreview';
@@ -62,28 +60,12 @@ function MealPreview({ document }: PreviewProps) {
 }
 
 function RowPreview({ document }: PreviewProps) {
-  const locale = useLocale();
-  const { tableId } = document.entry;
-  const { data: table } = useRead(['table', tableId], (reader) => getTable(reader, tableId));
-  const values = toRowValues(document.cells);
+  const { data: table } = useTable(document.entry.tableId ?? '');
   if (!table) return null;
   return (
-    <Panel gap="medium">
-      <Text variant="heading">{table.name}</Text>
-      {table.fields.map((field) => {
-        const value = values[field.id];
-        return (
-          <Row key={field.id} gap="medium">
-            <Text color="secondaryText" isFlexible>
-              {field.label}
-            </Text>
-            <Text isFlexible>
-              {value === undefined ? 'Blank' : formatCell(field, value, locale)}
-            </Text>
-          </Row>
-        );
-      })}
-    </Panel>
+    <Section title={table.name}>
+      <RowValueList summary={{ table, values: toRowValues(document.cells) }} />
+    </Section>
   );
 }
 
