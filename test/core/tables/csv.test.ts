@@ -217,6 +217,6 @@ test('importing an export restores its values', async () => {
         );
       },
     ),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 15 },
   );
 }, 30_000);

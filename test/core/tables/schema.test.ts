@@ -1,4 +1,5 @@
 import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
+import { runImport } from '@/core/tables/csv/runImport';
 import { deleteTable } from '@/core/tables/deleteTable';
 import { saveTable } from '@/core/tables/saveTable';
 import { createField, getTable } from '@/core/tables/tables';
@@ -154,7 +155,8 @@ describe('a change of type', () => {
 });
 
 test('deleting a table leaves none of its data', async () => {
-  await addValues(distance, Array(260).fill('5'));
+  const rows = Array(260).fill({ entry: {}, values: { [distance.id]: 5 } });
+  await runImport(services.database, { table, rows });
   await addValues(distance, ['6'], { isHidden: 1 });
   await addWidget(services, table, { operation: 'sum' });
   await deleteTable(services.database, table.id);

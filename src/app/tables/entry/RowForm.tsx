@@ -21,6 +21,8 @@ type RowFormProps = {
   draft: EntryDraft;
   /** Leave it unset for a saved row, which would lose its values. */
   canChangeTable?: boolean;
+  /** Leaves out the date and time, which a template does not have. */
+  isUndated?: boolean;
 };
 
 /** The table, values and date of a row in the entry editor. */
@@ -34,7 +36,12 @@ export function RowForm(props: RowFormProps) {
   );
 }
 
-function RowFields({ draft, canChangeTable, tables }: RowFormProps & { tables: Table[] }) {
+function RowFields({
+  draft,
+  canChangeTable,
+  isUndated,
+  tables,
+}: RowFormProps & { tables: Table[] }) {
   const { entry, cells } = draft.document;
   const isOnlyTable = tables.length === 1 && entry.tableId === null;
   const table = tables.find(({ id }) => isOnlyTable || id === entry.tableId);
@@ -75,18 +82,20 @@ function RowFields({ draft, canChangeTable, tables }: RowFormProps & { tables: T
           onChange={(value) => changeValue(field.id, value)}
         />
       ))}
-      <FormRow label="Logged">
-        <DateField
-          label="Entry date"
-          value={entry.day}
-          onChange={(day) => draft.updateEntry({ day })}
-        />
-        <TimeField
-          label="Entry time"
-          value={entry.time}
-          onChange={(time) => draft.updateEntry({ time })}
-        />
-      </FormRow>
+      {!isUndated && (
+        <FormRow label="Logged">
+          <DateField
+            label="Entry date"
+            value={entry.day}
+            onChange={(day) => draft.updateEntry({ day })}
+          />
+          <TimeField
+            label="Entry time"
+            value={entry.time}
+            onChange={(time) => draft.updateEntry({ time })}
+          />
+        </FormRow>
+      )}
     </Column>
   );
 }
