@@ -10,6 +10,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
     <title>Daystrand</title>
+    <script src="/generated/preloadWorker.js" type="module" async></script>
     <style>
       html,
       body,

@@ -10,6 +10,7 @@ import { useViewerStore, waitUntilUnlocked } from '@/stores/viewer';
 const VIEWER_DEPENDENT_TABLES = ['entries', 'drafts', 'templates'];
 
 const tableNamesByQuery = new WeakMap<object, Set<string>>();
+let lastRefetch = Promise.resolve();
 
 export function createQueryClient(): QueryClient {
   // The data is local: it is available offline, and stale only after a commit.
@@ -22,6 +23,7 @@ export function createQueryClient(): QueryClient {
 }
 
 type QueryContext = { client: QueryClient; queryKey: QueryKey };
+type ReadContext = QueryContext & { signal: AbortSignal };
 
 /** The tables that a query depends on. A read adds to the set, and a commit to one reruns it. */
 export function getTrackedTables({ client, queryKey }: QueryContext): Set<string> {
@@ -32,12 +34,23 @@ export function getTrackedTables({ client, queryKey }: QueryContext): Set<string
 }
 
 /** Runs `read` as the current viewer. While the app is locked, it waits. */
-export async function runTrackedRead<Data>(
+export function runTrackedRead<Data>(
   database: Database,
-  context: QueryContext,
+  context: ReadContext,
   read: (reader: Reader) => Promise<Data>,
 ): Promise<Data> {
+  const isRefetch = context.client.getQueryData(context.queryKey) !== undefined;
+  if (!isRefetch) return readAsViewer(database, context, read);
+
+  // Refetches enter the database one at a time, so a screen that is still blank overtakes them.
+  const result = lastRefetch.then(() => readAsViewer(database, context, read));
+  lastRefetch = result.then(() => undefined, () => undefined);
+  return result;
+}
+
+async function readAsViewer<Data>(database: Database, context: ReadContext, read: (reader: Reader) => Promise<Data>): Promise<Data> {
   await waitUntilUnlocked();
+  if (context.signal.aborted) throw new Error('The query was superseded before it ran.');
   return database.read(read, {
     viewer: useViewerStore.getState(),
     tableNames: getTrackedTables(context),

@@ -1,3 +1,4 @@
+import { usePreloadedScreens } from './usePreloadedScreens';
 import { useSyncScheduler } from '@/app/sync/useSyncScheduler';
 import { useRoutineRunner } from '@/app/routines/useRoutineRunner';
 import { useFileCleanup } from '@/app/attachments/useFileCleanup';
@@ -13,5 +14,6 @@ export function BackgroundTasks() {
   useWidgetRefresh();
   useRoutineRunner();
   useSyncScheduler();
+  usePreloadedScreens();
   return null;
 }

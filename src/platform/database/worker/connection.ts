@@ -17,6 +17,11 @@ const POOL_OPTIONS = {
   clearOnInit: false,
   verbosity: 0,
 };
+// The Web Lock already excludes other connections, and truncating the journal saves two flushes.
+const BROWSER_PRAGMAS = `
+  pragma locking_mode = exclusive;
+  pragma journal_mode = truncate;
+  pragma temp_store = memory;`;
 const OPEN_ATTEMPT_LIMIT = 40;
 const OPEN_RETRY_DELAY_MS = 50;
 const STATEMENT_CACHE_LIMIT = 200;
@@ -74,7 +79,7 @@ export async function openConnection(fileName: string): Promise<Connection> {
   }
 
   try {
-    database.exec(CONNECTION_PRAGMAS);
+    database.exec(CONNECTION_PRAGMAS + BROWSER_PRAGMAS);
     if (Number(database.selectValue('pragma user_version')) > SCHEMA_VERSION) {
       throw new UserError(NEWER_SCHEMA_MESSAGE);
     }

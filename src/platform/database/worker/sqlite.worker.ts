@@ -10,9 +10,9 @@ import { openConnection, type Connection } from './connection';
 // A window that the browser freezes could not yield, so an idle one disconnects first.
 const IDLE_TIMEOUT_MS = 3_000;
 
-const fileName = self.name;
-const lockName = `database/${fileName}`;
-const lockRequests = new BroadcastChannel(lockName);
+const LOCK_NAME = 'database';
+
+const lockRequests = new BroadcastChannel(LOCK_NAME);
 
 let session: { connection: Connection; releaseLock: () => void } | undefined;
 let isLockRequested = false;
@@ -25,18 +25,18 @@ function enqueueTask(task: () => void | Promise<void>): void {
 
 function acquireLock(): Promise<() => void> {
   return new Promise((resolve) => {
-    void navigator.locks.request(lockName, () => new Promise<void>((release) => resolve(release)));
+    void navigator.locks.request(LOCK_NAME, () => new Promise<void>((release) => resolve(release)));
     // The query completes after the request is queued, so the holder cannot miss both signals.
     void navigator.locks.query().then(() => lockRequests.postMessage(null));
   });
 }
 
-async function startSession() {
+async function startSession(fileName: string) {
   const releaseLock = await acquireLock();
   isLockRequested = false;
   try {
     const { pending = [] } = await navigator.locks.query();
-    if (pending.some((lock) => lock.name === lockName)) isLockRequested = true;
+    if (pending.some((lock) => lock.name === LOCK_NAME)) isLockRequested = true;
     return { connection: await openConnection(fileName), releaseLock };
   } catch (error) {
     releaseLock();
@@ -51,9 +51,9 @@ function endSessionIfIdle(): void {
   session = undefined;
 }
 
-async function executeRequest({ sql, parameters }: WorkerRequest): Promise<WorkerResponse> {
+async function executeRequest({ fileName, sql, parameters }: WorkerRequest): Promise<WorkerResponse> {
   try {
-    session ??= await startSession();
+    session ??= await startSession(fileName);
     return { rows: session.connection.execute(sql, parameters) };
   } catch (error) {
     if (error instanceof UserError) return { errorMessage: error.message, isUserError: true };
