@@ -1,3 +1,4 @@
+import { SETTINGS_ROUTES, type SettingsRouteParams } from '@/app/settings/routes';
 import { BACKUP_ROUTES, type BackupRouteParams } from '@/app/backup/routes';
 import { SYNC_ROUTES, type SyncRouteParams } from '@/app/sync/routes';
 import { ROUTINE_ROUTES, type RoutineRouteParams } from '@/app/routines/routes';
@@ -38,6 +39,7 @@ type FeatureSectionParams = FeedSectionParams &
   SettingsSectionParams;
 
 type FeatureRouteParams = DetailRouteParams &
+  SettingsRouteParams &
   BackupRouteParams &
   SyncRouteParams &
   RoutineRouteParams &
@@ -71,6 +73,7 @@ export const SECTIONS: SectionTable<FeatureSectionParams> = {
 export const ROUTES: RouteTable<FeatureRouteParams> = {
   ...DETAIL_ROUTES,
   ...EDITOR_ROUTES,
+  ...SETTINGS_ROUTES,
   ...BACKUP_ROUTES,
   ...SYNC_ROUTES,
   ...ROUTINE_ROUTES,

@@ -1,3 +1,4 @@
+import { AboutSettings } from './AboutSettings';
 import { DataSettings } from '@/app/backup/DataSettings';
 import { SyncSettings } from '@/app/sync/SyncSettings';
 import { PlannerSettings } from '@/app/planner/PlannerSettings';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
         <CalendarSettings />
         <FoodSettings />
         <AutomationSettings />
+        <AboutSettings />
       </Column>
     </ScrollScreen>
   );

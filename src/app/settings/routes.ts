@@ -1,8 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 
-import type { SectionTable } from '@/app/routing/routeTypes';
-
-import { SettingsScreen } from './SettingsScreen';
+import { createLazyScreen } from '@/app/routing/lazyScreen';
+import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
 
 export type SettingsSectionParams = { Settings: undefined };
 
@@ -12,6 +11,17 @@ export const SETTINGS_SECTIONS: SectionTable<SettingsSectionParams> = {
     title: 'Settings',
     description: 'Appearance, privacy and your data',
     icon: Settings,
-    component: SettingsScreen,
+    component: createLazyScreen(() => import('./SettingsScreen'), 'SettingsScreen'),
+  },
+};
+
+export type SettingsRouteParams = { Credits: undefined };
+
+export const SETTINGS_ROUTES: RouteTable<SettingsRouteParams> = {
+  Credits: {
+    path: 'settings/credits',
+    title: 'Licences and credits',
+    section: 'Settings',
+    component: createLazyScreen(() => import('./CreditsScreen'), 'CreditsScreen'),
   },
 };

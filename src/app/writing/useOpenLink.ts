@@ -2,6 +2,7 @@ import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native
 import { Linking } from 'react-native';
 
 import { useServices } from '@/app/data/services';
+import { isCaptureLink } from '@/core/capture/captureLink';
 import { APP_LINK_PREFIX } from '@/core/entries/entryLink';
 import { showToast } from '@/stores/toast';
 
@@ -20,7 +21,7 @@ export function useOpenLink() {
 
   async function openUrl(url: string): Promise<void> {
     const appPrefix = [APP_LINK_PREFIX, device.linkPrefix].find((prefix) => url.startsWith(prefix));
-    if (appPrefix) openPath(url.slice(appPrefix.length));
+    if (appPrefix && !isCaptureLink(url)) openPath(url.slice(appPrefix.length));
     else await Linking.openURL(url);
   }
 
