@@ -71,7 +71,7 @@ async function renderAndroidWidgets() {
 }
 
 test('a dictated note appears in the feed', async () => {
-  renderApp(services);
+  renderApp(services, { path: 'inbox' });
   await screen.findByText(/Nothing yet/);
   await act(async () => queueAssistantRequest(services, 'entry', { text: 'Call Ana' }));
 

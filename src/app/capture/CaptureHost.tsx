@@ -1,10 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { getIds } from '@/core/collections/arrays';
 import { useViewerStore } from '@/stores/viewer';
 
 import { setPostponedCaptures, usePendingCaptures, usePostponedStore } from './pendingCaptures';
 import { useInboxProcessing } from './useInboxProcessing';
-import { StyleSheet, View } from 'react-native';
 
 const CaptureDialog = createLazyScreen(() => import('./CaptureDialog'), 'CaptureDialog');
 

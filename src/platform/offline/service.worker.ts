@@ -2,9 +2,9 @@
  * Serves the desktop app from a cache. A new version waits until every window has closed, so an
  * open window can always load the rest of its own version.
  */
+import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { clientsClaim } from 'workbox-core';
 
 import { handleShareTarget } from '@/platform/capture/shareTarget';
 
