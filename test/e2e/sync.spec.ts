@@ -1,10 +1,28 @@
 import { syncJournal } from '@/core/sync/syncJournal';
 
-import { getButton, getCard, getTextbox, getVisibleText, openSection, pressButton, saveEntry, startEntry } from './support/actions';
+import {
+  getButton,
+  getCard,
+  getTextbox,
+  getVisibleText,
+  openSection,
+  pressButton,
+  saveEntry,
+  startEntry,
+} from './support/actions';
 import { expect } from './support/fixtures';
 import { choosePasscode, enterPasscode, seedPasscode } from './support/lock';
 import { chooseFiles, createJpeg } from './support/media';
-import { getRecoveryKeyText, openSyncScreen, showToCamera, startSetup, submitLogin, test, waitUntilSynced } from './support/sync';
+import {
+  getRecoveryKeyText,
+  installCredentials,
+  openSyncScreen,
+  showToCamera,
+  startSetup,
+  submitLogin,
+  test,
+  waitUntilSynced,
+} from './support/sync';
 import { createTestServices } from '../fakes/testServices';
 import { addEntry } from '../support/entries';
 import { joinServer, listValues, RECOVERY_KEY, seedConflict } from '../support/sync';
@@ -25,12 +43,17 @@ async function pullTitles(device) {
   return listValues(device, 'entries', 'title').sort();
 }
 
-test('two profiles sync entries and photos through a WebDAV server @desktop', async ({ page, secondPage, openApp, webDav }) => {
+test('two profiles sync entries and photos through a WebDAV server @desktop', async ({
+  page,
+  secondPage,
+  openApp,
+  webDav,
+}) => {
   await openApp({ seed: (services) => addEntry(services, { title: 'Secret', isHidden: 1 }) });
   await startEntry(page, 'Note');
   await getTextbox(page, 'Title').fill('Ridge');
   const buffer = await createJpeg(page, { width: 400, height: 300 });
-  await chooseFiles(page, 'Add photos', { name: 'ridge.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFiles(page, 'Attach photos', { name: 'ridge.jpg', mimeType: 'image/jpeg', buffer });
   await page.locator('img[src^="blob:"]').waitFor();
   await saveEntry(page);
   await openSyncScreen(page);
@@ -56,14 +79,23 @@ test('two profiles sync entries and photos through a WebDAV server @desktop', as
   await expect(getCard(page, 'Groceries')).toBeVisible();
 });
 
-test('a wrong password gets its own message through a WebDAV server', async ({ page, openApp, webDav }) => {
+test('a wrong password gets its own message through a WebDAV server', async ({
+  page,
+  openApp,
+  webDav,
+}) => {
   await openApp({ path: '/settings/sync' });
   await startSetup(page, { ...webDav.login, password: 'wrong' });
 
   await expect(page.getByRole('alert')).toContainText('did not accept this user name and password');
 });
 
-test('each other set-up failure gets its own message', async ({ page, openApp, webDav, expectedProblems }) => {
+test('each other set-up failure gets its own message', async ({
+  page,
+  openApp,
+  webDav,
+  expectedProblems,
+}) => {
   const { login, faults } = webDav;
   const closedUrl = `http://127.0.0.1:${await findFreePort()}/`;
   expectedProblems.push(new RegExp(closedUrl));
@@ -89,7 +121,13 @@ test('each other set-up failure gets its own message', async ({ page, openApp, w
   await expect(alert).toContainText('does not open the journal');
 });
 
-test('a second profile joins by scanning the QR code', async ({ page, secondPage, openApp, webDav }) => {
+test('a second profile joins by scanning the QR code', async ({
+  page,
+  secondPage,
+  openApp,
+  webDav,
+}) => {
+  await installCredentials(page, webDav.login);
   await openApp({ path: '/settings/sync', seed: (services) => joinServer(services, webDav.login) });
   await pressButton(page, 'Add a device');
   const qrCode = await page.getByRole('img', { name: 'QR code' }).screenshot();
@@ -103,8 +141,14 @@ test('a second profile joins by scanning the QR code', async ({ page, secondPage
   await expect(getVisibleText(secondPage, /^Up to date$/)).toBeVisible();
 });
 
-test('changes in two windows are sent by themselves, also after being offline @desktop', async ({ page, context, openApp, webDav }) => {
+test('changes in two windows are sent by themselves, also after being offline @desktop', async ({
+  page,
+  context,
+  openApp,
+  webDav,
+}) => {
   const otherDevice = await createOtherDevice(webDav);
+  await installCredentials(page, webDav.login);
   await openApp({ seed: (services) => joinServer(services, webDav.login) });
   const otherWindow = await context.newPage();
   await otherWindow.goto('/');
@@ -119,7 +163,12 @@ test('changes in two windows are sent by themselves, also after being offline @d
   await expect.poll(() => pullTitles(otherDevice)).toContain('Third');
 });
 
-test('the feed leads to an entry that was edited on two devices', async ({ page, openApp, webDav }) => {
+test('the feed leads to an entry that was edited on two devices', async ({
+  page,
+  openApp,
+  webDav,
+}) => {
+  await installCredentials(page, webDav.login);
   await openApp({ seed: (services) => seedConflict(services, webDav.login) });
   await pressButton(page, 'Review');
   await pressButton(page, 'Island trip');

@@ -4,7 +4,11 @@ import { updateLockSettings } from '@/core/lock/lockSettings';
 import { syncJournal } from '@/core/sync/syncJournal';
 
 import { pressButton, renderApp } from './support/renderApp';
-import { createFakeSyncPlatform, createFakeSyncTarget, FAKE_LOGIN } from '../fakes/fakeSyncPlatform';
+import {
+  createFakeSyncPlatform,
+  createFakeSyncTarget,
+  FAKE_LOGIN,
+} from '../fakes/fakeSyncPlatform';
 import { createTestServices } from '../fakes/testServices';
 import { addEntry } from '../support/entries';
 import { createDevice, listValues, RECOVERY_KEY } from '../support/sync';
@@ -31,7 +35,10 @@ test('setting up stores the key that was shown among the device’s secrets', as
   await screen.findByText('Up to date');
 
   const [recoveryKey] = services.device.copiedTexts;
-  expect(JSON.parse(await services.secrets.getSecret('sync'))).toEqual({ ...FAKE_LOGIN, recoveryKey });
+  expect(JSON.parse(await services.secrets.getSecret('sync'))).toEqual({
+    ...FAKE_LOGIN,
+    recoveryKey,
+  });
 });
 
 test('joining sets up the way to unlock before any entry arrives', async () => {
@@ -51,7 +58,9 @@ test('joining sets up the way to unlock before any entry arrives', async () => {
 
 test('adding a device asks for the passcode instead of showing the key', async () => {
   const device = await createDevice(target);
-  await device.database.write((writer) => updateLockSettings(writer, { passcodeHash: 'salt:hash' }));
+  await device.database.write((writer) =>
+    updateLockSettings(writer, { passcodeHash: 'salt:hash' }),
+  );
   renderApp(device, { path: 'settings/sync' });
   await pressButton('Add a device');
 

@@ -2,7 +2,13 @@ import { syncJournal } from '@/core/sync/syncJournal';
 
 import { captureScreen } from './capture';
 import { getButton, getTextbox, pressButton } from '../e2e/support/actions';
-import { startSetup, submitLogin, test, waitUntilSynced } from '../e2e/support/sync';
+import {
+  installCredentials,
+  startSetup,
+  submitLogin,
+  test,
+  waitUntilSynced,
+} from '../e2e/support/sync';
 import { createTestServices } from '../fakes/testServices';
 import { addEntry } from '../support/entries';
 import { joinServer, RECOVERY_KEY, seedConflict } from '../support/sync';
@@ -35,6 +41,7 @@ test('sync join', async ({ page, openApp, webDav }) => {
 });
 
 test('sync conflict', async ({ page, openApp, webDav }) => {
+  await installCredentials(page, webDav.login);
   await openApp({ withSamples: true, seed: (services) => seedConflict(services, webDav.login) });
   await getButton(page, 'Review').waitFor();
   await captureScreen(page, 'sync-conflict-notice');
@@ -44,6 +51,7 @@ test('sync conflict', async ({ page, openApp, webDav }) => {
 });
 
 test('sync failure', async ({ page, openApp, webDav }) => {
+  await installCredentials(page, webDav.login);
   await openApp({
     async seed(services) {
       await syncJournal(await joinServer(services, webDav.login));

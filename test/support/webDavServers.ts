@@ -31,12 +31,16 @@ export async function startApacheServer(appOrigin) {
   // Started as root, Apache switches to www-data.
   for (const writableDirectory of [root, directory]) chmodSync(writableDirectory, 0o777);
   const passwordPath = path.join(root, 'passwords');
-  execFileSync('htpasswd', ['-bc', passwordPath, TEST_LOGIN.userName, TEST_LOGIN.password], { stdio: 'ignore' });
+  execFileSync('htpasswd', ['-bc', passwordPath, TEST_LOGIN.userName, TEST_LOGIN.password], {
+    stdio: 'ignore',
+  });
 
   const port = await findFreePort();
   const [, siteConfig] = /```apache\n(.*?)```/s.exec(readFileSync('docs/sync.md', 'utf8'));
   const config = [
-    ...APACHE_MODULES.split(' ').map((name) => `LoadModule ${name}_module /usr/lib/apache2/modules/mod_${name}.so`),
+    ...APACHE_MODULES.split(' ').map(
+      (name) => `LoadModule ${name}_module /usr/lib/apache2/modules/mod_${name}.so`,
+    ),
     `Listen 127.0.0.1:${port}`,
     'ServerName 127.0.0.1',
     'User www-data',
@@ -51,7 +55,9 @@ export async function startApacheServer(appOrigin) {
   ];
   writeFileSync(path.join(root, 'apache.conf'), config.join('\n'));
 
-  const apache = spawn('/usr/sbin/apache2', ['-d', root, '-f', 'apache.conf', '-DNO_DETACH'], { stdio: 'inherit' });
+  const apache = spawn('/usr/sbin/apache2', ['-d', root, '-f', 'apache.conf', '-DNO_DETACH'], {
+    stdio: 'inherit',
+  });
   const url = `http://127.0.0.1:${port}/dav/`;
   await waitForServer(url);
 
@@ -74,7 +80,8 @@ export async function findFreePort() {
 async function waitForServer(url) {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await fetch(url, { method: 'HEAD' }).catch(() => null))) {
-    if (Date.now() > deadline) throw new Error(`${url} did not answer in ${STARTUP_TIMEOUT_MS} ms.`);
+    if (Date.now() > deadline)
+      throw new Error(`${url} did not answer in ${STARTUP_TIMEOUT_MS} ms.`);
     await sleep(50);
   }
 }

@@ -16,10 +16,13 @@ export async function uploadChunks(
   file: ReadableFile,
 ): Promise<void> {
   const chunkCount = Math.max(1, Math.ceil(file.byteCount / CHUNK_BYTE_COUNT));
+  const lastPath = getChunkPath(run, fileId, chunkCount - 1);
+  if (await run.folder.target.hasObject(lastPath)) return;
+
   for (let index = 0; index < chunkCount; index++) {
     await run.database.read((reader) => assertRunIsCurrent(reader, run));
     const path = getChunkPath(run, fileId, index);
-    if (await run.folder.target.hasObject(path)) continue;
+    if (path !== lastPath && (await run.folder.target.hasObject(path))) continue;
 
     const content = await file.readRange(index * CHUNK_BYTE_COUNT, (index + 1) * CHUNK_BYTE_COUNT);
     const chunk = new Uint8Array(HEADER_BYTE_COUNT + content.length);

@@ -1,5 +1,4 @@
 import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
-import type { Writer } from '@/core/database/transaction';
 import { FIRST_PAGE, type PageCursor } from '@/core/merge/statePages';
 
 import { getBatchPath, type Batch } from './batch';
@@ -26,20 +25,18 @@ export async function pushChanges(run: SyncRun): Promise<void> {
       run.onProgress({ step: 'pushChanges', doneCount, totalCount });
       const states = groups.flatMap((group) => group.states);
       const queuedRows = groups.flatMap((group) => group.queuedRows);
-      await appendBatch(run, { states, fileIds: [] }, (writer) =>
-        dequeuePushedRows(writer, queuedRows),
-      );
+      await appendBatch(run, { states, fileIds: [] });
+      await writeInRun(run, (writer) => dequeuePushedRows(writer, queuedRows));
       doneCount = Math.min(doneCount + queuedRows.length, totalCount);
     }
     cursor = page.nextCursor;
   }
 }
 
-/** Appends `content` to this device's log, and then commits `recordSuccess`. */
+/** Appends `content` to this device's log. */
 export async function appendBatch(
   run: SyncRun,
   content: Pick<Batch, 'states' | 'fileIds'>,
-  recordSuccess: (writer: Writer) => Promise<void>,
 ): Promise<void> {
   const { database, folder, logId } = run;
   const cursors = await database.read(getCursors);
@@ -56,10 +53,7 @@ export async function appendBatch(
   while (!(await folder.pushJson(getBatchPath(logId, batchNumber), batch))) batchNumber++;
   await folder.createMarker(getHeadMarkerName(logId, batchNumber));
 
-  await writeInRun(run, async (writer) => {
-    await saveCursor(writer, logId, batchNumber);
-    await recordSuccess(writer);
-  });
+  await writeInRun(run, (writer) => saveCursor(writer, logId, batchNumber));
   if (previousCount > 0) await folder.target.removeObject(getHeadMarkerName(logId, previousCount));
 }
 

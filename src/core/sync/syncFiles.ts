@@ -8,7 +8,7 @@ import { selectJournalFiles } from '@/core/merge/journalFiles';
 import { downloadChunks, uploadChunks } from './fileChunks';
 import { appendBatch } from './pushChanges';
 import { isSyncFailure } from './syncError';
-import { writeInRun, type SyncProgress, type SyncRun } from './syncRun';
+import { assertRunIsCurrent, writeInRun, type SyncProgress, type SyncRun } from './syncRun';
 
 type FileSyncResult = { hasMore: boolean; isDamaged: boolean };
 
@@ -21,30 +21,27 @@ export async function syncFiles(run: SyncRun): Promise<FileSyncResult> {
   if (files.length === 0) return { hasMore: false, isDamaged: false };
 
   const storedIds = new Set(await run.fileStore.listFileIds());
-  const listIds = (state: { isRemote: boolean; isStored: boolean }) =>
-    files
-      .filter(({ isLocal }) => (isLocal !== null) === state.isRemote)
-      .map(({ fileId }) => fileId)
-      .filter((fileId) => storedIds.has(fileId) === state.isStored);
-
-  const downloads = await transferFiles(
-    run,
-    'pullFiles',
-    listIds({ isRemote: true, isStored: false }),
+  const fileIds = files.map((file) => file.fileId);
+  const announcedIds = new Set(
+    files.filter((file) => file.isLocal !== null).map((file) => file.fileId),
   );
-  const localIds = [...listIds({ isRemote: true, isStored: true }), ...downloads.fileIds];
-  await writeInRun(run, (writer) => saveSyncedFiles(writer, localIds, { isLocal: 1 }));
 
+  const downloadIds = fileIds.filter(
+    (fileId) => announcedIds.has(fileId) && !storedIds.has(fileId),
+  );
+  const downloads = await transferFiles(run, 'pullFiles', downloadIds);
+  await writeInRun(run, (writer) => saveSyncedFiles(writer, downloads.fileIds, { isLocal: 1 }));
+
+  // An announced file is included, in case the folder has lost it. Otherwise it costs one request.
   const uploads = await transferFiles(
     run,
     'pushFiles',
-    listIds({ isRemote: false, isStored: true }),
+    fileIds.filter((fileId) => storedIds.has(fileId)),
   );
-  if (uploads.fileIds.length > 0) {
-    await appendBatch(run, { states: [], fileIds: uploads.fileIds }, (writer) =>
-      saveSyncedFiles(writer, uploads.fileIds, { isLocal: 1 }),
-    );
-  }
+  const newIds = uploads.fileIds.filter((fileId) => !announcedIds.has(fileId));
+  if (newIds.length > 0) await appendBatch(run, { states: [], fileIds: newIds });
+  await writeInRun(run, (writer) => saveSyncedFiles(writer, uploads.fileIds, { isLocal: 1 }));
+
   return { hasMore: downloads.hasMore || uploads.hasMore, isDamaged: downloads.hasFailure };
 }
 
@@ -83,6 +80,7 @@ async function transferFiles(
   for (const [doneCount, fileId] of pendingIds.entries()) {
     if (fileIds.length > 0 && run.clock.now() > deadline)
       return { fileIds, hasFailure, hasMore: true };
+    await run.database.read((reader) => assertRunIsCurrent(reader, run));
     run.onProgress({ step, doneCount, totalCount: pendingIds.length });
     if (await transferFile(run, fileId)) fileIds.push(fileId);
     else hasFailure = true;

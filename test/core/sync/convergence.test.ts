@@ -8,7 +8,14 @@ import { HOUR_MS } from '@/core/time/clock';
 import { RANDOM_EDITS, WORD_PATTERN } from './randomEdits';
 import { createFakeSyncTarget } from '../../fakes/fakeSyncPlatform';
 import { PROPERTY_OPTIONS } from '../../support/properties';
-import { createDevice, dumpJournal, interceptRequests, listRows, listValues, syncDevices } from '../../support/sync';
+import {
+  createDevice,
+  dumpJournal,
+  interceptRequests,
+  listRows,
+  listValues,
+  syncDevices,
+} from '../../support/sync';
 
 const DEVICE_COUNT = 3;
 const MAX_SKEW_MS = 48 * HOUR_MS;
@@ -35,7 +42,10 @@ const syncArbitrary = fc.record({
 });
 
 const scenarioArbitrary = fc.record({
-  skews: fc.array(fc.integer({ min: -MAX_SKEW_MS, max: MAX_SKEW_MS }), { minLength: DEVICE_COUNT, maxLength: DEVICE_COUNT }),
+  skews: fc.array(fc.integer({ min: -MAX_SKEW_MS, max: MAX_SKEW_MS }), {
+    minLength: DEVICE_COUNT,
+    maxLength: DEVICE_COUNT,
+  }),
   actions: fc.array(
     fc.oneof({ arbitrary: editArbitrary, weight: 2 }, { arbitrary: syncArbitrary, weight: 1 }),
     { maxLength: 80, size: 'max' },
@@ -67,7 +77,10 @@ async function syncWithFault(device, target, fault) {
   await syncJournal({
     ...device,
     database: { ...database, write: (write) => runLocalStep(() => database.write(write)) },
-    fileStore: { ...fileStore, writeFile: (...args) => runLocalStep(() => fileStore.writeFile(...args)) },
+    fileStore: {
+      ...fileStore,
+      writeFile: (...args) => runLocalStep(() => fileStore.writeFile(...args)),
+    },
     syncPlatform: { ...syncPlatform, openTarget: async () => faultyTarget },
   }).catch((error) => expect(error).toBe(injectedError));
   return delayedRequests;
@@ -91,9 +104,12 @@ async function runActions(devices, target, actions) {
       await removeUnusedFiles(device);
       const wordsAfter = listWords(device);
       if (wordsAfter.includes(word)) keptWords.add(word);
-      for (const oldWord of wordsBefore) if (!wordsAfter.includes(oldWord)) keptWords.delete(oldWord);
+      for (const oldWord of wordsBefore)
+        if (!wordsAfter.includes(oldWord)) keptWords.delete(oldWord);
     } else {
-      const syncs = action.deviceIndexes.map((index) => syncWithFault(devices[index], target, action.fault));
+      const syncs = action.deviceIndexes.map((index) =>
+        syncWithFault(devices[index], target, action.fault),
+      );
       const newlyDelayedRequests = (await Promise.all(syncs)).flat();
       for (const sendRequest of delayedRequests) await sendRequest();
       delayedRequests = newlyDelayedRequests;
@@ -112,8 +128,11 @@ async function syncUntilSettled(devices, target) {
 }
 
 function hasItemCycle(device) {
-  const parentIds = new Map(listRows(device, 'checklistItems').map((item) => [item.id, item.parentItemId]));
-  const isInCycle = (id, pathIds) => Boolean(id) && (pathIds.includes(id) || isInCycle(parentIds.get(id), [...pathIds, id]));
+  const parentIds = new Map(
+    listRows(device, 'checklistItems').map((item) => [item.id, item.parentItemId]),
+  );
+  const isInCycle = (id, pathIds) =>
+    Boolean(id) && (pathIds.includes(id) || isInCycle(parentIds.get(id), [...pathIds, id]));
   return [...parentIds.keys()].some((id) => isInCycle(id, []));
 }
 
@@ -122,7 +141,9 @@ function dumpDevice(device) {
   return {
     journal: dumpJournal(device),
     tagKeys: listValues(device, 'tags', 'key'),
-    files: listValues(device, 'attachments', 'fileId').map((id) => Buffer.from(bytesByFileId.get(id)).toString()),
+    files: listValues(device, 'attachments', 'fileId').map((id) =>
+      Buffer.from(bytesByFileId.get(id)).toString(),
+    ),
   };
 }
 

@@ -21,7 +21,17 @@ import { createTestServices } from '../../fakes/testServices';
 import { addEntryWithFiles } from '../../support/attachments';
 import { addChecklist, createNumberedLines } from '../../support/checklists';
 import { addEntry } from '../../support/entries';
-import { createDevice, deleteEntry, dumpJournal, interceptRequests, joinFolder, listValues, RECOVERY_KEY, syncDevices, updateRow } from '../../support/sync';
+import {
+  createDevice,
+  deleteEntry,
+  dumpJournal,
+  interceptRequests,
+  joinFolder,
+  listValues,
+  RECOVERY_KEY,
+  syncDevices,
+  updateRow,
+} from '../../support/sync';
 
 let objects, target, requests, beforeRequest, phone, laptop;
 beforeEach(async () => {
@@ -43,7 +53,9 @@ const listBatchPaths = () => listPaths(/^log\..+\//);
 const listChunkPaths = () => listPaths(/^files\//);
 const listTitles = (device) => listValues(device, 'entries', 'title');
 const listFileContents = ({ fileStore }) =>
-  [...fileStore.bytesByFileId.values()].map((bytes) => Buffer.from(bytes).toString('base64')).sort();
+  [...fileStore.bytesByFileId.values()]
+    .map((bytes) => Buffer.from(bytes).toString('base64'))
+    .sort();
 
 async function recordRequests(action) {
   requests = [];
@@ -59,7 +71,11 @@ async function pushEntries(device, ...titles) {
 }
 
 function addFile(device, content, values = {}) {
-  return addEntryWithFiles(device, [createMemoryFile('lease.pdf', content, 'application/pdf')], values);
+  return addEntryWithFiles(
+    device,
+    [createMemoryFile('lease.pdf', content, 'application/pdf')],
+    values,
+  );
 }
 
 describe('joining and leaving', () => {
@@ -75,7 +91,8 @@ describe('joining and leaving', () => {
   });
 
   test('a journal of several batches arrives whole', async () => {
-    for (let index = 0; index < 4; index++) await addChecklist(phone, { lines: createNumberedLines(300) });
+    for (let index = 0; index < 4; index++)
+      await addChecklist(phone, { lines: createNumberedLines(300) });
     await syncDevices(phone, laptop);
 
     expect(listBatchPaths().length).toBeGreaterThan(1);
@@ -114,7 +131,8 @@ describe('joining and leaving', () => {
 
   test('turning sync off stops an upload', async () => {
     await addFile(phone, randomBytes(3 * CHUNK_BYTE_COUNT));
-    beforeRequest = (name) => name === 'hasObject' && disableSync(phone);
+    beforeRequest = (name, path) =>
+      name === 'pushObject' && /^files/.test(path) && disableSync(phone);
 
     await expect(syncJournal(phone)).rejects.toMatchObject({ failure: 'turnedOff' });
     expect(listChunkPaths()).toHaveLength(1);
@@ -123,7 +141,9 @@ describe('joining and leaving', () => {
   test('the secrets are not in the database', () => {
     const databaseFile = phone.connection.serialize();
 
-    expect([FAKE_LOGIN.url, RECOVERY_KEY].filter((secret) => databaseFile.includes(secret))).toEqual([]);
+    expect(
+      [FAKE_LOGIN.url, RECOVERY_KEY].filter((secret) => databaseFile.includes(secret)),
+    ).toEqual([]);
   });
 });
 
@@ -147,7 +167,8 @@ describe('requests', () => {
 
   test('an edit made during an upload is sent by the next sync', async () => {
     const entry = await addEntry(phone, { title: 'Before' });
-    beforeRequest = (name) => name === 'pushObject' && updateRow(phone, 'entries', entry.id, { title: 'During' });
+    beforeRequest = (name) =>
+      name === 'pushObject' && updateRow(phone, 'entries', entry.id, { title: 'During' });
     await syncDevices(phone, laptop);
 
     expect(listTitles(laptop)).toEqual(['During']);
@@ -174,8 +195,7 @@ describe('files', () => {
     [CHUNK_BYTE_COUNT, 1],
     [2 * CHUNK_BYTE_COUNT + 1, 3],
   ])('a file of %i bytes arrives in %i chunks', async (byteCount, chunkCount) => {
-    const { attachments } = await addFile(phone, 'Replaced below');
-    phone.fileStore.bytesByFileId.set(attachments[0].fileId, randomBytes(byteCount));
+    await addFile(phone, randomBytes(byteCount));
     await syncDevices(phone, laptop);
 
     expect(listChunkPaths()).toHaveLength(chunkCount);
@@ -184,7 +204,8 @@ describe('files', () => {
 
   test('an interrupted upload resumes at the missing chunk', async () => {
     await addFile(phone, randomBytes(3 * CHUNK_BYTE_COUNT));
-    beforeRequest = (_, path) => /^files.*\.2$/.test(path) && Promise.reject(new SyncError('unreachable'));
+    beforeRequest = (_, path) =>
+      /^files.*\.2$/.test(path) && Promise.reject(new SyncError('unreachable'));
     await expect(syncJournal(phone)).rejects.toThrow();
 
     const pushedPaths = [];
@@ -234,11 +255,23 @@ describe('encryption', () => {
   };
 
   test('the server sees no word, name, id or file type', async () => {
-    const { entry, attachments } = await addFile(phone, 'Landlord', { title: 'Zanzibar', body: '#travel' });
+    const { entry, attachments } = await addFile(phone, 'Landlord', {
+      title: 'Zanzibar',
+      body: '#travel',
+    });
     await syncJournal(phone);
 
     const serverText = [...objects].map(([path, bytes]) => path + Buffer.from(bytes ?? [])).join();
-    const words = ['Zanzibar', 'travel', 'Landlord', 'lease', '.pdf', 'entries', entry.id, attachments[0].fileId];
+    const words = [
+      'Zanzibar',
+      'travel',
+      'Landlord',
+      'lease',
+      '.pdf',
+      'entries',
+      entry.id,
+      attachments[0].fileId,
+    ];
     expect(words.filter((word) => serverText.includes(word))).toEqual([]);
   });
 
@@ -251,15 +284,18 @@ describe('encryption', () => {
     expect(listTitles(laptop)).toEqual(['First']);
   });
 
-  test.each(Object.keys(DAMAGES))('a file is not stored if its last chunk is %s', async (damage) => {
-    await addFile(phone, randomBytes(CHUNK_BYTE_COUNT + 100));
-    await syncJournal(phone);
-    const [firstPath, lastPath] = listChunkPaths();
-    DAMAGES[damage](lastPath, firstPath);
+  test.each(Object.keys(DAMAGES))(
+    'a file is not stored if its last chunk is %s',
+    async (damage) => {
+      await addFile(phone, randomBytes(CHUNK_BYTE_COUNT + 100));
+      await syncJournal(phone);
+      const [firstPath, lastPath] = listChunkPaths();
+      DAMAGES[damage](lastPath, firstPath);
 
-    await expect(syncJournal(laptop)).rejects.toMatchObject({ failure: 'damaged' });
-    expect(listFileContents(laptop)).toEqual([]);
-  });
+      await expect(syncJournal(laptop)).rejects.toMatchObject({ failure: 'damaged' });
+      expect(listFileContents(laptop)).toEqual([]);
+    },
+  );
 
   test('a device still sends its changes when another log is damaged', async () => {
     await pushEntries(phone, 'Damaged');
@@ -276,7 +312,10 @@ describe('outside data', () => {
   async function rewriteBatch(editBatch) {
     await addFile(phone, 'Terms');
     await syncJournal(phone);
-    const folder = await openSyncFolder(phone.syncPlatform, { ...FAKE_LOGIN, recoveryKey: RECOVERY_KEY });
+    const folder = await openSyncFolder(phone.syncPlatform, {
+      ...FAKE_LOGIN,
+      recoveryKey: RECOVERY_KEY,
+    });
     const path = getBatchPath((await phone.database.read(getSyncState)).logId, 1);
     const batch = await folder.pullJson(path);
     editBatch(batch);
@@ -291,7 +330,9 @@ describe('outside data', () => {
     ['entries', 'an invalid day', (state) => (state.row.day = 'tomorrow')],
     ['entries', 'an invalid clock', (state) => (state.seenClocks = ['latest'])],
   ])('a batch is refused whole if a row of %s has %s', async (tableName, _, editState) => {
-    await rewriteBatch(({ states }) => editState(states.find((state) => state.tableName === tableName)));
+    await rewriteBatch(({ states }) =>
+      editState(states.find((state) => state.tableName === tableName)),
+    );
 
     await expect(syncJournal(laptop)).rejects.toMatchObject({ failure: 'damaged' });
     expect(listTitles(laptop)).toEqual([]);

@@ -35,13 +35,16 @@ function buildItem(id, entryId, text) {
 export const RANDOM_EDITS = {
   addChecklist: (device, { word }) => addChecklist(device, { body: word, lines: ['A', 'B', 'C'] }),
 
-  addFile: (device, { word }) => addEntryWithFiles(device, [createMemoryFile('notes.txt', word)], { body: word }),
+  addFile: (device, { word }) =>
+    addEntryWithFiles(device, [createMemoryFile('notes.txt', word)], { body: word }),
 
   appendToBody: editRowOf('entries', (device, { id, body }, { word }) =>
     updateRow(device, 'entries', id, { body: `${body} ${word}` }),
   ),
 
-  replaceBody: editRowOf('entries', (device, { id }, { word }) => updateRow(device, 'entries', id, { body: word })),
+  replaceBody: editRowOf('entries', (device, { id }, { word }) =>
+    updateRow(device, 'entries', id, { body: word }),
+  ),
 
   renameEntry: editRowOf('entries', (device, { id }, { choice }) =>
     updateRow(device, 'entries', id, { title: `Title #tag${choice}` }),
@@ -57,7 +60,9 @@ export const RANDOM_EDITS = {
   ),
 
   addItem: editRowOf('entries', ({ database, generateId }, { id }, { word }) =>
-    database.write((writer) => writer.insertRows('checklistItems', [buildItem(generateId(), id, word)])),
+    database.write((writer) =>
+      writer.insertRows('checklistItems', [buildItem(generateId(), id, word)]),
+    ),
   ),
 
   editItemNote: editRowOf('checklistItems', (device, { id }, { word }) =>

@@ -1,5 +1,10 @@
 import { SyncError } from '@/core/sync/syncError';
-import { CHANGE_DELAY_MS, FIRST_RETRY_DELAY_MS, POLL_INTERVAL_MS, startSyncScheduler } from '@/core/sync/syncScheduler';
+import {
+  CHANGE_DELAY_MS,
+  FIRST_RETRY_DELAY_MS,
+  POLL_INTERVAL_MS,
+  startSyncScheduler,
+} from '@/core/sync/syncScheduler';
 import { HOUR_MS } from '@/core/time/clock';
 
 import { createTestServices } from '../../fakes/testServices';

@@ -91,7 +91,9 @@ describe('a WebDAV server', () => {
   });
 
   test('an unreachable server is named', async () => {
-    expect(await getFailure({ url: `http://127.0.0.1:${await findFreePort()}/` })).toBe('unreachable');
+    expect(await getFailure({ url: `http://127.0.0.1:${await findFreePort()}/` })).toBe(
+      'unreachable',
+    );
   });
 
   test.each([
@@ -100,7 +102,9 @@ describe('a WebDAV server', () => {
     [403, 'forbidden'],
     [503, 'serverFailure'],
   ])('a web server that answers %i is reported as %s', async (status, expected) => {
-    const webServer = createServer((_, response) => response.writeHead(status, { Location: '/login' }).end());
+    const webServer = createServer((_, response) =>
+      response.writeHead(status, { Location: '/login' }).end(),
+    );
     await once(webServer.listen(0, '127.0.0.1'), 'listening');
     const failure = await getFailure({ url: `http://127.0.0.1:${webServer.address().port}/` });
     webServer.close();

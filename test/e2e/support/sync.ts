@@ -1,5 +1,6 @@
 import { getTextbox, getVisibleText, openSection, pressButton } from './actions';
 import { test as baseTest } from './fixtures';
+import { RECOVERY_KEY } from '../../support/sync';
 import { startApacheServer, startNodeServer } from '../../support/webDavServers';
 
 export const test = baseTest.extend({
@@ -47,11 +48,21 @@ export function showToCamera(page, image) {
     const bitmap = await createImageBitmap(new Blob([bytes]));
     const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
     setInterval(() => canvas.getContext('2d').drawImage(bitmap, 170, 90, 300, 300), 50);
-    navigator.mediaDevices.enumerateDevices = async () => [{ kind: 'videoinput', deviceId: 'camera', label: 'back' }];
+    navigator.mediaDevices.enumerateDevices = async () => [
+      { kind: 'videoinput', deviceId: 'camera', label: 'back' },
+    ];
     navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
   }, new Uint8Array(image));
 }
 
 export function getRecoveryKeyText(page) {
   return page.getByText(/^(\w{4}-){12}\w{4}$/);
+}
+
+/** Stores the secrets of a journal that was seeded with sync on. Call it before `openApp`. */
+export function installCredentials(page, login) {
+  return page.addInitScript(
+    (secret) => localStorage.setItem('secrets/journal/sync', secret),
+    JSON.stringify({ ...login, recoveryKey: RECOVERY_KEY }),
+  );
 }
