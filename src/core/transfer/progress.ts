@@ -22,11 +22,11 @@ export function startPhase(
   let reportedPercent: number | undefined;
 
   function advanceProgress(amount: number): void {
-    if (signal?.aborted) throw new Error(`signal aborted during the phase "${phase}".`);
     finishedAmount += amount;
     const percent = Math.min(100, Math.floor((100 * finishedAmount) / Math.max(totalAmount, 1)));
     if (percent !== reportedPercent) onProgress?.({ phase, percent });
     reportedPercent = percent;
+    if (signal?.aborted) throw new Error(`signal aborted during the phase "${phase}".`);
   }
 
   advanceProgress(0);
