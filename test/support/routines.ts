@@ -1,6 +1,6 @@
-import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
 import { createItemRowsFromText } from '@/core/checklists/createItemRows';
 import { getIds } from '@/core/collections/arrays';
+import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
 import { createEntryRow } from '@/core/entries/entry';
 import { selectOpenEntries } from '@/core/entries/entryAccess';
 import { createDocument, getDocuments } from '@/core/entries/entryDocument';

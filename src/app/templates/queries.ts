@@ -1,7 +1,6 @@
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import { deleteTemplate, saveTemplate } from '@/core/templates/saveTemplate';
-
 import { getTemplate, listTemplates } from '@/core/templates/templates';
 
 export function useTemplates() {

@@ -1,6 +1,5 @@
 import { removeUnusedFiles } from '@/core/attachments/fileCleanup';
 import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
-
 import { deleteEntries } from '@/core/entries/deleteEntries';
 import { saveTable } from '@/core/tables/saveTable';
 import { addDocumentTag } from '@/core/tags/documentTags';

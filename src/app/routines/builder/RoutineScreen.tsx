@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -7,7 +6,6 @@ import { useState } from 'react';
 import { useServices } from '@/app/data/services';
 import type { ScreenProps } from '@/app/routing/routeTypes';
 import { UnsavedChangesGuard } from '@/app/routing/UnsavedChangesGuard';
-
 import { useOpenSection } from '@/app/routing/useOpenSection';
 import { useTemplate } from '@/app/templates/queries';
 import { getTemplateName } from '@/app/templates/templateLabels';
@@ -25,7 +23,7 @@ import { RoutineBuilder } from './RoutineBuilder';
 import { useRoutineForm } from './useRoutineForm';
 import { describeStatus } from '../describeStatus';
 import { PauseButton } from '../PauseButton';
-import { useDeleteRoutine, useRoutines } from '../queries';
+import { useRoutines } from '../queries';
 
 export type NewRoutineParams = { templateId?: string };
 export type RoutineParams = { routineId: string };

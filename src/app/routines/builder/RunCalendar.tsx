@@ -35,7 +35,7 @@ export function RunCalendar({ runDays }: { runDays: readonly Day[] }) {
       {chunkArray(listDays(firstDay, CALENDAR_DAY_COUNT), DAYS_PER_WEEK).map((week) => (
         <Row key={week[0]} gap="none">
           {week.map((day) => (
-            <DayCell key={day} day={day} hasRun={runDays.includes(day)} />
+            <DayCell key={day} day={day} runIndex={runDays.indexOf(day)} />
           ))}
         </Row>
       ))}
@@ -43,24 +43,28 @@ export function RunCalendar({ runDays }: { runDays: readonly Day[] }) {
   );
 }
 
-function DayCell({ day, hasRun }: { day: Day; hasRun: boolean }) {
+/** `runIndex` is 0 for the next run, and -1 for a day without one. */
+function DayCell({ day, runIndex }: { day: Day; runIndex: number }) {
   const colors = useColors();
   const { today, formatNumber } = useLocale();
-  const plainColor = day < today ? 'secondaryText' : 'text';
+  const hasRun = runIndex >= 0;
+  const isNextRun = runIndex === 0;
+  const plainColor = hasRun ? 'text' : 'secondaryText';
   return (
     <View style={styles.cell}>
-      {(hasRun || day === today) && (
+      {hasRun && (
         <View style={styles.marker}>
           <Hexagon
             size={MARKER_SIZE}
-            fill={hasRun ? colors.primary : 'none'}
+            fill={isNextRun ? colors.primary : colors.hairline}
             stroke={colors.outline}
           />
         </View>
       )}
       <CalendarText
         variant={hasRun ? 'smallStrong' : 'small'}
-        color={hasRun ? 'onPrimary' : plainColor}
+        color={isNextRun ? 'onPrimary' : plainColor}
+        style={day === today && styles.today}
       >
         {formatNumber(Number(day.slice(-2)))}
       </CalendarText>
@@ -73,6 +77,7 @@ function CalendarText(props: TextProps) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, height: MARKER_SIZE + 1, alignItems: 'center', justifyContent: 'center' },
+  cell: { flex: 1, height: MARKER_SIZE + 3, alignItems: 'center', justifyContent: 'center' },
   marker: { position: 'absolute' },
+  today: { textDecorationLine: 'underline' },
 });

@@ -99,7 +99,7 @@ export function TemplateForm({ input, error, isSaving, onUpdate, onSave }: Templ
     >
       {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
       {entry.contentKind === 'meal' && <MealDraftFields draft={draft} isUndated />}
-      {entry.contentKind === 'row' && <RowForm draft={draft} />}
+      {entry.contentKind === 'row' && <RowForm draft={draft} canChangeTable isUndated />}
       <MarkdownEditor
         editor={editor}
         placeholder="The text that each entry starts with"

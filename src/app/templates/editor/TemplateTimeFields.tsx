@@ -7,9 +7,9 @@ import { FieldButton } from '@/components/common/FieldButton';
 import { FormRow } from '@/components/common/FormRow';
 import { Row } from '@/components/common/Stack';
 import type { EntryRow } from '@/core/database/schema/entries';
-import { addToLocalTime, getDurationUntil } from '@/core/time/localTimes';
 import { toInstant, type LocalTime } from '@/core/time/days';
 import { formatDuration } from '@/core/time/formatter';
+import { addToLocalTime, getDurationUntil } from '@/core/time/localTimes';
 
 const DEFAULT_START_TIME = '09:00';
 

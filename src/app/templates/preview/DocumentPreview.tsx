@@ -1,3 +1,5 @@
+import Clock from 'lucide-react-native/icons/clock';
+
 import { CardGallery } from '@/app/attachments/CardGallery';
 import { FileRow } from '@/app/attachments/FileRow';
 import { SharePanel } from '@/app/meals/detail/SharePanel';
@@ -6,15 +8,19 @@ import { RowValueList } from '@/app/tables/entry/RowDetail';
 import { useTable } from '@/app/tables/queries';
 import { Markdown } from '@/app/writing/Markdown';
 import { Chip } from '@/components/common/Chip';
+import { Icon } from '@/components/common/Icon';
+import { Panel } from '@/components/common/Panel';
 import { Section } from '@/components/common/Section';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { sortAttachments } from '@/core/attachments/attachments';
 import { isMedia } from '@/core/attachments/mediaTypes';
+import { getTimeRange } from '@/core/entries/entry';
 import type { EntryDocument } from '@/core/entries/entryDocument';
 import { listMealShares } from '@/core/meals/mealSummaries';
 import { toRowValues } from '@/core/tables/rowValues';
 import { listDocumentLabels } from '@/core/tags/documentTags';
+import { useLocale } from '@/stores/locale';
 import { showToast } from '@/stores/toast';
 
 import { ItemsPreview } from './ItemsPreview';
@@ -27,11 +33,23 @@ function explainReadOnlyTask() {
 
 /** The read-only content of a document that is not a stored entry. */
 export function DocumentPreview({ document, hasTitle }: PreviewProps & { hasTitle: boolean }) {
+  const { formatTimeRange } = useLocale();
   const { title, body, contentKind } = document.entry;
+  const range = getTimeRange(document.entry);
   const tagLabels = listDocumentLabels(document);
   return (
     <>
       {hasTitle && title !== '' && <Text variant="heading">{title}</Text>}
+      {range && (
+        <Panel>
+          <Row gap="medium">
+            <Icon icon={Clock} />
+            <Text variant="heading" isFlexible>
+              {formatTimeRange(range)}
+            </Text>
+          </Row>
+        </Panel>
+      )}
       {contentKind === 'checklist' && <ItemsPreview document={document} />}
       {contentKind === 'meal' && <MealPreview document={document} />}
       {contentKind === 'row' && <RowPreview document={document} />}

@@ -12,7 +12,6 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Spacer } from '@/components/common/Spacer';
 import { BackButton } from '@/components/ui/BackButton';
-import { formatEntryTime } from '@/core/entries/entry';
 import type { OpenTemplate } from '@/core/templates/templates';
 import { joinLabels } from '@/core/text/joinLabels';
 import { useLocale } from '@/stores/locale';
@@ -40,19 +39,15 @@ export function TemplateScreen({ route }: ScreenProps<TemplateParams>) {
 
 function TemplatePreview({ template }: { template: OpenTemplate }) {
   const navigation = useNavigation();
-  const locale = useLocale();
+  const { today } = useLocale();
   const { editTemplate, startFromTemplate } = useTemplateNavigation();
   const { id, name, document } = template;
   const problem = describeProblem(template);
-  const time = document.entry.startAt !== null && formatEntryTime(document.entry, locale);
 
   return (
     <ScrollScreen
       header={
-        <ScreenHeader
-          title={name}
-          subtitle={joinLabels('Template', summarizeTemplate(template), time)}
-        />
+        <ScreenHeader title={name} subtitle={joinLabels('Template', summarizeTemplate(template))} />
       }
       footer={
         <ListRow
@@ -71,7 +66,7 @@ function TemplatePreview({ template }: { template: OpenTemplate }) {
           <Button
             label="Use today"
             variant="primary"
-            onPress={() => startFromTemplate(template, locale.today)}
+            onPress={() => startFromTemplate(template, today)}
           />
         </>
       }
