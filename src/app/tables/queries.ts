@@ -14,7 +14,7 @@ import { showErrorToast } from '@/stores/toast';
 const PAGE_SIZE = 50;
 
 export function useTable(tableId: string) {
-  return useRead(['table', tableId], (reader) => getTable(reader, tableId), { gcTime: 0 });
+  return useRead(['table', tableId], (reader) => getTable(reader, tableId));
 }
 
 export function useTableSummaries() {

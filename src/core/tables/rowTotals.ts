@@ -19,7 +19,7 @@ const LAST_DAY = '9999-12-31';
 const TOTAL_COLUMNS = ['tableId', 'day', 'fieldId', 'category', 'rowCount', 'valueSum'] as const;
 
 // Spelled as in `sensitiveRowsByTable`, so that SQLite can use that partial index.
-const IS_SENSITIVE = sql<SqlBool>`(entry.isBlurred or entry.isHidden)`;
+const IS_SENSITIVE = sql<SqlBool>`entry.isBlurred | entry.isHidden = 1`;
 
 function aggregateRows(rows: EntryQuery) {
   return rows
@@ -119,11 +119,10 @@ async function listChangedCellDays(writer: Writer): Promise<TableDay[]> {
 
 async function recomputeDays(writer: Writer, tableId: string, days: Day[]): Promise<void> {
   const { db } = writer;
-  await db
-    .deleteFrom('rowTotals')
-    .where('tableId', '=', tableId)
-    .where('day', 'in', toValueList(days))
-    .execute();
+  // Without statistics, SQLite would scan all totals of the table through the primary key.
+  await sql`
+    delete from rowTotals indexed by rowTotalsByDay
+    where tableId = ${tableId} and day in ${toValueList(days)}`.execute(db);
 
   const rows = selectRows(
     { ...writer, viewer: DEFAULT_VIEWER },

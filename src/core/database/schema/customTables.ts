@@ -112,6 +112,6 @@ export const CUSTOM_TABLES_SCHEMA = [
   `create index rowTotalsByDay on rowTotals (tableId, day)`,
   `create index rowsByTable on entries (tableId, day, time, id, isPending, isBlurred, isHidden)
     where tableId is not null`,
-  `create index sensitiveRowsByTable on entries (tableId, isPending, day)
-    where isBlurred or isHidden`,
+  `create index sensitiveRowsByTable on entries (tableId, isPending, day, id, isBlurred, isHidden)
+    where isBlurred | isHidden = 1`,
 ];
