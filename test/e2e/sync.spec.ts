@@ -155,7 +155,11 @@ test('changes in two windows are sent by themselves, also after being offline @d
   await Promise.all([addNote(page, 'First'), addNote(otherWindow, 'Second')]);
   await expect.poll(() => pullTitles(otherDevice)).toEqual(['First', 'Second']);
 
+  // Without a service worker, Settings must load while the page is online.
+  await openSection(page, 'Settings');
+  await getButton(page, 'Cloud sync').waitFor();
   await context.setOffline(true);
+  await openSection(page, 'Feed');
   await addNote(page, 'Third');
   await openSection(page, 'Settings');
   await expect(getButton(page, 'Cloud sync')).toContainText('Offline');
