@@ -1,5 +1,5 @@
 import { addEntry } from '../support/entries';
-import { getButton, getCard, getTextbox, pressButton } from './support/actions';
+import { getButton, getCard, getTextbox, openSection, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function seedEntries(services) {
@@ -32,6 +32,15 @@ test('a rename to an existing tag merges after asking', async ({ page }) => {
   await pressButton(page, 'Merge');
 
   await expect(getButton(getTree(page), '#life, 3 entries')).toBeVisible();
+});
+
+test('the chart is drawn again after visiting another section @desktop', async ({ page }) => {
+  await page.locator('canvas').waitFor();
+  await openSection(page, 'Feed');
+  await expect(page.locator('canvas')).toHaveCount(0);
+  await openSection(page, 'Tags');
+
+  await expect(page.locator('canvas')).toBeVisible();
 });
 
 test('a bubble opens its entries from the keyboard @desktop', async ({ page }) => {

@@ -1,7 +1,6 @@
 import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import Tags from 'lucide-react-native/icons/tags';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,12 +12,10 @@ import { ProgressRing } from '@/components/common/ProgressRing';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { Select, type Option } from '@/components/common/Select';
 import { Column, Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { TagKind } from '@/core/database/schema/tags';
-import { searchTags, TAG_KINDS } from '@/core/tagTree/treeRows';
+import { searchTags } from '@/core/tagTree/treeRows';
 import { formatCount } from '@/core/text/formatCount';
 
 import { UsageChart } from './chart/UsageChart';
@@ -28,25 +25,16 @@ import { useRewriteTag, useTagUsage } from './queries';
 import { TAG_KIND_DETAILS } from './tagKinds';
 import { TagSearchField } from './TagSearchField';
 import { TagTree } from './TagTree';
+import { KindSelect, ViewTabs, type TagView } from './ViewControls';
 
-type TagView = 'tree' | 'chart';
-
-const VIEW_OPTIONS: Option<TagView>[] = [
-  { value: 'tree', label: 'Tree' },
-  { value: 'chart', label: 'Chart' },
-];
-
-const KIND_OPTIONS: Option<TagKind | null>[] = [
-  { value: null, label: 'All kinds', icon: Tags },
-  ...TAG_KINDS.map((kind) => ({ value: kind, ...TAG_KIND_DETAILS[kind] })),
-];
+type TagFilter = { query: string; kind: TagKind | null };
 
 export function TagsScreen() {
   const { hasListPane } = useWindowLayout();
   const usage = useTagUsage();
   const { rewriteTag, progress } = useRewriteTag();
-  const [query, setQuery] = useState('');
-  const [kind, setKind] = useState<TagKind | null>(null);
+  const [filter, setFilter] = useState<TagFilter>({ query: '', kind: null });
+  const [chartPageIndex, setChartPageIndex] = useState(0);
   const [view, setView] = useState<TagView>('tree');
   const [selectedTagId, setSelectedTagId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
@@ -55,19 +43,38 @@ export function TagsScreen() {
   const hasNoTags = usage.data?.length === 0;
   const hasChartPane = hasListPane && !hasNoTags;
   const selectedTag = tags.find((tag) => tag.id === selectedTagId);
-  const deferredQuery = useDeferredValue(query);
-  const matches = searchTags(tags, deferredQuery).filter((tag) => !kind || tag.kind === kind);
-  // A new filter starts at the first row or page.
-  const filterKey = `${kind}/${deferredQuery}`;
-  const chart = <UsageChart key={filterKey} tags={matches} />;
+  const { query, kind } = useDeferredValue(filter);
+  const matches = searchTags(tags, query).filter((tag) => !kind || tag.kind === kind);
+
+  function changeFilter(values: Partial<TagFilter>) {
+    setFilter({ ...filter, ...values });
+    setChartPageIndex(0);
+  }
+
+  const chart = (
+    <UsageChart tags={matches} pageIndex={chartPageIndex} onChangePage={setChartPageIndex} />
+  );
 
   function renderContent() {
     if (matches.length === 0) {
-      return <NoTags isFiltered={tags.length > 0} onCreate={() => setIsCreating(true)} />;
+      return <NoTags isFiltered={!hasNoTags} onCreate={() => setIsCreating(true)} />;
     }
     if (view === 'chart' && !hasChartPane) return chart;
-    return <TagTree key={filterKey} tags={matches} onOpenMenu={setSelectedTagId} />;
+    // A new filter starts at the top, with every branch expanded.
+    return <TagTree key={`${kind}/${query}`} tags={matches} onOpenMenu={setSelectedTagId} />;
   }
+
+  const footer = (
+    <Column>
+      {progress !== null && (
+        <Notice message="Updating your entries" action={<ProgressRing progress={progress} />} />
+      )}
+      <Row>
+        <KindSelect value={filter.kind} onChange={(value) => changeFilter({ kind: value })} />
+        {!hasChartPane && <ViewTabs value={view} onChange={setView} />}
+      </Row>
+    </Column>
+  );
 
   return (
     <Row gap="large" isFlexible style={styles.panes}>
@@ -79,34 +86,14 @@ export function TagsScreen() {
               subtitle={usage.data ? formatCount(tags.length, 'tag') : ' '}
             />
           }
-          footer={
-            !hasNoTags && (
-              <Column>
-                {progress !== null && (
-                  <Notice
-                    message="Updating your entries"
-                    action={<ProgressRing progress={progress} />}
-                  />
-                )}
-                <Row>
-                  <Select label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
-                  {!hasChartPane && (
-                    <SegmentedControl
-                      role="tab"
-                      label="View"
-                      options={VIEW_OPTIONS}
-                      value={view}
-                      onChange={setView}
-                    />
-                  )}
-                </Row>
-              </Column>
-            )
-          }
+          footer={!hasNoTags && footer}
           actions={
             <>
               <SectionBackButton />
-              <TagSearchField value={query} onChangeText={setQuery} />
+              <TagSearchField
+                value={filter.query}
+                onChangeText={(text) => changeFilter({ query: text })}
+              />
               <IconButton
                 icon={Plus}
                 label="New tag"
@@ -119,7 +106,7 @@ export function TagsScreen() {
           <QueryView query={usage}>{renderContent}</QueryView>
         </Screen>
       </Column>
-      {hasChartPane && chart}
+      {hasChartPane && usage.data && chart}
       {isCreating && (
         <NewTagDialog
           tags={tags}

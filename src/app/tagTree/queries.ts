@@ -18,7 +18,7 @@ export function useTagUsage() {
   // Counting again after each batch of a rewrite would slow it down.
   const isRewriting = useIsMutating({ mutationKey: [REWRITE_KEY] }) > 0;
   return useRead(['tagUsage'], async (reader) => sortTagsByLabel(await listTagUsage(reader)), {
-    enabled: !isRewriting,
+    enabled: ({ state }) => !isRewriting || state.data === undefined,
   });
 }
 

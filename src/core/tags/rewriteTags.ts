@@ -1,4 +1,4 @@
-import { chunkArray, getIds } from '@/core/collections/arrays';
+import { getIds } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { parseDocument } from '@/core/entries/parseDocument';
@@ -8,14 +8,9 @@ import { mapDocumentTags, type LabelMapper } from './documentTags';
 import { rewriteEntryTags } from './rewriteEntryTags';
 import { saveTag } from './savedTags';
 import { getTagId, getTagKind, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
-
-/** Receives the completed fraction of the work, from 0 to 1. */
-export type ProgressListener = (progress: number) => void;
+import { writeInBatches, type ProgressListener } from './writeInBatches';
 
 export type TagRename = { label: string; newLabel: string };
-
-// A batch takes about 100 ms, which is the longest that saving an entry then waits.
-const ENTRIES_PER_TRANSACTION = 40;
 
 /** Why `label` cannot become the normalised `newLabel`, or `null` if it can. */
 export function findRenameError({ label, newLabel }: TagRename): string | null {
@@ -77,11 +72,12 @@ async function rewriteTagTree(
   // Templates go first, so that a routine creates no further entry with the old tag.
   await database.write((writer) => rewriteTemplates(writer, mapLabel));
   const entryIds = await database.read((reader) => listAffectedEntryIds(reader, rootLabel));
-  const batches = chunkArray(entryIds, ENTRIES_PER_TRANSACTION);
-  for (const [index, batch] of batches.entries()) {
-    await database.write((writer) => rewriteEntryTags(writer, batch, mapLabel));
-    onProgress?.((index + 1) / batches.length);
-  }
+  await writeInBatches(
+    database,
+    entryIds,
+    (writer, batch) => rewriteEntryTags(writer, batch, mapLabel),
+    onProgress,
+  );
   await database.write((writer) => rewriteSavedTags(writer, mapLabel));
 }
 

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Bubbles from 'lucide-react-native/icons/bubbles';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 
 import { createLazyScreen } from '@/app/routing/lazyScreen';
@@ -9,6 +9,7 @@ import { IconButton } from '@/components/common/Button';
 import { Caption } from '@/components/common/Caption';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Panel } from '@/components/common/Panel';
+import { ScreenFocusContext } from '@/components/common/screenFocus';
 import { Column, Row } from '@/components/common/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { layOutBubbles, paginateBubbleTags } from '@/core/tagTree/bubbleLayout';
@@ -23,11 +24,18 @@ const BubbleChart = createLazyScreen(
   'BubbleChart',
 );
 
+type UsageChartProps = {
+  tags: readonly TagUsage[];
+  pageIndex: number;
+  onChangePage: (pageIndex: number) => void;
+};
+
 /** The bubble chart of `tags`. It turns pages instead of shrinking, so every label stays legible. */
-export function UsageChart({ tags }: { tags: readonly TagUsage[] }) {
+export function UsageChart({ tags, pageIndex: requestedPageIndex, onChangePage }: UsageChartProps) {
   const { fontScale } = useWindowDimensions();
+  // In a browser, a mounted Skia canvas requests every animation frame, even when it is covered.
+  const isScreenFocused = use(ScreenFocusContext);
   const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const [requestedPageIndex, setPageIndex] = useState(0);
 
   if (tags.every((tag) => tag.entryCount === 0)) {
     return (
@@ -49,9 +57,11 @@ export function UsageChart({ tags }: { tags: readonly TagUsage[] }) {
         // A covered screen measures 0, on which Skia cannot create a surface.
         onLayout={({ nativeEvent: { layout } }) => setSize(layout.height > 0 ? layout : null)}
       >
-        {frame && pageTags && <BubbleChart bubbles={layOutBubbles(pageTags, frame)} />}
+        {isScreenFocused && frame && pageTags && (
+          <BubbleChart bubbles={layOutBubbles(pageTags, frame)} />
+        )}
       </Column>
-      <ChartPager pageIndex={pageIndex} pageCount={pages.length} onChange={setPageIndex} />
+      <ChartPager pageIndex={pageIndex} pageCount={pages.length} onChange={onChangePage} />
     </Panel>
   );
 }
