@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { AttachmentButtons } from '@/app/attachments/AttachmentButtons';
 import { DraftAttachments } from '@/app/attachments/DraftAttachments';
+import { SharedLinkNotice } from '@/app/capture/SharedLinkNotice';
 import type { AutosavedDraft } from '@/app/entries/useEntryDraft';
 import { UnsupportedGuideNote } from '@/app/guided/GuideButton';
 import { OverlapNotice } from '@/app/planner/OverlapNotice';
@@ -35,6 +36,7 @@ export function EditorFooter({ draft, editor, saveError }: EditorFooterProps) {
           onMove={({ startAt }) => updateEntry({ startAt })}
         />
       )}
+      {draft.isNewEntry && <SharedLinkNotice entry={document.entry} />}
       <DraftAttachments draft={draft} />
       <FormatBar editor={editor}>
         <AttachmentButtons draft={draft} />

@@ -5,6 +5,7 @@ import { ChecklistDraftFields } from '@/app/checklists/ChecklistDraftFields';
 import { useEntryDraft } from '@/app/entries/useEntryDraft';
 import { GuideButton } from '@/app/guided/GuideButton';
 import { MealDraftFields } from '@/app/meals/entrySlots';
+import { RowForm } from '@/app/tables/entry/RowForm';
 import { TagField } from '@/app/tags/TagField';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
@@ -63,6 +64,7 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
       <ScrollArea keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {entry.contentKind === 'checklist' && <ChecklistDraftFields draft={draft} />}
         {entry.contentKind === 'meal' && <MealDraftFields draft={draft} />}
+        {entry.contentKind === 'row' && <RowForm draft={draft} canChangeTable={draft.isNewEntry} />}
         <BodyField
           draft={draft}
           editors={editors}
@@ -71,7 +73,9 @@ export function EntryEditor({ source }: { source: OpenEdit }) {
         />
         <Column>
           <TagField draft={deferredDraft} />
-          {entry.contentKind !== 'meal' && <EntryTimeFields entry={entry} onChange={updateEntry} />}
+          {entry.contentKind !== 'meal' && entry.contentKind !== 'row' && (
+            <EntryTimeFields entry={entry} onChange={updateEntry} />
+          )}
         </Column>
       </ScrollArea>
     </Screen>

@@ -7,6 +7,7 @@ import {
 } from '@/core/entries/entry';
 import { createDocument, type EntryDocument } from '@/core/entries/entryDocument';
 import { createMealDocument } from '@/core/meals/mealDocument';
+import { createRowDocument } from '@/core/tables/rowDocument';
 import { isValidDay, toDay } from '@/core/time/days';
 
 /** The initial document of a new entry, or `null` if `params` name no kind. */
@@ -20,6 +21,8 @@ export function createNewDocument(
   if (kind === 'meal') return createMealDocument(entryId, now, params);
 
   const day = params.day && isValidDay(params.day) ? params.day : toDay(now);
+  if (kind === 'row')
+    return createRowDocument(entryId, now, { tableId: params.tableId ?? null, day });
   if (kind !== 'block')
     return createDocument(createEntryRow(entryId, now, { contentKind: kind, day }));
 

@@ -9,11 +9,16 @@ import type { PrepareDocument } from '@/core/drafts/draftSession';
 import type { EntryDocument } from '@/core/entries/entryDocument';
 import { prepareGuidedDocument } from '@/core/guided/prepareGuided';
 import { prepareMealDocument } from '@/core/meals/prepareMeal';
+import { prepareRowDocument } from '@/core/tables/rowDocument';
 import { showToast } from '@/stores/toast';
 import { useViewerStore } from '@/stores/viewer';
 
 /** Each passes through the documents that are not of its kind. */
-const PREPARE_STEPS: PrepareDocument[] = [prepareMealDocument, prepareGuidedDocument];
+const PREPARE_STEPS: PrepareDocument[] = [
+  prepareMealDocument,
+  prepareRowDocument,
+  prepareGuidedDocument,
+];
 
 async function prepareDocument(writer: Writer, draftDocument: EntryDocument) {
   let document = draftDocument;
