@@ -1,8 +1,7 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { formatISO9075 } from 'date-fns/formatISO9075';
 
 import type { TimeRange } from './clock';
 
@@ -18,21 +17,24 @@ export type Weekday = number;
 export const DAYS_PER_WEEK = 7;
 
 export function isValidDay(text: string): boolean {
-  return /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(toInstant(text));
+  // `Date` turns 30 February into a day in March, which then formats differently.
+  return /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && toDay(toDate(text)) === text;
 }
 
 /** The day that contains `instant` in the device's time zone. */
 export function toDay(instant: number | Date): Day {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  return formatISO9075(instant, { representation: 'date' });
 }
 
 export function toLocalTime(instant: number | Date): LocalTime {
-  return lightFormat(instant, 'HH:mm');
+  return formatISO9075(instant, { representation: 'time' }).slice(0, 'HH:mm'.length);
 }
 
 /** The instant at which the device's clock shows `time` on `day`. */
 export function toInstant(day: Day, time: LocalTime = '00:00'): number {
-  return parseISO(`${day}T${time}`).getTime();
+  const [year = NaN, month = NaN, dayOfMonth] = day.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(year, month - 1, dayOfMonth, hours, minutes).getTime();
 }
 
 /** Local noon of `day`, which exists even where daylight saving skips midnight. */
