@@ -15,8 +15,9 @@ export function useBodyEditors({ hasAnswerInput }: { hasAnswerInput: boolean }) 
 
   useEffect(() => {
     const subscriptions = [bodyEditor, answerEditor].map((editor) =>
-      editor.subscribe(({ snapshot }) => {
-        if (snapshot) setFocusedEditor(editor);
+      editor.subscribe((state, previousState) => {
+        const hasGainedFocus = state.snapshot !== null && previousState.snapshot === null;
+        if (hasGainedFocus) setFocusedEditor(editor);
       }),
     );
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
