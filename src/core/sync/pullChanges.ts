@@ -45,7 +45,10 @@ export async function pullChanges(
   }
 
   const isDamaged = doneCount < totalCount;
-  if (!isDamaged) await writeInRun(run, runRepairs);
+  await writeInRun(run, async (writer) => {
+    await writer.db.updateTable('syncState').set({ partialPullAt: null }).execute();
+    if (!isDamaged) await runRepairs(writer);
+  });
   return { isDamaged };
 }
 
@@ -56,4 +59,5 @@ async function applyBatch(writer: Writer, batch: LogBatch): Promise<void> {
   await queueRepairs(writer, changes);
   await saveSyncedFiles(writer, batch.fileIds, { isLocal: 0 });
   await saveCursor(writer, batch.logId, batch.batchNumber);
+  await writer.db.updateTable('syncState').set({ partialPullAt: writer.now }).execute();
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { SyncStateRow } from '@/core/database/schema/sync';
 import type { Reader, Writer } from '@/core/database/transaction';
+import { HOUR_MS } from '@/core/time/clock';
 
 /** The number of batches of each log, by log id. */
 export type BatchCounts = Record<string, number>;
@@ -15,6 +16,8 @@ const SYNC_TABLE_NAMES = [
   'syncRepairs',
 ] as const;
 
+const PARTIAL_PULL_TIMEOUT_MS = 24 * HOUR_MS;
+
 /** Returns `null` while sync is off. */
 export async function getSyncState({ db }: Reader): Promise<SyncStateRow | null> {
   return (await db.selectFrom('syncState').selectAll().executeTakeFirst()) ?? null;
@@ -23,6 +26,12 @@ export async function getSyncState({ db }: Reader): Promise<SyncStateRow | null>
 /** When the sync folder last held this whole journal. `null` if it never has, or sync is off. */
 export async function getLastSyncedAt(reader: Reader): Promise<number | null> {
   return (await getSyncState(reader))?.lastSyncedAt ?? null;
+}
+
+/** While this is true, the journal may hold a routine that a later batch pauses or deletes. */
+export async function isPullIncomplete(reader: Reader): Promise<boolean> {
+  const partialPullAt = (await getSyncState(reader))?.partialPullAt ?? null;
+  return partialPullAt !== null && reader.now - partialPullAt < PARTIAL_PULL_TIMEOUT_MS;
 }
 
 /** Forgets what the folder holds, and queues the whole journal for a new log. Returns its id. */

@@ -6,6 +6,8 @@ export type SyncStateRow = {
   logId: string;
   /** When the folder last held everything on this device, files included. */
   lastSyncedAt: number | null;
+  /** When a batch was last applied by a pull that has not finished. */
+  partialPullAt: number | null;
   /** The JSON of a checkpoint that is published as soon as `syncQueue` is empty. */
   pendingCheckpoint: string | null;
 };
@@ -33,7 +35,12 @@ const QUEUE_CHANGED_ROW = `when exists (select 1 from syncState) begin
   end`;
 
 export const SYNC_SCHEMA = [
-  `create table syncState (logId text not null, lastSyncedAt integer, pendingCheckpoint text) strict`,
+  `create table syncState (
+    logId text not null,
+    lastSyncedAt integer,
+    partialPullAt integer,
+    pendingCheckpoint text
+  ) strict`,
   `create table syncQueue (
     rowId text not null,
     tableName text not null,
