@@ -6,6 +6,7 @@ import type { TextInput } from 'react-native';
 
 import { IconButton } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
+import { useShortcut } from '@/components/common/useShortcut';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { useViewerStore } from '@/stores/viewer';
 
@@ -18,6 +19,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
   useEffect(() => {
     if (isSectionOpen) inputRef.current?.focus();
   }, [isSectionOpen]);
+  useShortcut('search', () => inputRef.current?.focus());
 
   function clearQuery() {
     onChange('');

@@ -1,6 +1,18 @@
 import type { Embedder } from '@/core/embeddings/embedder';
+import { createWordTableEmbedder } from '@/core/embeddings/wordTableEmbedder';
 
-/** No word table is bundled yet, so search is by keyword. */
+import { readAsset } from './readAsset';
+import wordTableAsset from '../../../assets/embeddings/wordTable.bin';
+
+let cachedEmbedder: Promise<Embedder | null> | undefined;
+
+/** Reads the bundled word table once. After a failure, the next call tries again. */
 export function loadEmbedder(): Promise<Embedder | null> {
-  return Promise.resolve(null);
+  cachedEmbedder ??= readAsset(wordTableAsset)
+    .then(createWordTableEmbedder)
+    .catch(() => {
+      cachedEmbedder = undefined;
+      return null;
+    });
+  return cachedEmbedder;
 }

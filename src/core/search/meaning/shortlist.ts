@@ -1,6 +1,7 @@
 import type { Database } from '@/core/database/database';
 import type { SignatureBlockRow } from '@/core/database/schema/search';
 import type { Embedder } from '@/core/embeddings/embedder';
+import { embedQuery } from '@/core/embeddings/embedQuery';
 import { createRecordScanner, type PassageCandidate } from '@/core/embeddings/signatures';
 
 import { parseSearchTerms } from '../searchTerms';
@@ -28,7 +29,7 @@ export async function createShortlist(
   signal?: AbortSignal,
 ): Promise<Shortlist | null> {
   const embedder = await loadEmbedder();
-  const queryVector = embedder?.embed(query);
+  const queryVector = embedder && embedQuery(embedder, query);
   const hasPhrase = parseSearchTerms(query).some((term) => term.isQuoted);
   if (!embedder || !queryVector || hasPhrase) return null;
 
