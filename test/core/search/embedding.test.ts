@@ -122,8 +122,18 @@ test('a quoted phrase has no related entries', async () => {
   expect(await searchByMeaning(services, `"${QUERY}"`)).toEqual([]);
 });
 
-test('a filter finds a related entry that hundreds of closer ones outrank', async () => {
+test('hundreds of copies of one entry do not push out a less related entry', async () => {
   await addEntries(services, Array(300).fill({ title: 'Otter' }));
+  await addEntry(services, { title: 'Badger digging' });
+  await embedAllEntries(services);
+
+  const results = await searchByMeaning(services, QUERY);
+
+  expect(getTitles(results).slice(0, 2)).toEqual(['Otter', 'Badger digging']);
+});
+
+test('a filter applies to related entries', async () => {
+  await addEntry(services, { title: 'Otter' });
   await addEntry(services, { title: 'Otter swimming', contentKind: 'journal' });
   await embedAllEntries(services);
 

@@ -5,17 +5,24 @@ import type { Reader } from '@/core/database/transaction';
 import type { PassageCandidate } from '@/core/embeddings/signatures';
 import { computeDotProduct } from '@/core/embeddings/vectors';
 
-import { getEntryTexts, type EntryText } from '../entryTexts';
+import { getEntryTexts, type EntrySummary, type EntryText } from '../entryTexts';
 import { buildDocumentCondition, type SearchRequest } from '../searchFilter';
 import { createMeaningResult, type SearchResult } from '../searchResult';
 import { buildMatchExpression, parseSearchTerms } from '../searchTerms';
-import { listEntryPassages } from './entryPassages';
+import { listEntryPassages, type Passage } from './entryPassages';
 import type { Shortlist } from './shortlist';
 
-type Scored = { similarity: number };
+type PassageMatch = {
+  entry: EntrySummary;
+  passage: Passage;
+  vector: Float32Array;
+  similarity: number;
+};
 
 /** The cosine below which a passage is not shown. docs/search-model.md has its effect on recall. */
 const MIN_SIMILARITY = 0.2;
+/** Passages this close to each other are repeats, such as a routine's entries or a table's rows. */
+const REPEAT_SIMILARITY = 0.85;
 const MAX_RELATED_COUNT = 10;
 const RERANKED_ENTRY_COUNT = 150;
 const RERANKED_PASSAGES_PER_ENTRY = 4;
@@ -31,15 +38,30 @@ export async function listRelatedResults(
   const entryIds = embeddings.map((embedding) => embedding.entryId);
   const texts = await getEntryTexts(reader, entryIds);
 
-  return embeddings
+  const matches = embeddings
     .flatMap(({ id, entryId }) => {
       const text = texts.get(entryId);
       return (text && findClosestPassage(text, candidatesById.get(id) ?? [], shortlist)) ?? [];
     })
     .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
-    .sort(compareBySimilarity)
-    .slice(0, MAX_RELATED_COUNT)
-    .map(({ entry, passage }) => createMeaningResult(entry, passage));
+    .sort(compareBySimilarity);
+  return pickVariedMatches(matches).map(({ entry, passage }) =>
+    createMeaningResult(entry, passage),
+  );
+}
+
+/** Takes the first of `matches`, but a repeat of an earlier one only if nothing else is left. */
+function pickVariedMatches(matches: readonly PassageMatch[]): PassageMatch[] {
+  const distinctMatches: PassageMatch[] = [];
+  const repeats: PassageMatch[] = [];
+  for (const match of matches) {
+    if (distinctMatches.length === MAX_RELATED_COUNT) break;
+    const isRepeat = distinctMatches.some(
+      ({ vector }) => computeDotProduct(vector, match.vector) >= REPEAT_SIMILARITY,
+    );
+    (isRepeat ? repeats : distinctMatches).push(match);
+  }
+  return [...distinctMatches, ...repeats].slice(0, MAX_RELATED_COUNT);
 }
 
 /** The first of `embeddingIds` whose entries may be shown. The cross joins keep their order. */
@@ -64,20 +86,21 @@ function findClosestPassage(
   text: EntryText,
   candidates: readonly PassageCandidate[],
   { embedder, queryVector }: Shortlist,
-) {
+): PassageMatch | undefined {
   const passages = listEntryPassages(text);
   return candidates
     .slice(0, RERANKED_PASSAGES_PER_ENTRY)
     .flatMap(({ passageIndex }) => passages[passageIndex] ?? [])
-    .map((passage) => {
+    .flatMap((passage) => {
       const vector = embedder.embed(passage.embeddedText);
-      const similarity = vector ? computeDotProduct(vector, queryVector) : 0;
-      return { entry: text.entry, passage, similarity };
+      if (!vector) return [];
+      const similarity = computeDotProduct(vector, queryVector);
+      return { entry: text.entry, passage, vector, similarity };
     })
     .sort(compareBySimilarity)
     .at(0);
 }
 
-function compareBySimilarity(left: Scored, right: Scored): number {
+function compareBySimilarity(left: PassageMatch, right: PassageMatch): number {
   return right.similarity - left.similarity;
 }

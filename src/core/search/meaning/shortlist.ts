@@ -34,7 +34,16 @@ export async function createShortlist(
   if (!embedder || !queryVector || hasPhrase) return null;
 
   const candidates = await scanBlocks(database, { embedder, queryVector }, signal);
-  return { embedder, queryVector, candidates };
+  return { embedder, queryVector, candidates: moveRepeatsLast(candidates) };
+}
+
+/** Equal estimates come from equal texts, and a daily routine's would otherwise fill the list. */
+function moveRepeatsLast(candidates: readonly PassageCandidate[]): PassageCandidate[] {
+  const firstOccurrences = candidates.filter(
+    (candidate, index) =>
+      candidate.estimatedSimilarity !== candidates[index - 1]?.estimatedSimilarity,
+  );
+  return [...new Set([...firstOccurrences, ...candidates])];
 }
 
 async function scanBlocks(
