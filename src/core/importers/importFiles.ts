@@ -14,7 +14,7 @@ import { AMBIGUOUS_DATE_REASON } from './noteDates';
 import { DAY_ONE_JOURNAL_SCHEMA, readDayOneEntries } from './readDayOne';
 import { isKeepNote, readKeepNote } from './readKeepNote';
 import { readMarkdownNote } from './readMarkdownNote';
-import { saveEntries } from './saveEntries';
+import { createSaveQueue, type SaveQueue } from './saveQueue';
 import { openSourceTrees, type SourceFile } from './sourceFiles';
 
 /** The user's answers to the questions that an earlier import of the same files raised. */
@@ -22,10 +22,8 @@ export type ImportAnswers = { dateOrder?: DateOrder; restoresDeleted?: boolean }
 
 export type ImportResult = ImportCounts & { needsDateOrder: boolean; problems: ProblemGroup[] };
 
-const ENTRIES_PER_TRANSACTION = 500;
-const CHARACTERS_PER_TRANSACTION = 1_000_000;
-// Limits the copying that a cancelled import has to repeat.
-const FILES_PER_TRANSACTION = 50;
+/** The share of an entry's progress that reading it makes up. Saving it is the rest. */
+const READING_SHARE = 0.25;
 
 /** What Google Takeout adds beside the notes. */
 const TAKEOUT_EXTRA_PATTERN = /^Takeout\/.*\.(html|txt)$/;
@@ -49,8 +47,13 @@ export async function importFiles(
     advanceProgress: startPhase(options, 'entries', byteCount),
     fileIdsBySource: new Map(),
   };
-  for (const tree of trees) {
-    await importTree({ tree, problemLog, dateOrder, now: services.clock.now() }, run);
+  const queue = createSaveQueue(run);
+  try {
+    for (const tree of trees) {
+      await importTree({ tree, problemLog, dateOrder, now: services.clock.now() }, queue, run);
+    }
+  } finally {
+    await queue.flushEntries();
   }
 
   const problems = problemLog.listGroups();
@@ -58,22 +61,25 @@ export async function importFiles(
   return { ...run.counts, needsDateOrder, problems };
 }
 
-async function importTree(context: ReaderContext, run: ImportRun): Promise<void> {
+async function importTree(context: ReaderContext, queue: SaveQueue, run: ImportRun): Promise<void> {
   const { tree, problemLog } = context;
-  const queue = createSaveQueue(run);
   const unusedFiles = new Set(tree.files);
   for (const file of tree.files.filter(canHoldEntries)) {
-    const entries = await problemLog.runOrSkip(file.path, () => readEntries(context, file));
-    run.advanceProgress(file.byteCount);
-    if (entries === 'unrecognized') continue;
-
+    const content = await problemLog.runOrSkip(file.path, () => readEntries(context, file));
+    if (content === 'unrecognized') continue;
     unusedFiles.delete(file);
-    for (const entry of entries ?? []) {
+    if (!content) {
+      run.advanceProgress(file.byteCount);
+      continue;
+    }
+
+    const bytesPerEntry = file.byteCount / content.entryCount;
+    for (const entry of content.entries) {
       for (const { source } of entry.files) unusedFiles.delete(source);
-      await queue.addEntry(entry);
+      run.advanceProgress(bytesPerEntry * READING_SHARE);
+      await queue.addEntry({ ...entry, progressAmount: bytesPerEntry * (1 - READING_SHARE) });
     }
   }
-  await queue.flushEntries();
 
   for (const { path } of unusedFiles) {
     if (!TAKEOUT_EXTRA_PATTERN.test(path)) problemLog.addProblem(path, UNUSED_FILE_REASON);
@@ -85,33 +91,13 @@ function canHoldEntries({ path }: SourceFile): boolean {
 }
 
 async function readEntries(context: ReaderContext, file: SourceFile) {
-  if (isNotePath(file.path)) return [await readMarkdownNote(context, file)];
+  const { path } = file;
+  if (isNotePath(path)) return { entries: [await readMarkdownNote(context, file)], entryCount: 1 };
   const json = await readJsonContent(file);
-  if (v.is(DAY_ONE_JOURNAL_SCHEMA, json))
-    return readDayOneEntries(context, file.path, json.entries);
-  return isKeepNote(json) ? [readKeepNote(context, file.path, json)] : 'unrecognized';
-}
-
-function createSaveQueue(run: ImportRun) {
-  const createBatch = () => ({ entries: [] as ImportedEntry[], characterCount: 0, fileCount: 0 });
-  let batch = createBatch();
-
-  async function flushEntries(): Promise<void> {
-    run.advanceProgress(0);
-    await saveEntries(batch.entries, run);
-    batch = createBatch();
-  }
-
-  async function addEntry(imported: ImportedEntry): Promise<void> {
-    batch.entries.push(imported);
-    batch.characterCount += imported.entry.body.length;
-    batch.fileCount += imported.files.length;
-    const isFull =
-      batch.entries.length >= ENTRIES_PER_TRANSACTION ||
-      batch.characterCount >= CHARACTERS_PER_TRANSACTION ||
-      batch.fileCount >= FILES_PER_TRANSACTION;
-    if (isFull) await flushEntries();
-  }
-
-  return { addEntry, flushEntries };
+  if (isKeepNote(json)) return { entries: [readKeepNote(context, path, json)], entryCount: 1 };
+  if (!v.is(DAY_ONE_JOURNAL_SCHEMA, json)) return 'unrecognized';
+  return {
+    entries: readDayOneEntries(context, path, json.entries),
+    entryCount: json.entries.length,
+  };
 }

@@ -1,4 +1,4 @@
-import { parse as parseUuid, v5 as deriveUuid } from 'uuid';
+import { parse as parseUuid, v5 as deriveUuid, v7 as createTimeUuid } from 'uuid';
 
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import type { EntryRow } from '@/core/database/schema/entries';
@@ -41,7 +41,7 @@ export type ReaderContext = {
 export const MISSING_FILE_REASON = 'An entry links to this file, but it was not included.';
 
 const IMPORT_NAMESPACE = parseUuid('4e9b7d20-63c1-4f5a-b8d4-0a7c2e61f3b9');
-// The first two groups of a UUID.
+// The timestamp of a UUID.
 const SHARED_PREFIX_LENGTH = 13;
 
 const DOCUMENT_MIME_TYPES: [pattern: RegExp, mimeType: string][] = [
@@ -50,14 +50,21 @@ const DOCUMENT_MIME_TYPES: [pattern: RegExp, mimeType: string][] = [
   [/\.mp3$/i, 'audio/mpeg'],
 ];
 
-/** `sourceKey` identifies the entry in the app that it came from. */
-export function deriveEntryId(sourceKey: string): string {
-  return deriveUuid(new TextEncoder().encode(sourceKey), IMPORT_NAMESPACE);
+function hashText(text: string): string {
+  return deriveUuid(new TextEncoder().encode(text), IMPORT_NAMESPACE);
+}
+
+/**
+ * `sourceKey` identifies the entry in the app that it came from. Like all ids, the result sorts by
+ * time. Neither argument may depend on the device, its time zone or the time of the import.
+ */
+export function deriveEntryId(sourceKey: string, sortTime: number): string {
+  return createTimeUuid({ msecs: Math.max(sortTime, 0), random: parseUuid(hashText(sourceKey)) });
 }
 
 /** The id begins like `entryId`, so the rows of one entry are written to the same index pages. */
 export function derivePartId(entryId: string, partKey: string): string {
-  const uniqueSuffix = deriveEntryId(`${entryId}/${partKey}`).slice(SHARED_PREFIX_LENGTH);
+  const uniqueSuffix = hashText(`${entryId}/${partKey}`).slice(SHARED_PREFIX_LENGTH);
   return entryId.slice(0, SHARED_PREFIX_LENGTH) + uniqueSuffix;
 }
 

@@ -5,7 +5,8 @@ import { toInstant, type Day, type LocalTime } from '@/core/time/days';
 
 import { getBaseName } from './sourceFiles';
 
-export type NoteDate = { day: Day; time: LocalTime; instant: number };
+/** Unlike `instant`, `sortTime` is the same in every time zone. */
+export type NoteDate = { day: Day; time: LocalTime; instant: number; sortTime: number };
 
 export const AMBIGUOUS_DATE_REASON = 'The date could be day first or month first.';
 
@@ -27,7 +28,8 @@ export function parseNoteDate(text: string, dateOrder: DateOrder | undefined): N
   const time = parsed.time ?? '00:00';
   const timestamp = TIMESTAMP_PATTERN.test(text) ? Date.parse(text.replace(' ', 'T')) : NaN;
   const instant = Number.isNaN(timestamp) ? toInstant(parsed.day, time) : timestamp;
-  return { day: parsed.day, time, instant };
+  const sortTime = /(Z|UTC)$/i.test(text) ? instant : Date.parse(`${parsed.day}T${time}:00Z`);
+  return { day: parsed.day, time, instant, sortTime };
 }
 
 /** The date in a file's path. `isDailyNote` is set if the name holds nothing else. */

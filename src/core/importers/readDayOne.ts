@@ -55,6 +55,9 @@ export const DAY_ONE_JOURNAL_SCHEMA = v.object({ entries: v.array(v.unknown()) }
 
 type DayOneEntry = v.InferOutput<typeof ENTRY_SCHEMA>;
 
+/** A link can name any entry of the journal, or the media of one. */
+type LinkTargets = { idsByUuid: Map<string, string>; hashesByIdentifier: Map<string, string> };
+
 const MEDIA_LINK_PATTERN = /!\[([^[\]]*)\]\(dayone-moment:\/+(?:\w+\/)?([\w-]+)\)/g;
 const ENTRY_LINK_PATTERN = /dayone2?:\/\/view\?entryId=(\w+)/g;
 /** A line that is a list item, quote, table row, rule or code, or that has a link. */
@@ -70,16 +73,19 @@ export function* readDayOneEntries(
   const entries = values.flatMap((value, index) => {
     const sourceName = `${path}, entry ${index + 1}`;
     const result = v.safeParse(ENTRY_SCHEMA, value);
-    if (result.success) return [{ ...result.output, sourceName }];
+    if (result.success)
+      return [{ ...result.output, id: deriveDayOneId(result.output), sourceName }];
     const field = v.getDotPath(result.issues[0]) ?? 'creationDate';
     context.problemLog.addProblem(sourceName, `“${field}” is missing or not valid.`);
     return [];
   });
-  // A link can name the media of another entry.
-  const hashesByIdentifier = new Map(
-    entries.flatMap(listMedia).map(({ identifier, md5 }) => [identifier, md5]),
-  );
-  for (const entry of entries) yield convertEntry(context, entry, hashesByIdentifier);
+  const linkTargets: LinkTargets = {
+    idsByUuid: new Map(entries.map(({ uuid, id }) => [uuid, id])),
+    hashesByIdentifier: new Map(
+      entries.flatMap(listMedia).map(({ identifier, md5 }) => [identifier, md5]),
+    ),
+  };
+  for (const entry of entries) yield convertEntry(context, entry, linkTargets);
 }
 
 function listMedia({ photos, videos, audios, pdfAttachments }: DayOneEntry) {
@@ -88,18 +94,21 @@ function listMedia({ photos, videos, audios, pdfAttachments }: DayOneEntry) {
   );
 }
 
-function deriveDayOneId(uuid: string): string {
-  return deriveEntryId(`dayOne/${uuid.toUpperCase()}`);
+function deriveDayOneId({ uuid, text, creationDate }: DayOneEntry): string {
+  return deriveEntryId(`dayOne/${uuid || text}`, creationDate);
 }
 
 function convertEntry(
   { tree, problemLog }: ReaderContext,
-  source: DayOneEntry & { sourceName: string },
-  hashesByIdentifier: ReadonlyMap<string, string>,
+  source: DayOneEntry & { id: string; sourceName: string },
+  { idsByUuid, hashesByIdentifier }: LinkTargets,
 ): ImportedEntry {
   const text = source.text
     .replace(/[\u200b\r]/g, '')
-    .replace(ENTRY_LINK_PATTERN, (_, uuid: string) => getEntryLink(deriveDayOneId(uuid)));
+    .replace(ENTRY_LINK_PATTERN, (link, uuid: string) => {
+      const targetId = idsByUuid.get(uuid);
+      return targetId ? getEntryLink(targetId) : link;
+    });
   const mediaLinks = [...text.matchAll(MEDIA_LINK_PATTERN)].map((match) => {
     const [link, caption = '', identifier = ''] = match;
     const md5 = hashesByIdentifier.get(identifier);
@@ -114,7 +123,7 @@ function convertEntry(
     return file ?? [];
   });
 
-  const id = deriveDayOneId(source.uuid || `${source.creationDate}/${text}`);
+  const { id } = source;
   const { title, body } = splitTitle(removeLinks(text, mediaLinks));
   return {
     sourceName: source.sourceName,

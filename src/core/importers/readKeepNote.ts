@@ -83,6 +83,7 @@ export function readKeepNote(context: ReaderContext, path: string, value: unknow
   const createdAt = statedAt || now;
   const id = deriveEntryId(
     ['keep', statedAt, note.title, note.textContent, ...items.map(({ text }) => text)].join('/'),
+    statedAt,
   );
   const rowContext = { now: createdAt, generateId: createItemIdGenerator(id) };
   return {

@@ -64,7 +64,8 @@ function readForeignNote(
   const title = properties.takeText('title') ?? ((pathDate?.isDailyNote && heading) || name);
 
   const fileSizes = sources.map((source) => source.byteCount);
-  const id = deriveEntryId(JSON.stringify([name, pathDate?.text, frontMatter, text, fileSizes]));
+  const sourceKey = JSON.stringify([name, pathDate?.text, frontMatter, text, fileSizes]);
+  const id = deriveEntryId(sourceKey, date?.sortTime ?? 0);
   const createdAt = date?.instant ?? file.modifiedAt ?? context.now;
   const updatedAt = properties.takeDate(UPDATED_KEYS)?.instant ?? createdAt;
   const checklistItems = readToDoItems({ id, title, createdAt, updatedAt }, properties);

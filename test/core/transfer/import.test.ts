@@ -349,15 +349,15 @@ describe('any import', () => {
 
   test('finishes after a cancel', async () => {
     const file = createZipFile(
-      Object.fromEntries(Array.from({ length: 600 }, (_, index) => [`Note ${index}.md`, 'Text'])),
+      Object.fromEntries(Array.from({ length: 1_100 }, (_, index) => [`Note ${index}.md`, ' '])),
     );
-    await expect(importFiles(services, [file], cancelDuringPhase('entries', 95))).rejects.toThrow(
+    await expect(importFiles(services, [file], cancelDuringPhase('entries', 50))).rejects.toThrow(
       'aborted',
     );
 
     expect(await importFiles(services, [file])).toMatchObject({
       importedCount: 100,
-      duplicateCount: 500,
+      duplicateCount: 1_000,
     });
   });
 
