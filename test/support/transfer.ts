@@ -5,7 +5,7 @@ import { getIds } from '@/core/collections/arrays';
 import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
 import { getDocuments, insertDocuments } from '@/core/entries/entryDocument';
 import { readBytes } from '@/core/files/file';
-import { JOURNAL_TABLE_NAMES } from '@/core/merge/rowSchemas';
+import { JOURNAL_TABLE_NAMES } from '@/core/database/rowSchemas';
 import { parseRowDocument } from '@/core/tables/rowDocument';
 import { saveTable } from '@/core/tables/saveTable';
 import { createField } from '@/core/tables/tables';

@@ -4,7 +4,6 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import { StyleSheet } from 'react-native';
 
-import { OwnerCheckDialog } from '@/app/lock/OwnerCheckDialog';
 import { StrandDrawing } from '@/components/art/StrandDrawing';
 import { Button } from '@/components/common/Button';
 import { Caption } from '@/components/common/Caption';
@@ -25,7 +24,8 @@ import { useDataActions } from './useDataActions';
 
 export function DataScreen() {
   const stateQuery = useBackupState();
-  const { saveJournal, pickBackup, pickImportFiles, transferDialog, ownerCheck } = useDataActions();
+  const { saveJournal, pickBackup, pickImportFiles, transferDialog, ownerCheckDialog } =
+    useDataActions();
   return (
     <ScrollScreen
       header={<ScreenHeader title="Your data" subtitle="Backup, export and import" />}
@@ -42,7 +42,7 @@ export function DataScreen() {
         </>
       }
     >
-      <Column style={styles.status}>
+      <Column gap="medium" style={styles.status}>
         <QueryView query={stateQuery}>{(state) => <BackupStatus state={state} />}</QueryView>
       </Column>
       <Column>
@@ -66,7 +66,7 @@ export function DataScreen() {
         />
       </Column>
       {transferDialog && <TransferDialog {...transferDialog} />}
-      {ownerCheck && <OwnerCheckDialog {...ownerCheck} />}
+      {ownerCheckDialog}
     </ScrollScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/app/data/services';
 import { useLockSettings } from '@/app/lock/queries';
+import { useOwnerCheck } from '@/app/sync/useOwnerCheck';
 import type { PickedFile } from '@/core/files/file';
 import { hasUnlockMethod } from '@/core/lock/lockSettings';
 import { hasHiddenContent } from '@/core/transfer/hiddenContent';
@@ -13,20 +14,13 @@ import { startRestoreFlow } from './restoreFlow';
 import { startSaveFlow, type SaveFlow } from './saveFlows';
 import { useTransferDialog } from './useTransferDialog';
 
-type OwnerCheck = { title: string; onVerified: () => void };
-
-const UNLOCK_SETUP: OwnerCheck = {
-  title: 'Protect hidden entries',
-  onVerified: () => showToast({ message: 'Turn on “Show hidden” to see your hidden entries.' }),
-};
-
-/** The actions of the data screen, and the props of the dialogs that they open. */
+/** The actions of the data screen, and the state of the dialogs that they open. */
 export function useDataActions() {
   const services = useServices();
   const formatter = useLocale();
   const canUnlock = hasUnlockMethod(useLockSettings());
   const { view, startTransfer, closeDialog } = useTransferDialog();
-  const [ownerCheck, setOwnerCheck] = useState<OwnerCheck | null>(null);
+  const { ownerCheckDialog, requireOwner } = useOwnerCheck();
   const [pickedFiles, setPickedFiles] = useState<PickedFile[]>([]);
 
   useEffect(() => () => pickedFiles.forEach((file) => file.dispose()), [pickedFiles]);
@@ -35,7 +29,7 @@ export function useDataActions() {
     const startSaving = (isOwnerVerified: boolean) =>
       startSaveFlow(services, startTransfer, { flow, isOwnerVerified });
     if (await services.database.read(hasHiddenContent)) {
-      setOwnerCheck({ title: flow.ownerCheckTitle, onVerified: () => startSaving(true) });
+      requireOwner(flow.ownerCheckTitle, () => startSaving(true));
     } else {
       startSaving(false);
     }
@@ -58,8 +52,11 @@ export function useDataActions() {
   async function finishTransfer() {
     closeDialog();
     setPickedFiles([]);
+    if (canUnlock || !(await services.database.read(hasHiddenContent))) return;
     // The owner chooses the way to unlock now, so that whoever comes next cannot.
-    if (!canUnlock && (await services.database.read(hasHiddenContent))) setOwnerCheck(UNLOCK_SETUP);
+    requireOwner('Protect hidden entries', () =>
+      showToast({ message: 'Turn on “Show hidden” to see your hidden entries.' }),
+    );
   }
 
   return {
@@ -67,6 +64,6 @@ export function useDataActions() {
     pickBackup: () => void pickBackup().catch(showErrorToast),
     pickImportFiles: () => void pickImportFiles().catch(showErrorToast),
     transferDialog: view && { view, onClose: () => void finishTransfer().catch(showErrorToast) },
-    ownerCheck: ownerCheck && { ...ownerCheck, onClose: () => setOwnerCheck(null) },
+    ownerCheckDialog,
   };
 }

@@ -43,18 +43,19 @@ export function useTransferDialog() {
     const controller = new AbortController();
     controllerRef.current = controller;
     const { signal } = controller;
-    const onProgress = (progress: TransferProgress) =>
+    let hasPassedCheck = false;
+
+    function onProgress(progress: TransferProgress) {
+      hasPassedCheck = progress.phase !== 'checking';
       setView({ title: labels.runningTitle, progress, cancel: () => controller.abort() });
+    }
 
     onProgress({ phase: 'checking', percent: 0 });
     runStep({ signal, onProgress }).then(setView, (error: unknown) =>
       setView({
         title: labels.stoppedTitle,
         errorMessage: signal.aborted ? undefined : describeFailure(error),
-        // Input is refused before anything is written.
-        paragraphs: [
-          error instanceof UserError ? 'Your journal is unchanged.' : labels.stoppedMessage,
-        ],
+        paragraphs: [hasPassedCheck ? labels.stoppedMessage : 'Your journal is unchanged.'],
       }),
     );
   };

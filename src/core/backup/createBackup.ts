@@ -29,7 +29,7 @@ export async function createBackup(
   options: ExportOptions,
 ): Promise<ExportResult | null> {
   const { clock, database, fileDialogs } = services;
-  const time = toLocalTime(clock.now()).replace(':', '');
+  const time = toLocalTime(clock.now()).replace(':', '.');
   const fileName = `Daystrand ${toDay(clock.now())} ${time}${BACKUP_EXTENSION}`;
   let summary = { createdAt: 0, entryCount: 0, missingFileCount: 0 };
   const content = streamZip(async (zip) => {

@@ -94,7 +94,7 @@ async function readEntries(context: ReaderContext, file: SourceFile) {
   const { path } = file;
   if (isNotePath(path)) return { entries: [await readMarkdownNote(context, file)], entryCount: 1 };
   const json = await readJsonContent(file);
-  if (isKeepNote(json)) return { entries: [readKeepNote(context, path, json)], entryCount: 1 };
+  if (isKeepNote(json)) return { entries: [readKeepNote(context, file, json)], entryCount: 1 };
   if (!v.is(DAY_ONE_JOURNAL_SCHEMA, json)) return 'unrecognized';
   return {
     entries: readDayOneEntries(context, path, json.entries),

@@ -61,7 +61,7 @@ type LinkTargets = { idsByUuid: Map<string, string>; hashesByIdentifier: Map<str
 const MEDIA_LINK_PATTERN = /!\[([^[\]]*)\]\(dayone-moment:\/+(?:\w+\/)?([\w-]+)\)/g;
 const ENTRY_LINK_PATTERN = /dayone2?:\/\/view\?entryId=(\w+)/g;
 /** A line that is a list item, quote, table row, rule or code, or that has a link. */
-const NON_TITLE_PATTERN = /^(?:\s|[-*+] |\d+[.)] |[>|]|```|~~~|---)|\]\(|:\/\//;
+const NON_TITLE_PATTERN = /^ {0,3}(?: {4}|\t|[-*+] |\d+[.)] |[>|]|```|~~~|---)|\]\(|:\/\//;
 const MAX_TITLE_LINE_LENGTH = 100;
 
 /** Reads the `entries` of the Day One journal at `path`, and logs those that are not valid. */

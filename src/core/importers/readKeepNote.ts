@@ -14,6 +14,7 @@ import {
   type ImportedEntry,
   type ReaderContext,
 } from './importedEntry';
+import type { SourceFile } from './sourceFiles';
 
 const LAST_INSTANT = Date.UTC(9999, 0);
 
@@ -55,7 +56,7 @@ export function isKeepNote(value: unknown): boolean {
   return DISTINCTIVE_FIELDS.some((field) => field in value);
 }
 
-export function readKeepNote(context: ReaderContext, path: string, value: unknown): ImportedEntry {
+export function readKeepNote(context: ReaderContext, { path, modifiedAt }: SourceFile, value: unknown): ImportedEntry {
   const { tree, problemLog, now } = context;
   const result = v.safeParse(NOTE_SCHEMA, value);
   if (!result.success) throw new UserError(`“${v.getDotPath(result.issues[0])}” is not valid.`);
@@ -80,7 +81,7 @@ export function readKeepNote(context: ReaderContext, path: string, value: unknow
   ];
 
   const statedAt = note.createdTimestampUsec || note.userEditedTimestampUsec;
-  const createdAt = statedAt || now;
+  const createdAt = statedAt || (modifiedAt ?? now);
   const id = deriveEntryId(
     ['keep', statedAt, note.title, note.textContent, ...items.map(({ text }) => text)].join('/'),
     statedAt,
@@ -91,7 +92,7 @@ export function readKeepNote(context: ReaderContext, path: string, value: unknow
     entry: createEntryRow(id, createdAt, {
       contentKind: note.listContent ? 'checklist' : 'note',
       updatedAt: note.userEditedTimestampUsec || createdAt,
-      title: note.title.trim(),
+      title: note.title.replace(/\s+/g, ' ').trim(),
       body: joinParagraphs(escapeMarkdown(note.textContent.trim()), urls.join('\n')),
     }),
     labels: tagNames.map(toTagLabel),

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import { MEAL_SLOTS } from '@/core/meals/mealSlots';
-import { ID_SCHEMA } from '@/core/merge/rowSchemas';
+import { ID_SCHEMA } from '@/core/database/rowSchemas';
 import { FIELD_TYPES } from '@/core/tables/formatCell';
 import { isValidDay } from '@/core/time/days';
 
