@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { saveTag } from '@/core/tags/savedTags';
+import { getTagId } from '@/core/tags/tagLabel';
 import { wrapBubbleLabel } from '@/core/tagTree/bubbleLabel';
 import { layOutBubbles, paginateBubbleTags } from '@/core/tagTree/bubbleLayout';
 import { getMovedLabel, listMergeTargets, listMoveTargets } from '@/core/tagTree/tagTargets';
 import { findTagByLabel, listTagUsage } from '@/core/tagTree/tagUsage';
 import { listTreeRows, searchTags, sortTagsByLabel } from '@/core/tagTree/treeRows';
-import { saveTag } from '@/core/tags/savedTags';
-import { getTagId } from '@/core/tags/tagLabel';
 
 import { createTestServices } from '../../fakes/testServices';
 import { addEntry } from '../../support/entries';

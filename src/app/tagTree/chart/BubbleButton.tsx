@@ -4,9 +4,9 @@ import { useOpenTag } from '@/app/tags/useOpenTag';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { wrapBubbleLabel } from '@/core/tagTree/bubbleLabel';
 import type { Bubble } from '@/core/tagTree/bubbleLayout';
 import { describeTagUsage } from '@/core/tagTree/tagUsage';
-import { wrapBubbleLabel } from '@/core/tagTree/bubbleLabel';
 
 /** The average width of a character, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;

@@ -1,6 +1,6 @@
+import Bubbles from 'lucide-react-native/icons/bubbles';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Bubbles from 'lucide-react-native/icons/bubbles';
 import { use, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 
