@@ -5,19 +5,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { NoTables } from '@/app/tables/NoTables';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryView } from '@/components/common/QueryView';
-import { Row } from '@/components/common/Stack';
-import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { WidgetData } from '@/core/dashboard/widgetData';
 import type { Widget } from '@/core/dashboard/widgets';
 
 import { AddWidgetButton } from './AddWidgetButton';
 import { useDashboard } from './queries';
 import { WidgetCard } from './widgets/WidgetCard';
+import { WidgetColumns } from './widgets/WidgetColumns';
 import { WidgetDialog } from './widgets/WidgetDialog';
 import { WidgetMenu } from './widgets/WidgetMenu';
 
 export function DashboardView() {
-  const { isWide } = useWindowLayout();
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   const [menuData, setMenuData] = useState<WidgetData | null>(null);
   const [editedWidget, setEditedWidget] = useState<Widget | null>(null);
@@ -37,16 +35,16 @@ export function DashboardView() {
               <AddWidgetButton isLabelled />
             </EmptyState>
           )}
-          <Row gap={isWide ? 'medium' : 'small'} isWrapping style={styles.grid}>
-            {widgets.map((data) => (
+          <WidgetColumns widgets={widgets}>
+            {(data) => (
               <WidgetCard
                 key={data.widget.id}
                 data={data}
                 onStep={(offset) => setOffset(data.widget, offset)}
                 onOpenMenu={() => setMenuData(data)}
               />
-            ))}
-          </Row>
+            )}
+          </WidgetColumns>
           {menuData && (
             <WidgetMenu
               data={menuData}
@@ -70,4 +68,4 @@ export function DashboardView() {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 }, grid: { alignItems: 'stretch' } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -42,9 +42,9 @@ export function formatDayRange(
     formatDay(day, day.startsWith(today.slice(0, 4)) ? 'dayAndMonth' : 'dayMonthAndYear');
   if (!firstDay) return lastDay ? `Until ${formatEnd(lastDay)}` : 'All time';
   if (!lastDay) return `Since ${formatEnd(firstDay)}`;
-  return firstDay === lastDay
-    ? formatDay(firstDay)
-    : `${formatEnd(firstDay)} – ${formatEnd(lastDay)}`;
+  if (firstDay === lastDay) return formatDay(firstDay);
+  const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
+  return `${formatDay(firstDay, isOneYear ? 'dayAndMonth' : 'dayMonthAndYear')} – ${formatEnd(lastDay)}`;
 }
 
 export function formatPeriod(span: DaySpan, unit: PeriodUnit, locale: Locale): string {

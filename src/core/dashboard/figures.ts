@@ -6,7 +6,8 @@ import { listCategories } from '@/core/tables/formatCell';
 import type { RowScope } from '@/core/tables/rowFilter';
 import { selectTotals } from '@/core/tables/rowTotals';
 import type { Field } from '@/core/tables/tables';
-import { addDays, countDaysBetween, type Day, type Weekday } from '@/core/time/days';
+import { HOUR_MS } from '@/core/time/clock';
+import { addDays, type Day, type Weekday } from '@/core/time/days';
 
 import { splitIntoPeriods, type PeriodUnit } from './periods';
 
@@ -21,7 +22,9 @@ export type Series = { unit: PeriodUnit; figures: PeriodFigure[] };
 
 export type CategoryFigure = Figure & { label: string };
 
-export type Streak = Figure & { dayCount: number };
+export type Streak = { scope: RowScope; dayCount: number };
+
+const UTC_DAY_MS = 24 * HOUR_MS;
 
 const AGGREGATES = [
   sql<number>`coalesce(sum(rowCount), 0)`.as('rowCount'),
@@ -97,33 +100,25 @@ export async function getBreakdown(
   }));
 }
 
-/** The consecutive days with a row that end on `lastDay`. Today does not break a streak until it is over. */
+/** The consecutive days with a row that end on `scope.lastDay`. An empty `today` does not break it. */
 export async function getStreak(
   reader: Reader,
   scope: RowScope & { lastDay: Day },
   today: Day,
 ): Promise<Streak | null> {
-  // Consecutive days have the same difference between their date and their rank.
-  const days = selectTotals(reader, { ...scope, firstDay: undefined })
-    .select([
-      'day',
-      ...AGGREGATES,
-      sql<number>`julianday(day) - row_number() over (order by day)`.as('runId'),
-    ])
-    .groupBy('day');
-  const run = await reader.db
-    .selectFrom(days.as('days'))
-    .select([sql<Day>`min(day)`.as('firstDay'), sql<Day>`max(day)`.as('lastDay'), ...AGGREGATES])
-    .groupBy('runId')
-    .orderBy('runId', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  // One string of all days is several times faster than a window function or one row a day.
+  const { dayList } = await selectTotals(reader, { ...scope, firstDay: undefined })
+    .select(sql<string | null>`group_concat(day)`.as('dayList'))
+    .executeTakeFirstOrThrow();
+  const days = [...new Set(dayList?.split(','))].sort().reverse();
+  const [lastDay] = days;
   const requiredDay = scope.lastDay === today ? addDays(today, -1) : scope.lastDay;
-  if (!run || run.lastDay < requiredDay) return null;
+  if (!lastDay || lastDay < requiredDay) return null;
 
-  const { firstDay, lastDay } = run;
-  return {
-    ...combineFigures({ ...scope, firstDay, lastDay }, [run]),
-    dayCount: countDaysBetween(firstDay, lastDay) + 1,
-  };
+  const lastMidnight = Date.parse(lastDay);
+  const gapIndex = days.findIndex(
+    (day, index) => lastMidnight - Date.parse(day) > index * UTC_DAY_MS,
+  );
+  const dayCount = gapIndex < 0 ? days.length : gapIndex;
+  return { scope: { ...scope, firstDay: days[dayCount - 1], lastDay }, dayCount };
 }

@@ -7,7 +7,7 @@ import type { Figure } from '@/core/dashboard/figures';
 export function FigureLink({
   figure,
   ...props
-}: Omit<TouchableProps, 'onPress'> & { figure: Figure }) {
+}: Omit<TouchableProps, 'onPress'> & { figure: Pick<Figure, 'scope'> }) {
   const navigation = useNavigation();
   return (
     <Touchable

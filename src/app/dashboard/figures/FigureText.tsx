@@ -30,7 +30,7 @@ export function FigureValue({ figure, measure, caption }: FigureValueProps) {
 }
 
 /** A remark beside a `FigureValue`, such as a streak. */
-export function FigureNote({ figure, text }: { figure: Figure; text: string }) {
+export function FigureNote({ figure, text }: { figure: Pick<Figure, 'scope'>; text: string }) {
   return (
     <FigureLink figure={figure} label={text} style={[styles.link, styles.note]}>
       <Caption style={styles.noteText}>{text}</Caption>

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTableNavigation } from '@/app/tables/useTableNavigation';
 import { IconButton } from '@/components/common/Button';
@@ -10,7 +10,6 @@ import { Caption } from '@/components/common/Caption';
 import { Panel } from '@/components/common/Panel';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { SPACING } from '@/constants/layout';
 import type { WidgetData } from '@/core/dashboard/widgetData';
 import { useLocale } from '@/stores/locale';
@@ -24,27 +23,16 @@ type WidgetCardProps = {
   onOpenMenu: () => void;
 };
 
-/** Cards wrap at these widths, and then grow to fill their line. */
-const CARD_WIDTHS = { phone: { number: 140, chart: 400 }, wide: { number: 200, chart: 410 } };
-
 export function WidgetCard({ data, onStep, onOpenMenu }: WidgetCardProps) {
   const locale = useLocale();
   const { logRow } = useTableNavigation();
-  const { fontScale } = useWindowDimensions();
-  const widths = useWindowLayout().isWide ? CARD_WIDTHS.wide : CARD_WIDTHS.phone;
   const { widget, table, content, offset } = data;
   const title = formatWidgetTitle(data);
   const isTrend = content.type === 'trend';
-  const width = fontScale * (content.type === 'number' ? widths.number : widths.chart);
   const stepName = isTrend ? `${widget.period}s` : widget.period;
 
   return (
-    <Panel
-      role="group"
-      aria-label={title}
-      gap="none"
-      style={[styles.card, { flexBasis: width, flexGrow: width }]}
-    >
+    <Panel role="group" aria-label={title} gap="none" isFlexible style={styles.card}>
       <Row style={styles.header}>
         <Text
           variant={content.type === 'number' ? 'labelStrong' : 'heading'}
@@ -98,7 +86,7 @@ export function WidgetCard({ data, onStep, onOpenMenu }: WidgetCardProps) {
 
 // The buttons reach the card's edges, so that their icons line up with its content.
 const styles = StyleSheet.create({
-  card: { maxWidth: '100%', paddingVertical: 0, overflow: 'hidden' },
+  card: { paddingVertical: 0, overflow: 'hidden' },
   header: { marginRight: -SPACING.medium },
   footer: { marginHorizontal: -SPACING.medium },
 });
