@@ -4,7 +4,7 @@ import { insertDocuments } from '@/core/entries/entryDocument';
 import { toInstant } from '@/core/time/days';
 
 import { TEST_DAY } from '../fakes/fakeClock';
-import { addBlock } from '../support/entries';
+import { addBlock, addEntry } from '../support/entries';
 import { addRoutine, addTemplate, buildChecklist, buildDocument } from '../support/routines';
 import {
   getButton,
@@ -89,6 +89,31 @@ test('a checklist saved as a template starts unticked, with moved due dates @bot
 
   await expect(page.getByRole('checkbox', { name: 'Socks' }).last()).not.toBeChecked();
   await expect(getVisibleText(page, 'Due Thu 21 Jan').last()).toBeVisible();
+});
+
+test('a template of a blurred entry is blurred, and so is its new entry', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    seed: (services) => addEntry(services, { title: 'Therapy', isBlurred: 1 }),
+    path: ({ id }) => `/entry/${id}`,
+  });
+  for (const name of [
+    'Show entry',
+    'More actions',
+    'Save as template',
+    'Save template',
+    'Show template',
+    'Use today',
+  ]) {
+    await pressButton(page, name);
+  }
+  await saveEntry(page);
+
+  await page.goto('/');
+
+  await expect(getCard(page, 'Blurred entry')).toHaveCount(2);
 });
 
 test('the builder reads a schedule back, and is accessible', async ({ page, openApp }) => {

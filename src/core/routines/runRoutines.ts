@@ -6,6 +6,7 @@ import {
   PART_TABLE_NAMES,
   type EntryDocument,
 } from '@/core/entries/entryDocument';
+import { isPullIncomplete } from '@/core/sync/syncState';
 import { toPendingRow } from '@/core/tables/rowDocument';
 import { canInstantiate } from '@/core/templates/resolveTemplate';
 import { instantiateDocument } from '@/core/templates/templateDocument';
@@ -24,6 +25,8 @@ const ROWS_PER_SLICE = 1_000;
  * time. If a routine fails, the others still run, and then the first error is thrown.
  */
 export async function runRoutines({ database }: { database: Database }): Promise<void> {
+  // Partway through a pull, the journal can hold routines that were deleted long ago.
+  if (await database.read(isPullIncomplete)) return;
   const errors: unknown[] = [];
   for (const routineId of await database.read(listDueRoutineIds)) {
     await runRoutine(database, routineId).catch((error: unknown) => errors.push(error));

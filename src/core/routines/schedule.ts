@@ -69,7 +69,6 @@ export function skipOccurrences(
   instant: number,
   occurrenceCount: number,
 ): number {
-  // A frequency that only a newer release knows can arrive through a sync. It never runs here.
-  const periodDayCount = MAX_PERIOD_DAY_COUNTS[frequency] || 0;
+  const periodDayCount = MAX_PERIOD_DAY_COUNTS[frequency];
   return addWallDays(instant, occurrenceCount * periodDayCount + Math.sign(occurrenceCount));
 }

@@ -179,6 +179,15 @@ test('a template that another device hid makes hidden entries, whatever its docu
   expect((await openTemplate(templateId)).entry.isHidden).toBe(1);
 });
 
+test('a template with a day that does not exist is unreadable', async () => {
+  const id = await addTemplate(services, buildDocument(services));
+  await updateTemplateRow(id, {
+    document: JSON.stringify(buildDocument(services, { day: '2027-02-30' })),
+  });
+
+  expect(await readTemplates()).toMatchObject([{ status: 'unreadable' }]);
+});
+
 test('a template needs a name', async () => {
   await expect(addTemplate(services, buildDocument(services), ' ')).rejects.toMatchObject({
     field: 'name',
