@@ -68,7 +68,13 @@ export async function openConnection(fileName: string): Promise<Connection> {
     try {
       if (parameters.length > 0) statement.bind(parameters);
       const rows = [];
-      while (statement.step()) rows.push(statement.get({}));
+      // `get({})` is much slower than pairing names and values here.
+      let columnNames: string[] | undefined;
+      while (statement.step()) {
+        columnNames ??= statement.getColumnNames();
+        const values = statement.get([]);
+        rows.push(Object.fromEntries(columnNames.map((name, index) => [name, values[index]])));
+      }
       statement.reset(true);
       return rows;
     } catch (error) {
