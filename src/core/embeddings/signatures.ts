@@ -20,6 +20,9 @@ const RECORD_SIZE = SIGNATURE_OFFSET + SIGNATURE_SIZE;
 /** Makes a dot product with signs an unbiased estimate of the cosine, for normally spread values. */
 const ESTIMATE_SCALE = Math.sqrt(Math.PI / 2 / DIMENSION_COUNT);
 
+/** Estimates are summed as integers of this many steps per unit, which is nearly twice as fast. */
+const FIXED_POINT_SCALE = 2 ** 24;
+
 export function encodeRecord(key: PassageKey, vector: Float32Array): Uint8Array {
   const record = new Uint8Array(RECORD_SIZE);
   const view = createView(record);
@@ -63,11 +66,7 @@ export function createRecordScanner(queryVector: Float32Array) {
     const view = createView(records);
     const candidates: PassageCandidate[] = [];
     for (let offset = 0; offset < records.length; offset += RECORD_SIZE) {
-      let estimatedSimilarity = 0;
-      for (let byteIndex = 0; byteIndex < SIGNATURE_SIZE; byteIndex++) {
-        const signs = records[offset + SIGNATURE_OFFSET + byteIndex] ?? 0;
-        estimatedSimilarity += partialSums[byteIndex * BYTE_VALUE_COUNT + signs] ?? 0;
-      }
+      const estimatedSimilarity = estimateSimilarity(partialSums, records, offset);
       if (estimatedSimilarity <= minSimilarity) continue;
       const passageIndex = view.getUint32(offset + PASSAGE_INDEX_OFFSET);
       candidates.push({ embeddingId: view.getUint32(offset), passageIndex, estimatedSimilarity });
@@ -76,16 +75,25 @@ export function createRecordScanner(queryVector: Float32Array) {
   };
 }
 
+function estimateSimilarity(partialSums: Int32Array, records: Uint8Array, offset: number): number {
+  let sum = 0;
+  let byteOffset = offset + SIGNATURE_OFFSET;
+  for (let rowStart = 0; rowStart < partialSums.length; rowStart += BYTE_VALUE_COUNT) {
+    sum += partialSums[rowStart + (records[byteOffset++] ?? 0)] ?? 0;
+  }
+  return sum / FIXED_POINT_SCALE;
+}
+
 /** What each possible value of each signature byte adds to the estimate. */
-function computePartialSums(queryVector: Float32Array): Float64Array {
-  return new Float64Array(SIGNATURE_SIZE * BYTE_VALUE_COUNT).map((_, index) => {
+function computePartialSums(queryVector: Float32Array): Int32Array {
+  return new Int32Array(SIGNATURE_SIZE * BYTE_VALUE_COUNT).map((_, index) => {
     const firstDimension = Math.floor(index / BYTE_VALUE_COUNT) * BITS_PER_BYTE;
     const signs = index % BYTE_VALUE_COUNT;
     let sum = 0;
     for (let bit = 0; bit < BITS_PER_BYTE; bit++) {
       sum += (queryVector[firstDimension + bit] ?? 0) * (signs & (1 << bit) ? 1 : -1);
     }
-    return sum * ESTIMATE_SCALE;
+    return sum * ESTIMATE_SCALE * FIXED_POINT_SCALE;
   });
 }
 

@@ -14,7 +14,7 @@ type EmbeddedQuery = { embedder: Embedder; queryVector: Float32Array };
 export type Shortlist = EmbeddedQuery & { candidates: PassageCandidate[] };
 
 /** Far more than are shown, so that enough remain after a filter. */
-const MAX_CANDIDATE_COUNT = 5_000;
+const MAX_CANDIDATE_COUNT = 3_000;
 
 /** An estimate has a standard error of 0.07, so this is well below the exact threshold. */
 const MIN_ESTIMATED_SIMILARITY = 0.05;
