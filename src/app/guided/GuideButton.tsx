@@ -1,8 +1,9 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
-import { Button } from '@/components/common/Button';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { MenuDialog } from '@/components/common/MenuDialog';
 import { Text } from '@/components/common/Text';
@@ -13,7 +14,10 @@ import { DownloadDialog } from './DownloadDialog';
 import { FLOW_DETAILS } from './flowDetails';
 import { useModelAvailability } from './queries';
 
-type ButtonProps = Pick<EntryDraft, 'updateDocument'>;
+// In a narrower window, the icon would make the label wrap.
+const MIN_WIDTH_FOR_ICON = 360;
+
+type DraftProps = Pick<EntryDraft, 'updateDocument'>;
 
 export function GuideButton({ draft: { document, updateDocument } }: { draft: EntryDraft }) {
   const session = getSession(document);
@@ -31,7 +35,7 @@ export function UnsupportedGuideNote() {
   );
 }
 
-function StartButton({ updateDocument }: ButtonProps) {
+function StartButton({ updateDocument }: DraftProps) {
   const { availability, refetch } = useModelAvailability();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = () => setIsDialogOpen(false);
@@ -42,10 +46,8 @@ function StartButton({ updateDocument }: ButtonProps) {
 
   return (
     <>
-      <Button
+      <CompassButton
         label="Guide me"
-        icon={Compass}
-        isFlexible
         isDisabled={availability === undefined || availability === 'unavailable'}
         onPress={() => setIsDialogOpen(true)}
       />
@@ -59,15 +61,13 @@ function StartButton({ updateDocument }: ButtonProps) {
   );
 }
 
-function EndButton({ hasSteps, updateDocument }: ButtonProps & { hasSteps: boolean }) {
+function EndButton({ hasSteps, updateDocument }: DraftProps & { hasSteps: boolean }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const endGuide = () => updateDocument(endSession);
   return (
     <>
-      <Button
+      <CompassButton
         label="End guide"
-        icon={Compass}
-        isFlexible
         isActive
         onPress={hasSteps ? () => setIsConfirming(true) : endGuide}
       />
@@ -82,4 +82,9 @@ function EndButton({ hasSteps, updateDocument }: ButtonProps & { hasSteps: boole
       )}
     </>
   );
+}
+
+function CompassButton(props: ButtonProps) {
+  const { width } = useWindowDimensions();
+  return <Button {...props} icon={width >= MIN_WIDTH_FOR_ICON ? Compass : undefined} isFlexible />;
 }
