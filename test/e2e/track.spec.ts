@@ -14,7 +14,7 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { fillFields, getGroup } from './support/meals';
-import { chooseCsvFile, getGridRows, pressRadio, selectOption } from './support/tables';
+import { chooseCsvFile, getListedRows, pressRadio, selectOption } from './support/tables';
 
 async function seedRuns(services) {
   const table = await addTable(services, RUNS);
@@ -51,7 +51,7 @@ test('acceptance 8: the average of 70, 72 and 74 is 72, and tapping it lists the
     await pressButton(page, 'Log a row');
     await getTextbox(page, 'Weight').fill(weight);
     await pressButton(page, 'Save');
-    await expect(getGridRows(page).first()).toContainText(weight);
+    await expect(getListedRows(page).first()).toContainText(weight);
   }
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Dashboard' }).click();
@@ -61,7 +61,7 @@ test('acceptance 8: the average of 70, 72 and 74 is 72, and tapping it lists the
   await pressButton(page, 'Save widget');
   await getGroup(page, 'Weight | Average').getByText('72', { exact: true }).click();
 
-  await expect(getGridRows(page)).toContainText(['74', '72', '70']);
+  await expect(getListedRows(page)).toContainText(['74', '72', '70']);
 });
 
 test('a row from the + menu rejects text as a number, and then stands in the feed', async ({
@@ -80,18 +80,19 @@ test('a row from the + menu rejects text as a number, and then stands in the fee
 
   await getTextbox(page, 'Amount').fill('-12,5');
   await saveEntry(page);
+  await pressButton(page, 'Back');
   await expect(getCard(page, 'Spending')).toContainText('-12.5Category: Food');
 });
 
-test('the grid sorts and filters', async ({ page, openApp }) => {
+test('the grid sorts and filters @desktop', async ({ page, openApp }) => {
   await openApp({ seed: seedRuns, path: getTablePath });
   await pressButton(page, 'Sort by Distance');
-  await expect(getGridRows(page)).toHaveText([/4 km/, /9 km/, /10 km/]);
+  await expect(getListedRows(page)).toHaveText([/4 km/, /9 km/, /10 km/]);
 
   await pressButton(page, 'Sort and filter');
   await selectOption(page.getByRole('dialog'), 'Surface', 'Road');
   await pressButton(page, 'Done');
-  await expect(getGridRows(page)).toHaveText([/9 km/, /10 km/]);
+  await expect(getListedRows(page)).toHaveText([/9 km/, /10 km/]);
 });
 
 test('a change of type says how many values it loses', async ({ page, openApp }) => {
@@ -101,7 +102,7 @@ test('a change of type says how many values it loses', async ({ page, openApp })
   await expect(page.getByRole('dialog')).toContainText('2 values in “Remark”');
   await pressButton(page, 'Delete and save');
 
-  await expect(getGridRows(page)).toHaveText([/Road$/, /Trail3$/, /Road$/]);
+  await expect(getListedRows(page)).toHaveText([/Road$/, /Remark: 3$/, /Road$/]);
 });
 
 test('an import asks about its dates and names a bad row', async ({ page, openApp }) => {
@@ -118,7 +119,7 @@ test('an import asks about its dates and names a bad row', async ({ page, openAp
   await expect(page.getByText('Row 3: “heavy” in Weight (kg) is not a number.')).toBeVisible();
   await pressButton(page, 'Import 2 rows');
 
-  await expect(getGridRows(page)).toHaveText([/3 Feb 2026.*71 kg/, /1 Feb 2026.*70.5 kg/]);
+  await expect(getListedRows(page)).toHaveText([/3 Feb 2026.*71 kg/, /1 Feb 2026.*70.5 kg/]);
 });
 
 test('an export has no live formula and no hidden row', async ({ page, openApp }) => {
@@ -147,7 +148,7 @@ test('a widget logs a row, steps back, and opens the rows of that week', async (
   await pressButton(widget, '10 km, Last week | 1 row');
   await page.waitForURL(/rows/);
   await page.reload();
-  await expect(getGridRows(page)).toHaveText([/10 km/]);
+  await expect(getListedRows(page)).toHaveText([/10 km/]);
 });
 
 test('widgets are moved, edited and removed', async ({ page, openApp }) => {
@@ -166,7 +167,10 @@ test('widgets are moved, edited and removed', async ({ page, openApp }) => {
   await expect(titles).toHaveText(['Runs | Average']);
 });
 
-test('the dashboard and the grid have no accessibility violations', async ({ page, openApp }) => {
+test('the dashboard and the grid have no accessibility violations @desktop', async ({
+  page,
+  openApp,
+}) => {
   const listViolations = async () => (await new AxeBuilder({ page }).analyze()).violations;
   await openApp({ seed: ({ database }) => database.write(seedTables), path: '/track' });
   const point = getGroup(page, 'Weight | Trend').getByRole('button', { name: /^4 Jan – 10 Jan:/ });
@@ -174,6 +178,6 @@ test('the dashboard and the grid have no accessibility violations', async ({ pag
   expect(await listViolations()).toEqual([]);
 
   await point.click();
-  await getGridRows(page).first().waitFor();
+  await getListedRows(page).first().waitFor();
   expect(await listViolations()).toEqual([]);
 });

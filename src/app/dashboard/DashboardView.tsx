@@ -16,14 +16,11 @@ import { WidgetDialog } from './widgets/WidgetDialog';
 import { WidgetMenu } from './widgets/WidgetMenu';
 
 export function DashboardView() {
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
   const [menuData, setMenuData] = useState<WidgetData | null>(null);
   const [editedWidget, setEditedWidget] = useState<Widget | null>(null);
-  const setOffset = ({ id }: Widget, offset: number) =>
-    setOffsets((current) => ({ ...current, [id]: offset }));
 
   return (
-    <QueryView query={useDashboard(offsets)}>
+    <QueryView query={useDashboard()}>
       {({ tables, widgets }) => (
         <ScrollView contentContainerStyle={styles.content}>
           {tables.length === 0 && <NoTables />}
@@ -38,9 +35,9 @@ export function DashboardView() {
           <WidgetColumns widgets={widgets}>
             {(data) => (
               <WidgetCard
-                key={data.widget.id}
-                data={data}
-                onStep={(offset) => setOffset(data.widget, offset)}
+                // An edited widget returns to the current period.
+                key={JSON.stringify(data.widget)}
+                currentData={data}
                 onOpenMenu={() => setMenuData(data)}
               />
             )}
@@ -58,7 +55,6 @@ export function DashboardView() {
               title="Edit widget"
               initialWidget={editedWidget}
               tables={tables}
-              onSaved={() => setOffset(editedWidget, 0)}
               onClose={() => setEditedWidget(null)}
             />
           )}

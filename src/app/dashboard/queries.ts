@@ -3,28 +3,26 @@ import { useWrite } from '@/app/data/useWrite';
 import type { DaySpan } from '@/core/calendar/eventTime';
 import { getFigure } from '@/core/dashboard/figures';
 import { getReport } from '@/core/dashboard/report';
-import { getDashboard, getWidgetData } from '@/core/dashboard/widgetData';
-import { deleteWidget, moveWidget, saveWidget, type Widget } from '@/core/dashboard/widgets';
+import { getDashboard, getWidgetData, type WidgetRequest } from '@/core/dashboard/widgetData';
+import { deleteWidget, moveWidget, saveWidget } from '@/core/dashboard/widgets';
 import type { RowScope } from '@/core/tables/rowFilter';
 import type { Table } from '@/core/tables/tables';
 import { useLocale } from '@/stores/locale';
 
 /** One read for all widgets, so that they appear together. */
-export function useDashboard(offsets: Record<string, number>) {
+export function useDashboard() {
   const { today, firstWeekday } = useLocale();
-  return useRead(
-    ['dashboard', today, firstWeekday, offsets],
-    (reader) => getDashboard(reader, { today, firstWeekday }, offsets),
-    { keepsPreviousData: true },
+  return useRead(['dashboard', today, firstWeekday], (reader) =>
+    getDashboard(reader, { today, firstWeekday }),
   );
 }
 
-export function useWidgetPreview(widget: Widget, table: Table) {
+export function useWidgetData(request: WidgetRequest, { enabled = true } = {}) {
   const { today, firstWeekday } = useLocale();
   return useRead(
-    ['widgetPreview', today, firstWeekday, widget, table],
-    (reader) => getWidgetData(reader, { widget, table, offset: 0 }, { today, firstWeekday }),
-    { keepsPreviousData: true },
+    ['widgetData', today, firstWeekday, request],
+    (reader) => getWidgetData(reader, request, { today, firstWeekday }),
+    { enabled, keepsPreviousData: true },
   );
 }
 

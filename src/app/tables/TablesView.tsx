@@ -56,6 +56,7 @@ function TableListRow({ summary: { table, rowCount, lastDay } }: { summary: Tabl
             ? joinLabels(formatCount(rowCount, 'row'), `Latest ${formatRelativeDay(lastDay)}`)
             : 'No rows yet'
         }
+        trailing={null}
         onPress={() => openTable(table.id)}
         style={styles.link}
       />

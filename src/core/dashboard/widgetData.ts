@@ -46,31 +46,27 @@ export type WidgetData = {
   content: WidgetContent;
 };
 
+export type WidgetRequest = Pick<WidgetData, 'widget' | 'table' | 'offset'>;
+
 export type Dashboard = { tables: Table[]; widgets: WidgetData[] };
 
 const TREND_PERIOD_COUNTS = { day: 14, week: 12, month: 12 };
 const RECENT_DAY_COUNT = 14;
 
-/** `offsets` maps the ids of stepped widgets to their `WidgetData.offset`. */
-export async function getDashboard(
-  reader: Reader,
-  calendar: CalendarSettings,
-  offsets: Record<string, number> = {},
-): Promise<Dashboard> {
+export async function getDashboard(reader: Reader, calendar: CalendarSettings): Promise<Dashboard> {
   const tables = await listTables(reader);
   const tablesById = indexById(tables);
   const widgets: WidgetData[] = [];
   for (const widget of await listWidgets(reader)) {
     const table = tablesById.get(widget.tableId);
-    const offset = offsets[widget.id] ?? 0;
-    if (table) widgets.push(await getWidgetData(reader, { widget, table, offset }, calendar));
+    if (table) widgets.push(await getWidgetData(reader, { widget, table, offset: 0 }, calendar));
   }
   return { tables, widgets };
 }
 
 export async function getWidgetData(
   reader: Reader,
-  request: Pick<WidgetData, 'widget' | 'table' | 'offset'>,
+  request: WidgetRequest,
   calendar: CalendarSettings,
 ): Promise<WidgetData> {
   const { widget, table, offset } = request;

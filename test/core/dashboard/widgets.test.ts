@@ -1,6 +1,6 @@
 import { getFigureValue } from '@/core/dashboard/figures';
 import { getReport } from '@/core/dashboard/report';
-import { getDashboard } from '@/core/dashboard/widgetData';
+import { getWidgetData } from '@/core/dashboard/widgetData';
 import { createWidget, listWidgets, moveWidget, normalizeWidget } from '@/core/dashboard/widgets';
 import { DEFAULT_VIEWER } from '@/core/database/transaction';
 
@@ -21,12 +21,12 @@ async function readWidget(
   values,
   { offset = 0, firstWeekday = MONDAY, viewer = DEFAULT_VIEWER } = {},
 ) {
-  const { id } = await addWidget(services, table, values);
-  const { widgets } = await services.database.read(
-    (reader) => getDashboard(reader, { today: TEST_DAY, firstWeekday }, { [id]: offset }),
+  const widget = await addWidget(services, table, values);
+  const data = await services.database.read(
+    (reader) => getWidgetData(reader, { widget, table, offset }, { today: TEST_DAY, firstWeekday }),
     { viewer },
   );
-  return { ...widgets.at(-1), ...widgets.at(-1).content };
+  return { ...data, ...data.content };
 }
 
 async function readValue(values, options) {

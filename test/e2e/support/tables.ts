@@ -1,8 +1,11 @@
 import { pressButton } from './actions';
 
-/** The grid's rows, without its header. */
-export function getGridRows(page) {
-  return page.getByRole('row').filter({ has: page.getByRole('cell') });
+/** The cards of a row list, or on a wide screen the rows of its grid. */
+export function getListedRows(page) {
+  return page
+    .getByRole('row')
+    .filter({ has: page.getByRole('cell') })
+    .or(page.getByRole('article'));
 }
 
 export function pressRadio(scope, name) {

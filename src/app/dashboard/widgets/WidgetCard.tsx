@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTableNavigation } from '@/app/tables/useTableNavigation';
@@ -15,18 +16,19 @@ import type { WidgetData } from '@/core/dashboard/widgetData';
 import { useLocale } from '@/stores/locale';
 
 import { formatWidgetPeriod, formatWidgetTitle, OPERATION_LABELS } from '../labels';
+import { useWidgetData } from '../queries';
 import { WidgetBody } from './WidgetBody';
 
-type WidgetCardProps = {
-  data: WidgetData;
-  onStep: (offset: number) => void;
-  onOpenMenu: () => void;
-};
+type WidgetCardProps = { currentData: WidgetData; onOpenMenu: () => void };
 
-export function WidgetCard({ data, onStep, onOpenMenu }: WidgetCardProps) {
+export function WidgetCard({ currentData, onOpenMenu }: WidgetCardProps) {
   const locale = useLocale();
   const { logRow } = useTableNavigation();
-  const { widget, table, content, offset } = data;
+  const { widget, table } = currentData;
+  const [offset, setOffset] = useState(0);
+  const { data: earlierData } = useWidgetData({ widget, table, offset }, { enabled: offset > 0 });
+  const data = offset > 0 && earlierData ? earlierData : currentData;
+  const { content } = data;
   const title = formatWidgetTitle(data);
   const isTrend = content.type === 'trend';
   const stepName = isTrend ? `${widget.period}s` : widget.period;
@@ -38,7 +40,7 @@ export function WidgetCard({ data, onStep, onOpenMenu }: WidgetCardProps) {
           variant={content.type === 'number' ? 'labelStrong' : 'heading'}
           role="heading"
           aria-level={2}
-          numberOfLines={2}
+          numberOfLines={3}
           isFlexible
         >
           {title}
@@ -61,14 +63,14 @@ export function WidgetCard({ data, onStep, onOpenMenu }: WidgetCardProps) {
               icon={ChevronLeft}
               label={`Previous ${stepName}`}
               variant="plain"
-              onPress={() => onStep(offset + 1)}
+              onPress={() => setOffset(offset + 1)}
             />
             <IconButton
               icon={ChevronRight}
               label={`Next ${stepName}`}
               variant="plain"
               isDisabled={offset === 0}
-              onPress={() => onStep(offset - 1)}
+              onPress={() => setOffset(offset - 1)}
             />
           </>
         )}

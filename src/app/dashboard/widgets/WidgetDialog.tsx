@@ -14,7 +14,7 @@ import type { WidgetPeriod } from '@/core/database/schema/customTables';
 import type { Table } from '@/core/tables/tables';
 
 import { formatWidgetTitle, OPERATION_LABELS } from '../labels';
-import { useSaveWidget, useWidgetPreview } from '../queries';
+import { useSaveWidget, useWidgetData } from '../queries';
 import { WidgetBody } from './WidgetBody';
 
 type WidgetDialogProps = {
@@ -136,7 +136,7 @@ export function WidgetDialog({
 function WidgetPreview({ widget, table }: { widget: Widget; table: Table }) {
   return (
     <Panel role="group" aria-label="Preview">
-      <QueryView query={useWidgetPreview(widget, table)}>
+      <QueryView query={useWidgetData({ widget, table, offset: 0 })}>
         {(data) => (
           <>
             <Text variant="heading">{formatWidgetTitle(data)}</Text>
