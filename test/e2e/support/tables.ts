@@ -1,4 +1,5 @@
 import { pressButton } from './actions';
+import { expect } from './fixtures';
 
 /** The cards of a row list, or on a wide screen the rows of its grid. */
 export function getListedRows(page) {
@@ -6,6 +7,17 @@ export function getListedRows(page) {
     .getByRole('row')
     .filter({ has: page.getByRole('cell') })
     .or(page.getByRole('article'));
+}
+
+/** Compares from top to bottom, since a recycling list reorders its elements. */
+export function expectListedRows(page, patterns) {
+  const listTexts = (rows) =>
+    rows
+      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+      .map((row) => row.textContent);
+  return expect
+    .poll(() => getListedRows(page).evaluateAll(listTexts))
+    .toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
 }
 
 export function pressRadio(scope, name) {

@@ -26,6 +26,7 @@ export function CellInput(props: CellInputProps) {
   const { field, value, autoFocus, onChange } = props;
   const { label, type } = field;
   const text = String(value ?? '');
+  const [isMultiline] = useState(text.includes('\n'));
   const options = listCategories(field).map((category) => ({
     value: category.id,
     label: category.label,
@@ -47,6 +48,8 @@ export function CellInput(props: CellInputProps) {
         <TextField
           label={label}
           value={text}
+          // An imported text can have line breaks, which a single-line input would drop.
+          multiline={isMultiline}
           autoFocus={autoFocus}
           isFlexible
           onChangeText={(input) => onChange(input || null)}
