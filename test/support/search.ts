@@ -7,6 +7,7 @@ import { getKeywordPage } from '@/core/search/keywordSearch';
 import { embedNextBatch } from '@/core/search/meaning/backgroundEmbedding';
 import { listRelatedResults } from '@/core/search/meaning/relatedResults';
 import { createShortlist } from '@/core/search/meaning/shortlist';
+import { loadSignatureIndex } from '@/core/search/meaning/signatureIndex';
 
 /** `services` with the word table that the app ships in place of the fake embedder. */
 export function withShippedEmbedder(services) {
@@ -43,7 +44,8 @@ export async function searchByKeyword({ database }, query, { viewer, ...filter }
 }
 
 export async function searchByMeaning(services, query, { viewer, ...filter } = {}) {
-  const shortlist = await createShortlist(services, query);
+  const index = await loadSignatureIndex(services);
+  const shortlist = index && (await createShortlist(index, query));
   if (!shortlist) return [];
   const readResults = (reader) => listRelatedResults(reader, { query, filter }, shortlist);
   return services.database.read(readResults, { viewer });

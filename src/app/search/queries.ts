@@ -7,6 +7,7 @@ import { countKeywordMatches, getKeywordPage, type KeywordPage } from '@/core/se
 import { getEmbeddingStatus, type EmbeddingStatus } from '@/core/search/meaning/embeddingStore';
 import { listRelatedResults } from '@/core/search/meaning/relatedResults';
 import { createShortlist } from '@/core/search/meaning/shortlist';
+import { loadSignatureIndex } from '@/core/search/meaning/signatureIndex';
 import type { SearchRequest } from '@/core/search/searchFilter';
 
 type LoadedPage = KeywordPage & { request: SearchRequest };
@@ -68,15 +69,27 @@ export function useRelatedResults(request: SearchRequest) {
   };
 }
 
-/** Scans again when `status` changes. A tracked read would restart after every batch. */
 function useShortlist(query: string, status: EmbeddingStatus | undefined) {
-  const services = useServices();
+  const { data: index } = useSignatureIndex(status);
   return useQuery({
     queryKey: ['shortlist', query, status],
     async queryFn({ signal }) {
       await new Promise((resolve) => setTimeout(resolve, MEANING_DELAY_MS));
-      return createShortlist(services, query, signal);
+      return index ? createShortlist(index, query, signal) : null;
     },
+    enabled: index !== undefined,
+    structuralSharing: false,
+    gcTime: 0,
+  });
+}
+
+/** Loads again when `status` changes. A tracked read would restart after every batch. */
+function useSignatureIndex(status: EmbeddingStatus | undefined) {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['signatureIndex', status],
+    // If the signatures cannot be read, search is by keyword alone.
+    queryFn: ({ signal }) => loadSignatureIndex(services, signal).catch(() => null),
     structuralSharing: false,
     gcTime: 0,
   });

@@ -1,12 +1,10 @@
-import type { Database } from '@/core/database/database';
-import type { SignatureBlockRow } from '@/core/database/schema/search';
 import type { Embedder } from '@/core/embeddings/embedder';
 import { embedQuery } from '@/core/embeddings/embedQuery';
 import { createRecordScanner, type PassageCandidate } from '@/core/embeddings/signatures';
+import { createTimeSlicer } from '@/core/time/timeSlicer';
 
 import { parseSearchTerms } from '../searchTerms';
-import type { EmbeddingServices } from './backgroundEmbedding';
-import { listSignatureBlocks, requeueOutdatedEmbeddings } from './embeddingStore';
+import type { SignatureIndex } from './signatureIndex';
 
 type EmbeddedQuery = { embedder: Embedder; queryVector: Float32Array };
 
@@ -19,22 +17,35 @@ const MAX_CANDIDATE_COUNT = 3_000;
 /** An estimate has a standard error of 0.07, so this is well below the exact threshold. */
 const MIN_ESTIMATED_SIMILARITY = 0.05;
 
-/** Each page is its own transaction, so a keyword search or a save waits for one at most. */
-const BLOCKS_PER_PAGE = 25;
-
-/** Returns `null` without the model, for unknown words, and for a query with an exact phrase. */
+/** Returns `null` for unknown words, for a query with a phrase, and once `signal` is aborted. */
 export async function createShortlist(
-  { database, loadEmbedder }: EmbeddingServices,
+  { embedder, blocks }: SignatureIndex,
   query: string,
   signal?: AbortSignal,
 ): Promise<Shortlist | null> {
-  const embedder = await loadEmbedder();
-  const queryVector = embedder && embedQuery(embedder, query);
-  const hasPhrase = parseSearchTerms(query).some((term) => term.isQuoted);
-  if (!embedder || !queryVector || hasPhrase) return null;
+  const queryVector = embedQuery(embedder, query);
+  if (!queryVector || parseSearchTerms(query).some((term) => term.isQuoted)) return null;
 
-  const candidates = await scanBlocks(database, { embedder, queryVector }, signal);
-  return { embedder, queryVector, candidates: moveRepeatsLast(candidates) };
+  const scanRecords = createRecordScanner(queryVector);
+  const yieldIfDue = createTimeSlicer();
+  let candidates: PassageCandidate[] = [];
+  let minSimilarity = MIN_ESTIMATED_SIMILARITY;
+  for (const { records } of blocks) {
+    if (signal?.aborted) return null;
+    for (const candidate of scanRecords(records, minSimilarity)) candidates.push(candidate);
+    if (candidates.length > 2 * MAX_CANDIDATE_COUNT) {
+      candidates = pickClosest(candidates);
+      minSimilarity = candidates.at(-1)?.estimatedSimilarity ?? minSimilarity;
+    }
+    await yieldIfDue();
+  }
+  return { embedder, queryVector, candidates: moveRepeatsLast(pickClosest(candidates)) };
+}
+
+function pickClosest(candidates: PassageCandidate[]): PassageCandidate[] {
+  return candidates
+    .sort((left, right) => right.estimatedSimilarity - left.estimatedSimilarity)
+    .slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Equal estimates come from equal texts, and a daily routine's would otherwise fill the list. */
@@ -44,36 +55,4 @@ function moveRepeatsLast(candidates: readonly PassageCandidate[]): PassageCandid
       candidate.estimatedSimilarity !== candidates[index - 1]?.estimatedSimilarity,
   );
   return [...new Set([...firstOccurrences, ...candidates])];
-}
-
-async function scanBlocks(
-  database: Database,
-  { embedder: { modelId }, queryVector }: EmbeddedQuery,
-  signal: AbortSignal | undefined,
-): Promise<PassageCandidate[]> {
-  const scanRecords = createRecordScanner(queryVector);
-  let candidates: PassageCandidate[] = [];
-  let afterId: number | undefined = 0;
-
-  while (afterId !== undefined && !signal?.aborted) {
-    const page = { afterId, limit: BLOCKS_PER_PAGE };
-    const blocks: SignatureBlockRow[] = await database.read((reader) =>
-      listSignatureBlocks(reader, page),
-    );
-    if (blocks.some((block) => block.modelId !== modelId)) {
-      await database.write((writer) => requeueOutdatedEmbeddings(writer, modelId));
-      continue;
-    }
-
-    const minSimilarity =
-      candidates[MAX_CANDIDATE_COUNT - 1]?.estimatedSimilarity ?? MIN_ESTIMATED_SIMILARITY;
-    candidates = [
-      ...candidates,
-      ...blocks.flatMap(({ records }) => scanRecords(records, minSimilarity)),
-    ]
-      .sort((left, right) => right.estimatedSimilarity - left.estimatedSimilarity)
-      .slice(0, MAX_CANDIDATE_COUNT);
-    afterId = blocks[BLOCKS_PER_PAGE - 1]?.id;
-  }
-  return candidates;
 }
