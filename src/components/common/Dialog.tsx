@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -10,6 +10,7 @@ import { useViewerStore } from '@/stores/viewer';
 import { Background } from './Background';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
+import { ModalLayer } from './ModalLayer';
 import { ScreenFocusContext } from './screenFocus';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -33,17 +34,10 @@ export function Dialog({ title, onClose, actions, ignoresScrimPress, children }:
   const { isWide } = useWindowLayout();
   const isScreenFocused = use(ScreenFocusContext);
   const isLocked = useViewerStore((viewer) => viewer.isLocked);
+  if (!isScreenFocused) return null;
 
   return (
-    <Modal
-      visible={isScreenFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={Platform.OS === 'web' ? title : undefined}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onRequestClose={onClose}>
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
@@ -77,7 +71,7 @@ export function Dialog({ title, onClose, actions, ignoresScrimPress, children }:
         </FadeIn>
       </KeyboardAvoidingView>
       <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Caption } from '@/components/common/Caption';
+import { ModalLayer } from '@/components/common/ModalLayer';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { ToastHost } from '@/components/common/ToastHost';
@@ -46,14 +47,7 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps) 
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={Platform.OS === 'web' ? 'Gallery' : undefined}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label="Gallery" onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={[styles.viewer, safeArea]}>
         <Row gap="large" aria-live="polite" style={styles.header}>
@@ -81,7 +75,7 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps) 
         />
       </GestureHandlerRootView>
       <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 
