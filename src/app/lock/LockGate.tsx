@@ -1,5 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useViewerStore } from '@/stores/viewer';
@@ -13,7 +21,13 @@ export function LockGate({ children }: { children: ReactNode }) {
   const isLocked = useViewerStore((viewer) => viewer.isLocked);
   return (
     <>
-      <View style={isLocked ? styles.hidden : styles.visible}>{children}</View>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.app, isLocked && styles.hidden]}
+      >
+        {children}
+      </View>
       {isLocked && (
         <TopLayer>
           <LockScreen onUnlock={unlockWindows} />
@@ -42,4 +56,11 @@ function TopLayer({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  // On iOS, `display: 'none'` destroys the native views, including a modal under a system sheet.
+  hidden: Platform.select<ViewStyle>({
+    web: { display: 'none' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
+});
