@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { updateLockSettings } from '@/core/lock/lockSettings';
+import { useViewerStore } from '@/stores/viewer';
 
 import { createTestServices } from '../fakes/testServices';
 import { addEntry } from '../support/entries';
@@ -36,6 +37,14 @@ test('a device whose screen lock was removed lets its owner in', async () => {
   renderApp(services);
 
   expect(await screen.findByText('Diary')).toBeVisible();
+});
+
+test('the app locks when its root unmounts while the process continues', async () => {
+  renderApp(services);
+  await screen.findByText('Diary');
+  screen.unmount();
+
+  expect(useViewerStore.getState().isLocked).toBe(true);
 });
 
 test('locking keeps what was being typed', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/app/data/services';
 import { watchAbsence } from '@/core/lock/absence';
@@ -32,6 +32,10 @@ export function useLockSession(): () => void {
   useEffect(() => {
     if (isLockOn) return watchAbsence(services, lockDelayMs, lockViewer);
   }, [services, isLockOn, lockDelayMs]);
+
+  // Android can destroy the activity and keep the process, and then nothing times the absence.
+  const endSession = useEffectEvent(() => (isLockOn ? lockViewer() : resetViewer()));
+  useEffect(() => () => endSession(), []);
 
   useEffect(() => {
     services.device.setAppSwitcherCovered(isSensitive).catch(showErrorToast);
