@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import type { Bytes, FileContent, LocalFile, PickedFile } from '@/core/files/file';
 import { sanitizeFileName } from '@/core/files/fileNames';
@@ -52,9 +52,15 @@ export function toPickedFile({ uri, name, mimeType }: TemporaryCopy): PickedFile
   };
 }
 
+function openForWriting(file: File): Pick<FileHandle, 'writeBytes' | 'close'> {
+  if (!file.uri.startsWith('content:')) return file.open(FileMode.WriteOnly);
+  // For an Android document, a handle does not retain its descriptor: garbage collection closes it.
+  return { writeBytes: (bytes) => file.write(bytes, { append: true }), close: () => undefined };
+}
+
 /** Writes `content` to the existing, empty `file`, and deletes the file if that fails. */
 export async function writeContent(file: File, content: FileContent): Promise<void> {
-  const handle = file.open(FileMode.WriteOnly);
+  const handle = openForWriting(file);
   try {
     await content(async (chunk) => {
       await yieldToEventLoop();
