@@ -9,8 +9,14 @@ const NATIVE_PRAGMAS = `
   pragma synchronous = full;
   pragma journal_size_limit = 0;`;
 
+const OPEN_OPTIONS = {
+  useNewConnection: true,
+  // FTS5 finalizes its own statements on close, and finalizing one twice crashes the process.
+  finalizeUnusedStatementsBeforeClosing: false,
+};
+
 export async function openSqlDriver(fileName: string): Promise<SqlDriver> {
-  const connection = await openDatabaseAsync(fileName, { useNewConnection: true });
+  const connection = await openDatabaseAsync(fileName, OPEN_OPTIONS);
   await connection.execAsync(CONNECTION_PRAGMAS + NATIVE_PRAGMAS);
   return { execute: (sql, parameters = []) => connection.getAllAsync(sql, [...parameters]) };
 }
