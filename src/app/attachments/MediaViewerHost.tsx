@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { useViewerStore } from '@/stores/viewer';
 
 import { DarkColors, OVERLAY_COLOR } from './DarkColors';
 import { closeMediaViewer, useMediaViewerStore } from './mediaViewerStore';
+import { useIsSystemSheetOpen } from './queries';
 
 const MediaViewer = createLazyScreen(() => import('./viewer/MediaViewer'), 'MediaViewer');
 
@@ -13,9 +14,14 @@ const MediaViewer = createLazyScreen(() => import('./viewer/MediaViewer'), 'Medi
 export function MediaViewerHost() {
   const selection = useMediaViewerStore((state) => state.selection);
   const accessGeneration = useViewerStore((state) => state.generation);
+  // Access is withdrawn when the app locks, and when entries are blurred or hidden again.
+  const isWithdrawn = selection !== null && selection.accessGeneration !== accessGeneration;
+  // On iOS, a modal that closes under a share sheet stays behind and blocks every touch.
+  const mustStayMounted = useIsSystemSheetOpen() && Platform.OS === 'ios';
 
-  // Closes when the app locks, and when entries are blurred or hidden again.
-  useEffect(() => closeMediaViewer, [accessGeneration]);
+  useEffect(() => {
+    if (isWithdrawn && !mustStayMounted) closeMediaViewer();
+  }, [isWithdrawn, mustStayMounted]);
 
   if (!selection) return null;
   return (
@@ -27,7 +33,11 @@ export function MediaViewerHost() {
         onResponderRelease={closeMediaViewer}
       />
       <DarkColors>
-        <MediaViewer {...selection} onClose={closeMediaViewer} />
+        <MediaViewer
+          media={isWithdrawn ? [] : selection.media}
+          initialIndex={selection.initialIndex}
+          onClose={closeMediaViewer}
+        />
       </DarkColors>
     </View>
   );

@@ -3,10 +3,13 @@ import { create } from 'zustand';
 
 import { isMedia } from '@/core/attachments/mediaTypes';
 import type { AttachmentRow } from '@/core/database/schema/attachments';
+import { useViewerStore } from '@/stores/viewer';
 
 export type MediaSelection = { media: readonly AttachmentRow[]; initialIndex: number };
 
-export const useMediaViewerStore = create<{ selection: MediaSelection | null }>(() => ({
+type MediaViewerState = { selection: (MediaSelection & { accessGeneration: number }) | null };
+
+export const useMediaViewerStore = create<MediaViewerState>(() => ({
   selection: null,
 }));
 
@@ -16,8 +19,10 @@ export function openMediaViewer(
   attachment: AttachmentRow,
 ): void {
   const media = attachments.filter(isMedia);
+  const initialIndex = media.indexOf(attachment);
+  const accessGeneration = useViewerStore.getState().generation;
   Keyboard.dismiss();
-  useMediaViewerStore.setState({ selection: { media, initialIndex: media.indexOf(attachment) } });
+  useMediaViewerStore.setState({ selection: { media, initialIndex, accessGeneration } });
 }
 
 export function closeMediaViewer(): void {

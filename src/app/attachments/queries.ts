@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/app/data/services';
 import { useRead } from '@/app/data/useRead';
@@ -12,6 +12,8 @@ import {
 import { getDocument } from '@/core/entries/entryDocument';
 import { dismissToast, showErrorToast, showToast } from '@/stores/toast';
 
+const SYSTEM_SHEET_KEY = ['systemSheet'];
+
 export function useAttachments(entryId: string) {
   return useRead(['attachments', entryId], (reader) => listAttachments(reader, entryId));
 }
@@ -20,9 +22,15 @@ export function useEntryDocument(entryId: string) {
   return useRead(['entryDocument', entryId], (reader) => getDocument(reader, entryId));
 }
 
+/** True from the start of saving a copy or sharing until its sheet has closed. */
+export function useIsSystemSheetOpen(): boolean {
+  return useIsMutating({ mutationKey: SYSTEM_SHEET_KEY }) > 0;
+}
+
 export function useSaveAttachment() {
   const services = useServices();
   return useMutation({
+    mutationKey: SYSTEM_SHEET_KEY,
     mutationFn: async (attachment: AttachmentFile) =>
       services.fileDialogs.saveCopy(await getOriginalFile(services, attachment)),
     onSuccess(isSaved) {
@@ -57,6 +65,7 @@ function reportShareOutcome(outcome: ShareOutcome): void {
 export function useShare() {
   const services = useServices();
   return useMutation({
+    mutationKey: SYSTEM_SHEET_KEY,
     mutationFn: (request: ShareRequest) => shareAttachments(services, request),
     onMutate({ attachments }) {
       if (attachments.length > 0) showToast({ message: 'Getting ready to share…' });

@@ -4,7 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { requestPresentation, type Presentation } from './modalPresentation';
 
-type ModalLayerProps = { label: string; onRequestClose: () => void; children: ReactNode };
+type ModalLayerProps = { label: string; onRequestClose: () => void; children?: ReactNode };
 
 /** A transparent layer over the whole window. Layers can stack, and can replace each other. */
 export function ModalLayer(props: ModalLayerProps) {

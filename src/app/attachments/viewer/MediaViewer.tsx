@@ -38,7 +38,7 @@ export function MediaViewer({ media, initialIndex, onClose }: MediaViewerProps) 
     onClose,
   });
 
-  if (!attachment) return null;
+  if (!attachment) return <ModalLayer label="Gallery" onRequestClose={onClose} />;
   const safeArea = {
     paddingTop: top,
     paddingRight: right,
