@@ -20,9 +20,6 @@ export const DEPTH_STEP_WIDTH = 20;
 /** The share of a row's height, at its top and at its bottom, that means "beside this row". */
 const ROW_EDGE_RATIO = 1 / 3;
 
-const SCROLL_ZONE_HEIGHT = 64;
-const MAX_SCROLL_PIXELS_PER_MS = 1.2;
-
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
@@ -76,12 +73,4 @@ export function findDropTarget(
   const depthAbove = rowDepths[gapIndex - 1] ?? -1;
   const depthBelow = rowDepths[gapIndex === startIndex ? endIndex : gapIndex] ?? 0;
   return { gapIndex, depth: clampNumber(pointed.depth, depthBelow, depthAbove + 1) };
-}
-
-/** Pixels per millisecond, negative upwards. It grows as `pointerY` nears an edge. */
-export function getAutoScrollSpeed(pointerY: number, viewportHeight: number): number {
-  'worklet';
-  const topRatio = clampNumber(1 - pointerY / SCROLL_ZONE_HEIGHT, 0, 1);
-  const bottomRatio = clampNumber(1 - (viewportHeight - pointerY) / SCROLL_ZONE_HEIGHT, 0, 1);
-  return (bottomRatio ** 2 - topRatio ** 2) * MAX_SCROLL_PIXELS_PER_MS;
 }

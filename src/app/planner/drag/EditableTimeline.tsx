@@ -13,8 +13,8 @@ import { DragPreview } from './DragPreview';
 import { toHitArea } from './hitTest';
 import { useBrowserDragGuards } from './useBrowserDragGuards';
 import { useDragState } from './useDragState';
-import { useEdgeScroll } from './useEdgeScroll';
 import { useGridGesture } from './useGridGesture';
+import { useTimelineScroll } from './useTimelineScroll';
 import { useRescheduleBlock } from '../queries';
 import type { Adjustment } from '../timeline/adjustments';
 import { GRID_PADDING, useGridMetrics } from '../timeline/gridMetrics';
@@ -39,7 +39,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
   const tiles = listGridTiles(plan, width - gutterWidth);
 
   const contentHeight = MINUTES_PER_DAY * minuteHeight + 2 * GRID_PADDING;
-  const { scrollRef, onScroll, scrollOffset, viewportHeight, pointerY } = useEdgeScroll(
+  const { scrollRef, onScroll, scrollOffset, viewportHeight, pointerY } = useTimelineScroll(
     drag !== null,
     contentHeight,
   );
