@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listItems } from '@/core/checklists/checklistItems';
 
@@ -75,4 +75,26 @@ test('an item whose write failed can be saved again', async () => {
   fireEvent.press(retryButton);
 
   await expectStoredLines(['Pack', '  Socks', 'Leave', 'Arrive']);
+});
+
+test('an item whose write failed is saved when its checklist is opened again', async () => {
+  services.connection.pragma('query_only = on');
+  submitQuickAdd('Arrive');
+  await screen.findByRole('button', { name: 'Changes not saved. Try again' });
+  await pressButton('Back');
+  await screen.findByRole('button', { name: 'Add' });
+  screen.unmount();
+  services.connection.pragma('query_only = off');
+  renderApp(services, { path: `entry/${entry.id}` });
+
+  await expectStoredLines(['Pack', '  Socks', 'Leave', 'Arrive']);
+});
+
+test('quick-add text is restored after the process ends in the background', async () => {
+  fireEvent.changeText(screen.getByLabelText('New items'), 'Arrive');
+  await act(async () => services.device.emitLifecycle('background'));
+  // The first app stays mounted, because a killed process runs no cleanup.
+  renderApp(services, { path: `entry/${entry.id}` });
+
+  expect(await screen.findByDisplayValue('Arrive')).toBeVisible();
 });

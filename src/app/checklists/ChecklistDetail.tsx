@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { EntryHeader } from '@/app/entries/EntryHeader';
 import { Button } from '@/components/common/Button';
@@ -18,6 +18,7 @@ import { OutlineList } from './OutlineList';
 import { ProgressSummary } from './ProgressSummary';
 import { QuickAddField } from './QuickAddField';
 import { useOutline, type OutlineSource } from './useOutline';
+import { useQuickAdd } from './useQuickAdd';
 import { useStoredItems } from './useStoredItems';
 import { ViewControls } from './ViewControls';
 
@@ -63,17 +64,9 @@ function ChecklistScreen({
 }: ChecklistScreenProps) {
   const { isWide } = useWindowLayout();
   const outline = useOutline(source);
-  const [quickAddText, setQuickAddText] = useState('');
+  const { quickAddText, changeQuickAddText, submitQuickAdd } = useQuickAdd(outline);
   const { editedRow } = outline;
   const progress = getProgress([...outline.tree.nodesById.values()]);
-
-  function submitQuickAdd() {
-    if (quickAddText.trim() !== '' && outline.appendText(quickAddText)) setQuickAddText('');
-  }
-
-  // Leaving the screen adds what was typed, so that it is not lost.
-  const submitOnUnmount = useEffectEvent(submitQuickAdd);
-  useEffect(() => () => submitOnUnmount(), []);
 
   return (
     <Screen
@@ -104,7 +97,7 @@ function ChecklistScreen({
             <QuickAddField
               text={quickAddText}
               buttonVariant="primary"
-              onChangeText={setQuickAddText}
+              onChangeText={changeQuickAddText}
               onSubmit={submitQuickAdd}
             />
           </>

@@ -13,13 +13,18 @@ type EditQueueState = {
   hasFailed: boolean;
 };
 
+export type EditQueue = ReturnType<typeof createEditQueue>;
+
 /**
  * Writes batches in order, without delay. Those that arrive during a write, such as keystrokes,
  * share the next transaction. `writeBatch` reports its own errors to the user.
  */
-export function createEditQueue(writeBatch: (batch: EditBatch) => Promise<void>) {
+export function createEditQueue(
+  writeBatch: (batch: EditBatch) => Promise<void>,
+  initialBatches: readonly EditBatch[] = [],
+) {
   const listeners = new Set<() => void>();
-  let state: EditQueueState = { pendingBatches: [], hasFailed: false };
+  let state: EditQueueState = { pendingBatches: initialBatches, hasFailed: false };
   let isWriting = false;
 
   function publishState(nextState: EditQueueState): void {
