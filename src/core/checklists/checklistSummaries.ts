@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
 import { groupByKey } from '@/core/collections/arrays';
+import { compareBySortKey } from '@/core/collections/sortKeys';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import type { Reader } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
 import { MINUTE_MS } from '@/core/time/clock';
 
 import { selectItems } from './checklistItems';
-import { compareItems } from './itemTree';
 
 export type Progress = { completedCount: number; totalCount: number };
 
@@ -71,5 +71,5 @@ async function listPreviewItems(reader: Reader, entryIds: readonly string[]) {
     .selectAll()
     .where('rowNumber', '<=', PREVIEW_ITEM_COUNT)
     .execute();
-  return rows.map(({ rowNumber, ...item }) => item).sort(compareItems);
+  return rows.map(({ rowNumber, ...item }) => item).sort(compareBySortKey);
 }

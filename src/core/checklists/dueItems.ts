@@ -1,10 +1,11 @@
 import { compareStrings } from '@/core/collections/arrays';
+import { compareBySortKey } from '@/core/collections/sortKeys';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import type { Reader } from '@/core/database/transaction';
 import { toDay, toInstant, type Day } from '@/core/time/days';
 
 import { selectItems } from './checklistItems';
-import { compareItems, isItemCompleted } from './itemTree';
+import { isItemCompleted } from './itemTree';
 
 export type DueItem = ChecklistItemRow & {
   dueDay: Day;
@@ -95,6 +96,6 @@ function compareDueItems(left: DueItem, right: DueItem): number {
     compareStrings(left.day, right.day) ||
     compareStrings(left.dueDay, right.dueDay) ||
     compareStrings(left.entryId, right.entryId) ||
-    compareItems(left, right)
+    compareBySortKey(left, right)
   );
 }

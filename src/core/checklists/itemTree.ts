@@ -1,4 +1,5 @@
-import { compareStrings, groupByKey, indexById } from '@/core/collections/arrays';
+import { groupByKey, indexById } from '@/core/collections/arrays';
+import { compareBySortKey } from '@/core/collections/sortKeys';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 
 export type ItemNode = {
@@ -18,14 +19,9 @@ export type ItemTree = {
 /** Among the children of `parentItemId`: after `previousItemId`, or first if that is `null`. */
 export type ItemPosition = { parentItemId: string | null; previousItemId: string | null };
 
-/** Two devices can generate the same `sortKey`, so `id` breaks ties. */
-export function compareItems(left: ChecklistItemRow, right: ChecklistItemRow): number {
-  return compareStrings(left.sortKey, right.sortKey) || compareStrings(left.id, right.id);
-}
-
 /** Every item appears exactly once, even if its parent is missing or its ancestors form a cycle. */
 export function buildItemTree(items: readonly ChecklistItemRow[]): ItemTree {
-  const sortedItems = [...items].sort(compareItems);
+  const sortedItems = [...items].sort(compareBySortKey);
   const rootIds = findRootIds(sortedItems);
   const itemsByParentId = groupByKey(sortedItems, (item) =>
     rootIds.has(item.id) ? null : item.parentItemId,
