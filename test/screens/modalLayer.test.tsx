@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Modal, Platform, Text } from 'react-native';
+import { Modal, Platform, Text, View } from 'react-native';
 
 import { ModalLayer } from '@/components/common/ModalLayer';
 
@@ -26,7 +26,7 @@ test('a nested layer is a second native modal on Android only', async () => {
 });
 
 test('a layer that replaces another waits for its dismissal on iOS only', async () => {
-  render(<Layer key="menu" name="Menu" />);
+  render(<Layer key="menu" name="Menu" />, { wrapper: View });
   await screen.findByText('Menu');
   screen.rerender(<Layer key="confirmation" name="Confirmation" />);
 

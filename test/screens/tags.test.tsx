@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 test('a created tag is listed under its kind', async () => {
   await pressButton('New tag');
-  fireEvent.changeText(screen.getByLabelText('Tag name'), '@Anna Berg');
+  fireEvent.changeText(await screen.findByLabelText('Tag name'), '@Anna Berg');
   await pressButton('Create');
 
   expect(await screen.findByRole('button', { name: '@Anna-Berg, 0 entries' })).toBeOnTheScreen();
@@ -22,7 +22,7 @@ test('a created tag is listed under its kind', async () => {
 test('a rename into the same branch is refused beside the field', async () => {
   await pressButton('Actions for #house');
   await pressButton('Rename');
-  fireEvent.changeText(screen.getByLabelText('Tag name'), '#house/roof/old');
+  fireEvent.changeText(await screen.findByLabelText('Tag name'), '#house/roof/old');
   await pressButton('Rename');
 
   expect(screen.getByText('A tag cannot be moved inside itself.')).toBeOnTheScreen();
