@@ -10,7 +10,7 @@ import { useViewerStore, waitUntilUnlocked } from '@/stores/viewer';
 const VIEWER_DEPENDENT_TABLES = ['entries', 'drafts', 'templates'];
 
 const tableNamesByQuery = new WeakMap<object, Set<string>>();
-let lastRefetch = Promise.resolve();
+const lastRefetchByClient = new WeakMap<QueryClient, Promise<void>>();
 
 export function createQueryClient(): QueryClient {
   // The data is local: it is available offline, and stale only after a commit.
@@ -42,13 +42,26 @@ export function runTrackedRead<Data>(
   const isRefetch = context.client.getQueryData(context.queryKey) !== undefined;
   if (!isRefetch) return readAsViewer(database, context, read);
 
-  // Refetches enter the database one at a time, so a screen that is still blank overtakes them.
-  const result = lastRefetch.then(() => readAsViewer(database, context, read));
-  lastRefetch = result.then(() => undefined, () => undefined);
+  return enqueueRefetch(context.client, () => readAsViewer(database, context, read));
+}
+
+/** Refetches run one at a time, each in a new task, so a screen that is still blank overtakes them. */
+function enqueueRefetch<Data>(client: QueryClient, refetch: () => Promise<Data>): Promise<Data> {
+  const result = (lastRefetchByClient.get(client) ?? Promise.resolve())
+    .then(() => new Promise((resolve) => setTimeout(resolve, 0)))
+    .then(refetch);
+  lastRefetchByClient.set(
+    client,
+    Promise.allSettled([result]).then(() => undefined),
+  );
   return result;
 }
 
-async function readAsViewer<Data>(database: Database, context: ReadContext, read: (reader: Reader) => Promise<Data>): Promise<Data> {
+async function readAsViewer<Data>(
+  database: Database,
+  context: ReadContext,
+  read: (reader: Reader) => Promise<Data>,
+): Promise<Data> {
   await waitUntilUnlocked();
   if (context.signal.aborted) throw new Error('The query was superseded before it ran.');
   return database.read(read, {

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { createQueryClient } from '@/app/data/queryCache';
 import { getLockSettingsQuery } from '@/app/lock/queries';
+import { recoverChecklistEdits } from '@/core/checklists/editRecovery';
 import { recoverDrafts } from '@/core/drafts/draftRecovery';
 import type { Services } from '@/core/services/services';
 import { waitForPersistedStores } from '@/stores/persistedStore';
@@ -19,6 +20,7 @@ export async function startApp(loadServices: () => Promise<Services>): Promise<S
     const [services] = await Promise.all([loadServices(), loadFonts(), waitForPersistedStores()]);
     // The journal must open on a full disk too. The recovery copies then wait for the next start.
     await recoverDrafts(services.database, services.recoveryStorage).catch(showErrorToast);
+    await recoverChecklistEdits(services.database, services.recoveryStorage).catch(showErrorToast);
     const queryClient = createQueryClient();
     const { isLockOn } = await queryClient.fetchQuery(getLockSettingsQuery(services.database));
     if (isLockOn) lockViewer();

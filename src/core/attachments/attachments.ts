@@ -1,6 +1,7 @@
 import { generateKeyBetween } from 'fractional-indexing';
 
-import { compareStrings, groupByKey } from '@/core/collections/arrays';
+import { groupByKey } from '@/core/collections/arrays';
+import { compareBySortKey } from '@/core/collections/sortKeys';
 import type { AttachmentRow } from '@/core/database/schema/attachments';
 import type { Reader } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
@@ -11,10 +12,7 @@ import type { EntryDocument } from '@/core/entries/entryDocument';
 export type AttachmentFile = Omit<AttachmentRow, 'id' | 'entryId' | 'sortKey'>;
 
 export function sortAttachments(attachments: readonly AttachmentRow[]): AttachmentRow[] {
-  return [...attachments].sort(
-    (left, right) =>
-      compareStrings(left.sortKey, right.sortKey) || compareStrings(left.id, right.id),
-  );
+  return [...attachments].sort(compareBySortKey);
 }
 
 /** The attachments, in order, of those of `entryIds` that are open to the viewer. */

@@ -1,4 +1,5 @@
-import { compareStrings, groupByKey } from '@/core/collections/arrays';
+import { groupByKey } from '@/core/collections/arrays';
+import { compareBySortKey } from '@/core/collections/sortKeys';
 import type { DishRow, PortionRow } from '@/core/database/schema/meals';
 import type { Reader } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
@@ -40,10 +41,7 @@ export async function attachMealParts<Entry extends { id: string }>(
 }
 
 export function sortDishes(dishes: readonly DishRow[]): DishRow[] {
-  return [...dishes].sort(
-    (left, right) =>
-      compareStrings(left.sortKey, right.sortKey) || compareStrings(left.id, right.id),
-  );
+  return [...dishes].sort(compareBySortKey);
 }
 
 /** 0 if the person has none of the dish. */

@@ -8,7 +8,7 @@ import { mapDocumentTags, type LabelMapper } from './documentTags';
 import { rewriteEntryTags } from './rewriteEntryTags';
 import { saveTag } from './savedTags';
 import { getTagId, getTagKind, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
-import { writeInBatches, type ProgressListener } from './writeInBatches';
+import { writeInBatches, type ProgressListener } from '@/core/database/writeInBatches';
 
 export type TagRename = { label: string; newLabel: string };
 

@@ -1,5 +1,5 @@
-import type { Database } from '@/core/database/database';
-import type { Writer } from '@/core/database/transaction';
+import type { Database } from './database';
+import type { Writer } from './transaction';
 
 /** Receives the completed fraction of the work, from 0 to 1. */
 export type ProgressListener = (progress: number) => void;
