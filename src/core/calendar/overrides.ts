@@ -1,8 +1,7 @@
-import { v5 as createNameUuid } from 'uuid';
-
 import { getIds } from '@/core/collections/arrays';
 import type { CalendarOverrideRow, OverrideMode } from '@/core/database/schema/calendar';
 import type { Reader, Writer } from '@/core/database/transaction';
+import { deriveUuid } from '@/core/text/deriveUuid';
 
 import type { Occurrence } from './calendarSource';
 import { getFirstDay } from './eventTime';
@@ -42,7 +41,7 @@ export async function setOverride(
   const isSeries = scope === 'series' && event.occurrenceKey !== null;
   const occurrenceKey = isSeries ? null : event.occurrenceKey;
   // A derived id makes two devices that override the same event write the same row.
-  const id = createNameUuid(JSON.stringify([externalEventId, occurrenceKey]), OVERRIDE_NAMESPACE);
+  const id = deriveUuid(JSON.stringify([externalEventId, occurrenceKey]), OVERRIDE_NAMESPACE);
   const values = { mode, title, day: isSeries ? null : getFirstDay(event) };
 
   const overrides = await listSeriesOverrides(writer, externalEventId);

@@ -3,6 +3,7 @@ const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|\p{Cc}\u202a-\u202e\u2066-\u2069]/g
 const EXTENSION_PATTERN = /\.[a-z0-9]{1,10}$/i;
 // File systems allow 255 bytes, and the extension and a duplicate's number need some of them.
 const STEM_BYTE_LIMIT = 230;
+const FIRST_COPY_NUMBER = 2;
 
 /** Splits `fileName` before its last dot. `extension` includes the dot, or is empty. */
 export function splitFileName(fileName: string): { stem: string; extension: string } {
@@ -26,14 +27,17 @@ export function sanitizeFileName(fileName: string): string {
 
 /** Returns a function that sanitizes names and numbers repeated ones: `a.jpg`, `a (2).jpg`. */
 export function createFileNameAllocator(): (fileName: string) => string {
-  const usedNames = new Set<string>();
+  // Each used name with the next number to try for it, so that a repeat does not count from 2 again.
+  const copyNumbersByName = new Map<string, number>();
   return (fileName) => {
     const { stem, extension } = splitFileName(sanitizeFileName(fileName));
     let name = stem + extension;
-    for (let copyNumber = 2; usedNames.has(name.toLowerCase()); copyNumber++) {
-      name = `${stem} (${copyNumber})${extension}`;
-    }
-    usedNames.add(name.toLowerCase());
+    const baseKey = name.toLowerCase();
+    let copyNumber = copyNumbersByName.get(baseKey) ?? FIRST_COPY_NUMBER;
+    while (copyNumbersByName.has(name.toLowerCase()))
+      name = `${stem} (${copyNumber++})${extension}`;
+    copyNumbersByName.set(name.toLowerCase(), FIRST_COPY_NUMBER);
+    copyNumbersByName.set(baseKey, copyNumber);
     return name;
   };
 }

@@ -1,8 +1,7 @@
-import { v5 as deriveUuid } from 'uuid';
-
 import { indexById } from '@/core/collections/arrays';
 import type { FoodSourceName } from '@/core/database/schema/foods';
 import { roundToHundredths, type Nutrient } from '@/core/nutrition/nutrition';
+import { deriveUuid } from '@/core/text/deriveUuid';
 
 import type { Food, FoodPortion } from './food';
 import { normalizeFoodText } from './searchText';

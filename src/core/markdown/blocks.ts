@@ -25,6 +25,9 @@ export type Block =
   | { type: 'rule' }
   | TableBlock;
 
+/** Each row is padded to the widest, so a wider table is shown as its source. */
+const MAX_COLUMN_COUNT = 100;
+
 /** Parses `source` into the blocks that a reader sees. */
 export function parseBlocks(source: string): Block[] {
   return readBlocks(source, markdownParser.parse(source).topNode, 0);
@@ -75,7 +78,7 @@ function readListItems(source: string, list: SyntaxNode, depth: number): ListIte
   });
 }
 
-function readTable(source: string, table: SyntaxNode): TableBlock {
+function readTable(source: string, table: SyntaxNode): Block {
   const rows = [...table.getChildren('TableHeader'), ...table.getChildren('TableRow')].map((row) =>
     readCells(source, row),
   );
@@ -83,6 +86,9 @@ function readTable(source: string, table: SyntaxNode): TableBlock {
   const rules = source.slice(delimiter?.from, delimiter?.to).match(/:?-+:?/g) ?? [];
   // GFM drops the cells beyond the header's, which would hide typed text.
   const columnCount = rows.reduce((count, cells) => Math.max(count, cells.length), 0);
+  if (columnCount > MAX_COLUMN_COUNT) {
+    return { type: 'code', text: source.slice(table.from, table.to) };
+  }
   const alignments = Array.from({ length: columnCount }, (_, index) => getAlignment(rules[index]));
   return {
     type: 'table',

@@ -1,6 +1,7 @@
 import { TreeFragment, type SyntaxNode, type Tree } from '@lezer/common';
 import { GFM, parser } from '@lezer/markdown';
 
+import { LIMIT_EXTENSION } from './limitSyntax';
 import { BARE_URL_EXTENSION } from './linkSyntax';
 import { PLAIN_RUN_EXTENSION } from './plainRunSyntax';
 import { TAG_EXTENSION } from './tagSyntax';
@@ -10,6 +11,7 @@ import { findTextChange } from './textChange';
 export const markdownParser = parser.configure([
   GFM,
   PLAIN_RUN_EXTENSION,
+  LIMIT_EXTENSION,
   BARE_URL_EXTENSION,
   TAG_EXTENSION,
   // The first two would hide typed text. The last makes a heading of the line above a new list.

@@ -1,9 +1,9 @@
 import { generateKeyBetween } from 'fractional-indexing';
-import { v5 as deriveUuid } from 'uuid';
 
 import type { DishRow, PortionRow } from '@/core/database/schema/meals';
 import { createEntryRow } from '@/core/entries/entry';
 import { createDocument, type EntryDocument } from '@/core/entries/entryDocument';
+import { deriveUuid } from '@/core/text/deriveUuid';
 import { isValidDay, toDay, toLocalTime } from '@/core/time/days';
 
 import { getDefaultAmount } from './amounts';

@@ -1,10 +1,9 @@
-import { v5 as createNamedUuid } from 'uuid';
-
 import { indexById } from '@/core/collections/arrays';
 import type { IngredientAnswerRow } from '@/core/database/schema/recipes';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
 import { getFoodsByIds } from '@/core/foods/foods';
+import { deriveUuid } from '@/core/text/deriveUuid';
 
 import { getMeanQuantity } from './amounts/amount';
 import { getIngredientKey } from './amounts/ingredientName';
@@ -22,9 +21,9 @@ const ANSWER_NAMESPACE = '6f0d2c53-8a41-4b7e-9c35-1e7a40d9b862';
 function getAnswerIds({ text, name, amount }: ParsedIngredient) {
   const key = getIngredientKey(name || text);
   return {
-    food: createNamedUuid(`food/${key}`, ANSWER_NAMESPACE),
-    weight: createNamedUuid(`weight/${amount?.unit ?? ''}/${key}`, ANSWER_NAMESPACE),
-    setAside: createNamedUuid(`setAside/${getIngredientKey(text)}`, ANSWER_NAMESPACE),
+    food: deriveUuid(`food/${key}`, ANSWER_NAMESPACE),
+    weight: deriveUuid(`weight/${amount?.unit ?? ''}/${key}`, ANSWER_NAMESPACE),
+    setAside: deriveUuid(`setAside/${getIngredientKey(text)}`, ANSWER_NAMESPACE),
   };
 }
 

@@ -1,8 +1,7 @@
-import { v5 as deriveUuid } from 'uuid';
-
 import type { RoutineRow } from '@/core/database/schema/routines';
 import type { Reader } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
+import { deriveUuid } from '@/core/text/deriveUuid';
 import type { TimeRange } from '@/core/time/clock';
 
 import { listOccurrences, skipOccurrences, type Occurrence, type Schedule } from './schedule';

@@ -1,8 +1,7 @@
-import { v5 as createNameUuid } from 'uuid';
-
 import type { TagKind } from '@/core/database/schema/tags';
 import { UserError } from '@/core/errors/userError';
 import { matchTagAt, MAX_TAG_LENGTH } from '@/core/markdown/tagSyntax';
+import { deriveUuid } from '@/core/text/deriveUuid';
 
 /** `label` is the prefix and the whole path, such as `#work/career`. */
 export type Tag = { id: string; label: string };
@@ -44,7 +43,7 @@ export function getTagKey(label: string): string {
 }
 
 export function getTagId(label: string): string {
-  return createNameUuid(new TextEncoder().encode(getTagKey(label)), TAG_ID_NAMESPACE);
+  return deriveUuid(getTagKey(label), TAG_ID_NAMESPACE);
 }
 
 /** The ancestors of `#a/b/c` are `#a` and `#a/b`. */

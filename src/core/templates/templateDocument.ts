@@ -1,11 +1,10 @@
-import { v5 as deriveUuid } from 'uuid';
-
 import { copyDocument } from '@/core/entries/copyDocument';
 import { getLocalDateTime } from '@/core/entries/entry';
 import type { EntryDocument } from '@/core/entries/entryDocument';
 import { markdownParser } from '@/core/markdown/grammar';
 import { applyTextChanges, type TextChange } from '@/core/markdown/textChange';
 import { setCellValue } from '@/core/tables/rowDocument';
+import { deriveUuid } from '@/core/text/deriveUuid';
 import { addDays, countDaysBetween, toInstant, type Day, type LocalTime } from '@/core/time/days';
 
 type InstanceOptions = { entryId: string; day: Day; time: LocalTime; createdAt: number };
