@@ -46,6 +46,7 @@ test('the kind filter narrows the results', async () => {
 test('the query is cleared when a revealed entry is blurred again', async () => {
   const { id } = await addEntry(services, { title: 'Confession', isBlurred: 1 });
   await enterQuery('confession');
+  await screen.findByText('No exact matches');
   act(() => revealEntry(id));
   await screen.findByText('Confession');
 
