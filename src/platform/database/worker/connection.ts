@@ -22,6 +22,7 @@ const BROWSER_PRAGMAS = `
   pragma locking_mode = exclusive;
   pragma journal_mode = truncate;
   pragma temp_store = memory;`;
+const POOL_FILE_COUNT = 6;
 const OPEN_ATTEMPT_LIMIT = 40;
 const OPEN_RETRY_DELAY_MS = 50;
 const STATEMENT_CACHE_LIMIT = 200;
@@ -34,7 +35,10 @@ async function openFilePool() {
   for (let attempt = 1; ; attempt++) {
     try {
       const pool = await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
-      return await pool.unpauseVfs();
+      await pool.unpauseVfs();
+      // An interrupted first start can leave too few files, and the pool only fills itself if empty.
+      await pool.reserveMinimumCapacity(POOL_FILE_COUNT);
+      return pool;
     } catch (error) {
       if (attempt === OPEN_ATTEMPT_LIMIT) throw error;
       await new Promise((resolve) => setTimeout(resolve, OPEN_RETRY_DELAY_MS));
