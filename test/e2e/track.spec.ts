@@ -14,7 +14,13 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { fillFields, getGroup } from './support/meals';
-import { chooseCsvFile, getListedRows, pressRadio, selectOption } from './support/tables';
+import {
+  chooseCsvFile,
+  expectListedRows,
+  getListedRows,
+  pressRadio,
+  selectOption,
+} from './support/tables';
 
 async function seedRuns(services) {
   const table = await addTable(services, RUNS);

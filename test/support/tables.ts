@@ -1,5 +1,5 @@
-import { DEFAULT_VIEWER } from '@/core/database/transaction';
 import { createWidget, saveWidget } from '@/core/dashboard/widgets';
+import { DEFAULT_VIEWER } from '@/core/database/transaction';
 import { insertDocuments } from '@/core/entries/entryDocument';
 import { formatPlainValue } from '@/core/tables/formatCell';
 import { parseRowDocument } from '@/core/tables/rowDocument';

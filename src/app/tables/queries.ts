@@ -7,8 +7,8 @@ import type { RowFilter } from '@/core/tables/rowFilter';
 import { getFilterTotals, getRowPage, type RowPage, type RowSort } from '@/core/tables/rowPages';
 import { countBlurredRows } from '@/core/tables/rowTotals';
 import { saveTable, type SaveTableInput } from '@/core/tables/saveTable';
-import { listTableSummaries } from '@/core/tables/tableSummaries';
 import { getTable } from '@/core/tables/tables';
+import { listTableSummaries } from '@/core/tables/tableSummaries';
 import { showErrorToast } from '@/stores/toast';
 
 const PAGE_SIZE = 50;

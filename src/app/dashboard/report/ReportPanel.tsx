@@ -7,12 +7,12 @@ import { Text } from '@/components/common/Text';
 import type { Figure, Series, Statistic } from '@/core/dashboard/figures';
 import type { ReportSection } from '@/core/dashboard/report';
 import { formatCount } from '@/core/text/formatCount';
+import { useLocale } from '@/stores/locale';
 
 import { Breakdown } from '../figures/Breakdown';
 import { FigureValue } from '../figures/FigureText';
 import { SeriesChart } from '../figures/SeriesChart';
 import { formatDayRange, ROW_COUNT } from '../labels';
-import { useLocale } from '@/stores/locale';
 
 export function ReportPanel({
   section: { field, figure, series, breakdown },

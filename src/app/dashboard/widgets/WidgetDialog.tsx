@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Dialog } from '@/components/common/Dialog';
 import { FormRow } from '@/components/common/FormRow';
 import { Panel } from '@/components/common/Panel';
 import { QueryView } from '@/components/common/QueryView';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Select, type Option } from '@/components/common/Select';
-import { Caption } from '@/components/common/Caption';
 import { Text } from '@/components/common/Text';
 import { listWidgetFields, normalizeWidget, type Widget } from '@/core/dashboard/widgets';
 import type { WidgetPeriod } from '@/core/database/schema/customTables';

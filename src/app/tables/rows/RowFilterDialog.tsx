@@ -7,9 +7,9 @@ import { Select } from '@/components/common/Select';
 import { EMPTY_FILTER_INPUT, type FilterInput } from '@/core/tables/filterInput';
 import type { Table } from '@/core/tables/tables';
 
-import { DayRangeFields } from '../controls/DayRangeFields';
 import { ConditionFields } from './ConditionFields';
 import type { SortProps } from './RowGrid';
+import { DayRangeFields } from '../controls/DayRangeFields';
 
 type RowFilterDialogProps = SortProps & {
   table: Table;
