@@ -64,10 +64,10 @@ async function readAsViewer<Data>(
 ): Promise<Data> {
   await waitUntilUnlocked();
   if (context.signal.aborted) throw new Error('The query was superseded before it ran.');
-  return database.read(read, {
-    viewer: useViewerStore.getState(),
-    tableNames: getTrackedTables(context),
-  });
+  const viewer = useViewerStore.getState();
+  const data = await database.read(read, { viewer, tableNames: getTrackedTables(context) });
+  // Invalidation does not restart a query's first fetch, so a change of viewer is checked here.
+  return viewer === useViewerStore.getState() ? data : readAsViewer(database, context, read);
 }
 
 function filterByTables(tableNames: readonly string[]): QueryFilters {
