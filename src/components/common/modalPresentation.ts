@@ -3,7 +3,7 @@ export type Presentation = 'modal' | 'overlay';
 // An unmounted `Modal` does not report the end of its dismissal.
 const DISMISSAL_DURATION_MS = 100;
 
-let isModalInUse = false;
+let openLayerCount = 0;
 let dismissalEndTime = 0;
 
 /**
@@ -14,19 +14,15 @@ let dismissalEndTime = 0;
  * Returns the function to call when the layer closes.
  */
 export function requestPresentation(onReady: (presentation: Presentation) => void): () => void {
-  if (isModalInUse) {
-    onReady('overlay');
-    return () => undefined;
-  }
-
-  isModalInUse = true;
+  openLayerCount++;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  if (performance.now() >= dismissalEndTime) onReady('modal');
+  if (openLayerCount > 1) onReady('overlay');
+  else if (performance.now() >= dismissalEndTime) onReady('modal');
   else timer = setTimeout(() => onReady('modal'), DISMISSAL_DURATION_MS);
 
   return () => {
     clearTimeout(timer);
-    isModalInUse = false;
+    openLayerCount--;
     dismissalEndTime = performance.now() + DISMISSAL_DURATION_MS;
   };
 }
