@@ -35,7 +35,7 @@ export function OutlineList({ outline, headerContent, footerContent }: OutlineLi
 
   const emptyMessage =
     outline.items.length === 0
-      ? 'No items yet.\nType one, or paste a list.'
+      ? 'No items yet.\nType or paste them in the bottom bar.'
       : 'Everything is done.';
 
   return (

@@ -93,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: { paddingLeft: SPACING.large, padding: SPACING.small },
   content: { gap: SPACING.small, paddingHorizontal: SPACING.medium, paddingBottom: SPACING.medium },
   actions: {
+    paddingTop: SPACING.small,
     paddingHorizontal: SPACING.medium,
     paddingBottom: SPACING.medium,
     justifyContent: 'flex-end',
