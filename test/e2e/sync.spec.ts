@@ -24,6 +24,7 @@ import {
   waitUntilSynced,
 } from './support/sync';
 import { createTestServices } from '../fakes/testServices';
+import { addChecklist } from '../support/checklists';
 import { addEntry } from '../support/entries';
 import { joinServer, listValues, RECOVERY_KEY, seedConflict } from '../support/sync';
 import { findFreePort } from '../support/webDavServers';
@@ -141,7 +142,7 @@ test('a second profile joins by scanning the QR code', async ({
   await expect(getVisibleText(secondPage, /^Up to date$/)).toBeVisible();
 });
 
-test('changes in two windows are sent by themselves, also after being offline @desktop', async ({
+test('changes in two windows are sent by themselves @desktop', async ({
   page,
   context,
   openApp,
@@ -154,17 +155,34 @@ test('changes in two windows are sent by themselves, also after being offline @d
   await otherWindow.goto('/');
   await Promise.all([addNote(page, 'First'), addNote(otherWindow, 'Second')]);
   await expect.poll(() => pullTitles(otherDevice)).toEqual(['First', 'Second']);
+});
 
-  // Without a service worker, Settings must load while the page is online.
-  await openSection(page, 'Settings');
-  await getButton(page, 'Cloud sync').waitFor();
+test('a change made offline is sent on reconnecting', async ({
+  page,
+  context,
+  openApp,
+  webDav,
+  expectedProblems,
+}) => {
+  expectedProblems.push(/ERR_INTERNET_DISCONNECTED/);
+  const otherDevice = await createOtherDevice(webDav);
+  await addChecklist(otherDevice, { lines: ['Tent'] });
+  await syncJournal(otherDevice);
+  await installCredentials(page, webDav.login);
+  await openApp({ seed: (services) => joinServer(services, webDav.login) });
+  await openSyncScreen(page);
+  await waitUntilSynced(page);
+  await pressButton(page, 'Back');
+
   await context.setOffline(true);
   await openSection(page, 'Feed');
-  await addNote(page, 'Third');
+  await page.getByRole('checkbox', { name: 'Tent' }).click();
   await openSection(page, 'Settings');
   await expect(getButton(page, 'Cloud sync')).toContainText('Offline');
   await context.setOffline(false);
-  await expect.poll(() => pullTitles(otherDevice)).toContain('Third');
+  await expect(getButton(page, 'Cloud sync')).toContainText('Up to date');
+  await syncJournal(otherDevice);
+  expect(listValues(otherDevice, 'checklistItems', 'completedAt')).toEqual([expect.any(Number)]);
 });
 
 test('the feed leads to an entry that was edited on two devices', async ({

@@ -2,7 +2,13 @@ import { joinClocks, splitClocks } from '@/core/database/hybridClock';
 import type { SqlValue } from '@/core/database/sqlDriver';
 import { mergeTexts } from '@/core/text/mergeTexts';
 
-import { getColumnClock, type LiveState, type RowState, type Tombstone } from './rowState';
+import {
+  getColumnClock,
+  listColumnClocks,
+  type LiveState,
+  type RowState,
+  type Tombstone,
+} from './rowState';
 import { TEXT_COLUMNS } from './textColumns';
 import { coversClocks, createVersionVector } from './versionVector';
 
@@ -24,7 +30,10 @@ function mergeContents(left: RowState, right: RowState): RowState {
 }
 
 function applyDeletion(state: LiveState, tombstone: Tombstone): RowState {
-  return coversClocks(tombstone.seenClocks, state.seenClocks) ? tombstone : state;
+  if (coversClocks(tombstone.seenClocks, state.seenClocks)) return tombstone;
+  const isOverruled = coversClocks(state.seenClocks, [tombstone.deleteClock]);
+  const hasSeenAllValues = coversClocks(tombstone.seenClocks, listColumnClocks(state));
+  return hasSeenAllValues && !isOverruled ? tombstone : state;
 }
 
 function mergeLiveStates(left: LiveState, right: LiveState): LiveState {

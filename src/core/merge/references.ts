@@ -1,7 +1,15 @@
+import { LOWEST_CLOCK } from '@/core/database/hybridClock';
 import { OWNER_REFERENCES, type RowReference } from '@/core/database/rowOwners';
 
 import { mergeStates } from './mergeStates';
-import { formatRowKey, type LiveState, type RowState, type Tombstone } from './rowState';
+import {
+  formatRowKey,
+  listColumnClocks,
+  type LiveState,
+  type RowState,
+  type Tombstone,
+} from './rowState';
+import { coversClocks } from './versionVector';
 
 /** The two inputs of one row's merge, of which one may be absent, and the result so far. */
 export type RowMerge = { local?: RowState; incoming?: RowState; merged: RowState };
@@ -53,18 +61,24 @@ function listLinksToDeletedRows(merges: ReadonlyMap<string, RowMerge>): Link[] {
 
 /** Returns whether a row was restored. */
 function restoreLinkedRow({ source, target, reference }: Link): boolean {
-  if (source.merged.row) return restoreRow(target, source.merged);
+  const deletion = findTombstoneInput(target);
+  if (!deletion) return false;
+  if (source.merged.row) return hasUnseenEdit(source.merged, deletion) && restoreRow(target);
   const isDeletedWithTarget =
-    CASCADING_REFERENCES.includes(reference) &&
-    source.merged.deleteClock === findTombstoneInput(target)?.deleteClock;
-  return isDeletedWithTarget && target.merged.row !== null && restoreRow(source, target.merged);
+    CASCADING_REFERENCES.includes(reference) && source.merged.deleteClock === deletion.deleteClock;
+  return isDeletedWithTarget && target.merged.row !== null && restoreRow(source);
 }
 
-/** Counts the edits of `cause` as edits of the deleted row. A generated row has none. */
-function restoreRow(merge: RowMerge, cause: LiveState): boolean {
+function hasUnseenEdit(state: LiveState, deletion: Tombstone): boolean {
+  const isOnlyGenerated = listColumnClocks(state).every((clock) => clock === LOWEST_CLOCK);
+  return !isOnlyGenerated && !coversClocks(deletion.seenClocks, state.seenClocks);
+}
+
+/** Marks the deletion as seen, so that it loses on every device. Any other deletion still applies. */
+function restoreRow(merge: RowMerge): boolean {
   const state = findLiveInput(merge);
   if (merge.merged.row || !state) return false;
-  const seenClocks = [...state.seenClocks, ...cause.seenClocks];
+  const seenClocks = [...state.seenClocks, merge.merged.deleteClock];
   merge.merged = mergeStates({ ...state, seenClocks }, merge.merged);
   return merge.merged.row !== null;
 }

@@ -1,4 +1,4 @@
-import type { HybridClock } from '@/core/database/hybridClock';
+import { splitClocks, type HybridClock } from '@/core/database/hybridClock';
 import type { JournalRow } from '@/core/database/rowChange';
 import { getOwnerKey, getOwnerReference, type RowKey } from '@/core/database/rowOwners';
 
@@ -10,7 +10,7 @@ export type LiveState = RowKey & {
   insertClock: HybridClock;
   /** A text that combines concurrent edits has their clocks, newest first, joined by spaces. */
   columnClocks: Record<string, string>;
-  /** The inserts and updates of the row that this state has taken into account. */
+  /** The edits that this state has taken into account, and the deletions that it was restored from. */
   seenClocks: VersionVector;
 };
 
@@ -40,6 +40,11 @@ export function getGroupKey(state: RowState): RowKey {
 
 export function getColumnClock(state: LiveState, column: string): string {
   return state.columnClocks[column] ?? state.insertClock;
+}
+
+/** The clocks of the edits whose values the row holds. */
+export function listColumnClocks(state: LiveState): HybridClock[] {
+  return [state.insertClock, ...Object.values(state.columnClocks)].flatMap(splitClocks);
 }
 
 /** Compares two states of the same row. */

@@ -54,6 +54,7 @@ export function startSyncScheduler(
       reportActivity({ status: 'idle' });
     } catch (error) {
       failureCount++;
+      isOnline = await network.isOnline();
       reportActivity(describeFailure(error, isOnline));
     }
     isRunning = false;

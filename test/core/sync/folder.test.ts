@@ -21,6 +21,7 @@ import { createTestServices } from '../../fakes/testServices';
 import { addEntryWithFiles } from '../../support/attachments';
 import { addChecklist, createNumberedLines } from '../../support/checklists';
 import { addEntry } from '../../support/entries';
+import { addRoutine, runRoutinesAt } from '../../support/routines';
 import {
   createDevice,
   deleteEntry,
@@ -97,6 +98,19 @@ describe('joining and leaving', () => {
 
     expect(listBatchPaths().length).toBeGreaterThan(1);
     expect(dumpJournal(laptop)).toEqual(dumpJournal(phone));
+  });
+
+  test('a joining device does not run a routine that a later batch deletes', async () => {
+    const routine = await addRoutine(phone);
+    await syncJournal(phone);
+    await phone.database.write((writer) => writer.deleteRows('routines', [routine.id]));
+    await syncJournal(phone);
+    beforeRequest = (_, path) =>
+      path === listBatchPaths()[1] && Promise.reject(new SyncError('unreachable'));
+    await expect(syncJournal(laptop)).rejects.toThrow();
+
+    expect(listValues(laptop, 'routines', 'id')).toEqual([routine.id]);
+    expect(await runRoutinesAt(laptop, '2027-01-08', '09:00')).toEqual([]);
   });
 
   test('a hidden entry arrives hidden', async () => {
@@ -204,8 +218,10 @@ describe('files', () => {
 
   test('an interrupted upload resumes at the missing chunk', async () => {
     await addFile(phone, randomBytes(3 * CHUNK_BYTE_COUNT));
-    beforeRequest = (_, path) =>
-      /^files.*\.2$/.test(path) && Promise.reject(new SyncError('unreachable'));
+    beforeRequest = (name, path) =>
+      name === 'pushObject' &&
+      /^files.*\.2$/.test(path) &&
+      Promise.reject(new SyncError('unreachable'));
     await expect(syncJournal(phone)).rejects.toThrow();
 
     const pushedPaths = [];

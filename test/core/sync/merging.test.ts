@@ -1,6 +1,8 @@
 import { insertDocuments } from '@/core/entries/entryDocument';
 import { createFoodDish } from '@/core/meals/dish';
 import { deletePerson } from '@/core/meals/deletePerson';
+import { mergeRows } from '@/core/merge/mergeRows';
+import { FIRST_PAGE, getStatePage } from '@/core/merge/statePages';
 import { addReply } from '@/core/replies/replies';
 import { listConflicts } from '@/core/sync/conflicts';
 import { syncJournal } from '@/core/sync/syncJournal';
@@ -48,6 +50,14 @@ const testInBothOrders = (title, runTest) =>
   test.each(['phone', 'laptop'])(`${title} (%s first)`, (first) =>
     runTest(() => (first === 'phone' ? syncDevices(phone, laptop) : syncDevices(laptop, phone))),
   );
+
+async function readStates({ database }) {
+  return (await database.read((reader) => getStatePage(reader, FIRST_PAGE))).states;
+}
+
+async function mergeInOrder({ database }, ...pages) {
+  for (const states of pages) await database.write((writer) => mergeRows(writer, states));
+}
 
 describe('edits of one entry', () => {
   let entry;
@@ -192,6 +202,24 @@ describe('deletions', () => {
     await deleteEntry(laptop, checklist.id);
     await syncDevices(laptop, await createDevice(target), phone);
 
+    expect(listRows(phone, 'entries')).toEqual([]);
+  });
+
+  test('an entry that two edits brought back stays deleted when a device joins', async () => {
+    const tablet = await createDevice(target);
+    await syncJournal(tablet);
+    await deleteEntry(laptop, checklist.id);
+    await updateRow(phone, 'checklistItems', items[0].id, { completedAt: 1 });
+    await updateRow(tablet, 'checklistItems', items[1].id, { completedAt: 1 });
+    const [deletion, phoneEdit, tabletEdit] = await Promise.all(
+      [laptop, phone, tablet].map(readStates),
+    );
+    await mergeInOrder(laptop, phoneEdit, tabletEdit);
+    await deleteEntry(laptop, checklist.id);
+
+    const newDevice = await createDevice(target);
+    await mergeInOrder(newDevice, deletion, tabletEdit, phoneEdit);
+    await syncDevices(laptop, newDevice, tablet, phone);
     expect(listRows(phone, 'entries')).toEqual([]);
   });
 

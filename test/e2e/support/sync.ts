@@ -38,8 +38,8 @@ export async function startSetup(page, login) {
   await submitLogin(page, login);
 }
 
-export function waitUntilSynced(page, timeout = undefined) {
-  return getVisibleText(page, /^Up to date$/).waitFor({ timeout });
+export function waitUntilSynced(page) {
+  return getVisibleText(page, /^Up to date$/).waitFor();
 }
 
 /** Gives the page a camera that shows the PNG `image`. */
