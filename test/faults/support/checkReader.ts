@@ -17,7 +17,7 @@ async function assertJournalIsUsable(services) {
   await openBackup(services, await saveBackupFile(services));
 }
 
-/** Reads `input` into an empty journal. Returns "accepted" or "refused", and throws on any fault. */
+/** Reads `input` into an empty journal. `outcome` is "accepted" or "refused". Throws on a fault. */
 export async function checkInput({ readInput }, input) {
   const services = await createTestServices();
   try {
@@ -25,9 +25,9 @@ export async function checkInput({ readInput }, input) {
       () => 'accepted',
       (error) => (error instanceof UserError ? 'refused' : Promise.reject(error)),
     );
-    const hasRows = services.connection.prepare('select 1 from rowVersions').get();
-    if (hasRows) await assertJournalIsUsable(services);
-    return outcome;
+    const rowCount = services.connection.prepare('select count(*) from rowVersions').pluck().get();
+    if (rowCount > 0) await assertJournalIsUsable(services);
+    return { outcome, rowCount };
   } finally {
     services.connection.close();
   }
@@ -40,7 +40,10 @@ function describeDifference(sample, input) {
 }
 
 /** Describes each fault that `caseCount` inputs from `createInput(sample)` cause in `reader`. */
-export async function findFaults(reader, { caseCount, createInput, cpuLimitMs = Infinity }) {
+export async function findFaults(
+  reader,
+  { caseCount, createInput, getCpuLimitMs = () => Infinity },
+) {
   const sample = await reader.createSample();
   const faults = [];
   for (let caseIndex = 0; caseIndex < caseCount; caseIndex++) {
@@ -49,9 +52,13 @@ export async function findFaults(reader, { caseCount, createInput, cpuLimitMs = 
       faults.push(`Case ${caseIndex}, near ${describeDifference(sample, input)}: ${text}`);
 
     const startUsage = process.cpuUsage();
-    await checkInput(reader, input).catch((error) => addFault((error.cause ?? error).stack));
-    const cpuMs = Math.round(process.cpuUsage(startUsage).user / 1000);
-    if (cpuMs > cpuLimitMs) addFault(`took ${cpuMs} ms of processor time`);
+    try {
+      const { rowCount } = await checkInput(reader, input);
+      const cpuMs = Math.round(process.cpuUsage(startUsage).user / 1000);
+      if (cpuMs > getCpuLimitMs(rowCount)) addFault(`took ${cpuMs} ms of processor time`);
+    } catch (error) {
+      addFault((error.cause ?? error).stack);
+    }
   }
   return faults;
 }
