@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { deleteEntries } from '@/core/entries/deleteEntries';
+
 import { createMemoryFile } from '../fakes/fakeFiles';
 import { createTestServices } from '../fakes/testServices';
 import { addEntryWithFiles } from '../support/attachments';
@@ -15,7 +17,6 @@ import { getCard, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { enterPasscode, seedPasscode } from './support/lock';
 import { chooseFiles, createJpeg } from './support/media';
-import { deleteEntries } from '@/core/entries/deleteEntries';
 
 const path = '/settings/data';
 

@@ -2,10 +2,10 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createBackup } from '@/core/backup/createBackup';
 import { getIds } from '@/core/collections/arrays';
+import { JOURNAL_TABLE_NAMES } from '@/core/database/rowSchemas';
 import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
 import { getDocuments, insertDocuments } from '@/core/entries/entryDocument';
 import { readBytes } from '@/core/files/file';
-import { JOURNAL_TABLE_NAMES } from '@/core/database/rowSchemas';
 import { parseRowDocument } from '@/core/tables/rowDocument';
 import { saveTable } from '@/core/tables/saveTable';
 import { createField } from '@/core/tables/tables';

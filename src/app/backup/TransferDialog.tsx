@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';

@@ -56,7 +56,11 @@ export function isKeepNote(value: unknown): boolean {
   return DISTINCTIVE_FIELDS.some((field) => field in value);
 }
 
-export function readKeepNote(context: ReaderContext, { path, modifiedAt }: SourceFile, value: unknown): ImportedEntry {
+export function readKeepNote(
+  context: ReaderContext,
+  { path, modifiedAt }: SourceFile,
+  value: unknown,
+): ImportedEntry {
   const { tree, problemLog, now } = context;
   const result = v.safeParse(NOTE_SCHEMA, value);
   if (!result.success) throw new UserError(`“${v.getDotPath(result.issues[0])}” is not valid.`);

@@ -1,8 +1,8 @@
 // The front matter of an exported entry. docs/formats.md describes each property.
 import * as v from 'valibot';
 
-import { MEAL_SLOTS } from '@/core/meals/mealSlots';
 import { ID_SCHEMA } from '@/core/database/rowSchemas';
+import { MEAL_SLOTS } from '@/core/meals/mealSlots';
 import { FIELD_TYPES } from '@/core/tables/formatCell';
 import { isValidDay } from '@/core/time/days';
 

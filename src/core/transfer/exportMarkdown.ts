@@ -17,7 +17,6 @@ import { streamZip, ZIP_MIME_TYPE, type ZipWriter } from '@/core/zip/writeZip';
 import { buildEntryProperties, type ExportedEntry } from './buildProperties';
 import { formatEntryMarkdown } from './entryMarkdown';
 import { RESOURCE_DIRECTORY, type AttachmentProperties } from './entryProperties';
-
 import { startPhase, type TransferOptions } from './progress';
 import { addStoredFiles, type StoredFile } from './storedFiles';
 
