@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
+import { getOwnerKey } from '@/core/database/rowOwners';
 import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
 import { UserError } from '@/core/errors/userError';
 import type { ReadableFile } from '@/core/files/file';
 import { isValidFileId } from '@/core/files/fileStore';
 import { parseRowState } from '@/core/merge/parseRowState';
-import type { RowState } from '@/core/merge/rowState';
+import { formatRowKey, type RowState } from '@/core/merge/rowState';
 import type { Services } from '@/core/services/services';
 import { startPhase, type TransferOptions } from '@/core/transfer/progress';
 import { readJsonContent } from '@/core/transfer/readContent';
@@ -82,8 +83,19 @@ async function readManifest(file: ReadableFile, entry: ZipEntry | undefined) {
 async function readStates(file: ReadableFile, page: ZipEntry | undefined): Promise<RowState[]> {
   if (!page) throw createCutOffError(file);
   try {
-    return v.parse(v.array(v.unknown()), await readJsonContent(page)).map(parseRowState);
+    const states = v.parse(v.array(v.unknown()), await readJsonContent(page)).map(parseRowState);
+    assertOwnersArePresent(states);
+    return states;
   } catch (error) {
     throw createCutOffError(file, error);
+  }
+}
+
+function assertOwnersArePresent(states: readonly RowState[]): void {
+  const rowKeys = new Set(states.map(formatRowKey));
+  for (const { tableName, row } of states) {
+    if (row && !rowKeys.has(formatRowKey(getOwnerKey(tableName, row)))) {
+      throw new Error(`The page lacks the owner of ${tableName} row "${row.id}".`);
+    }
   }
 }
