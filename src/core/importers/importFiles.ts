@@ -8,7 +8,7 @@ import { startPhase, sumByteCounts, type TransferOptions } from '@/core/transfer
 import { readJsonContent } from '@/core/transfer/readContent';
 
 import { isNotePath, isResourcePath } from './fileLinks';
-import type { ImportedEntry, ReaderContext } from './importedEntry';
+import type { ReaderContext } from './importedEntry';
 import type { ImportCounts, ImportRun } from './importRun';
 import { AMBIGUOUS_DATE_REASON } from './noteDates';
 import { DAY_ONE_JOURNAL_SCHEMA, readDayOneEntries } from './readDayOne';

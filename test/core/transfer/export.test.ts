@@ -13,7 +13,6 @@ import { seedSampleJournal } from '../../../dev/samples/sampleJournal';
 import { createMemoryFile } from '../../fakes/fakeFiles';
 import { createTestServices } from '../../fakes/testServices';
 import { addEntryWithFiles } from '../../support/attachments';
-import { addEntry } from '../../support/entries';
 import { PROPERTY_OPTIONS } from '../../support/properties';
 import { addSensitiveEntries, MARKER } from '../../support/sensitiveEntries';
 import {
