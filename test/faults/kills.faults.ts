@@ -39,9 +39,17 @@ async function typeNote(page, { title, body }) {
   await getTextbox(page, 'Body').fill(body);
 }
 
-async function attachFiles(page, { files }) {
-  await chooseFiles(page, 'Attach files', files);
-  await getVisibleText(page, files.at(-1).name).waitFor();
+async function openFileChooser(page) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Attach files'),
+  ]);
+  return fileChooser;
+}
+
+async function attachFiles(fileChooser, { files }) {
+  await fileChooser.setFiles(files);
+  await getVisibleText(fileChooser.page(), files.at(-1).name).waitFor();
 }
 
 async function saveNote(page, ledger, note) {
@@ -83,8 +91,9 @@ test('kills while attaching lose nothing', async () => {
         const note = ledger.createNote([2_000_000, 1_000, 500_000]);
         await openFeed(page);
         await typeNote(page, note);
+        const fileChooser = await openFileChooser(page);
         return async () => {
-          await attachFiles(page, note);
+          await attachFiles(fileChooser, note);
           await getVisibleText(page, 'Draft saved').waitFor();
           ledger.recordDraftSaved(note);
           await saveNote(page, ledger, note);
@@ -181,7 +190,7 @@ test('kills while syncing lose nothing on either device', async () => {
         await installCredentials(page, login);
         await openFeed(page);
         await typeNote(page, localNote);
-        await attachFiles(page, localNote);
+        await attachFiles(await openFileChooser(page), localNote);
         await saveNote(page, ledger, localNote);
         await openSyncScreen(page);
         await syncJournal(otherDevice);
