@@ -3,6 +3,7 @@ import { getReport } from '@/core/dashboard/report';
 import { getWidgetData } from '@/core/dashboard/widgetData';
 import { createWidget, listWidgets, moveWidget, normalizeWidget } from '@/core/dashboard/widgets';
 import { DEFAULT_VIEWER } from '@/core/database/transaction';
+import { getTable } from '@/core/tables/tables';
 
 import { TEST_DAY } from '../../fakes/fakeClock';
 import { createTestServices } from '../../fakes/testServices';
@@ -22,8 +23,14 @@ async function readWidget(
   { offset = 0, firstWeekday = MONDAY, viewer = DEFAULT_VIEWER } = {},
 ) {
   const widget = await addWidget(services, table, values);
+  const storedTable = await services.database.read((reader) => getTable(reader, table.id));
   const data = await services.database.read(
-    (reader) => getWidgetData(reader, { widget, table, offset }, { today: TEST_DAY, firstWeekday }),
+    (reader) =>
+      getWidgetData(
+        reader,
+        { widget, table: storedTable, offset },
+        { today: TEST_DAY, firstWeekday },
+      ),
     { viewer },
   );
   return { ...data, ...data.content };
