@@ -7,7 +7,7 @@ import { addReply } from '@/core/replies/replies';
 import { addDocumentTag } from '@/core/tags/documentTags';
 import { saveTag } from '@/core/tags/savedTags';
 import { MINUTE_MS } from '@/core/time/clock';
-import { addDays, toDay } from '@/core/time/days';
+import { addDays, addMonths, toDay } from '@/core/time/days';
 
 export const RIDGE_ENTRY_ID = '00000000-0000-7000-8000-000000000001';
 export const ROLE_ENTRY_ID = '00000000-0000-7000-8000-00000000a001';
@@ -53,6 +53,14 @@ const SAMPLE_ENTRIES: (Partial<EntryRow> & { daysAgo: number; chipLabel?: string
     body: ROLE_BODY,
   },
   {
+    daysAgo: 1,
+    time: '23:10',
+    contentKind: 'journal',
+    title: 'Awake again',
+    body: 'I keep rehearsing the conversation. Writing it down so that I can sleep.',
+    isBlurred: 1,
+  },
+  {
     daysAgo: 2,
     time: '18:45',
     title: 'Boiler service',
@@ -74,7 +82,14 @@ export async function seedWriting(writer: Writer): Promise<void> {
     const document = createDocument(entry);
     return chipLabel ? addDocumentTag(document, chipLabel, writer.generateId()) : document;
   });
-  await insertDocuments(writer, documents);
+  const anniversaryEntry = createEntryRow(writer.generateId(), writer.now, {
+    day: addMonths(today, -12),
+    time: '20:30',
+    contentKind: 'journal',
+    title: 'First night in the new house',
+    body: 'Boxes everywhere, and soup on the stairs. Nobody could find the spoons.',
+  });
+  await insertDocuments(writer, [...documents, createDocument(anniversaryEntry)]);
   await saveTag(writer, { label: '!cabin-weekend', day: addDays(today, 2) });
   await seedReplies(writer);
 }
