@@ -46,7 +46,7 @@ export function PaneShell({ state, descriptors }: PaneShellProps) {
         {isWide && <Sidebar selectedName={sectionName} />}
         <Row role="main" gap="large" isFlexible style={styles.panes}>
           <View style={isSplit ? styles.listPane : StyleSheet.absoluteFill}>
-            <ScreenLayer isVisible={isSplit || !topRoute}>
+            <ScreenLayer isVisible={isSplit || !topRoute} isTop={!topRoute}>
               {descriptors[sectionsRoute.key]?.render()}
             </ScreenLayer>
           </View>
@@ -69,7 +69,7 @@ export function PaneShell({ state, descriptors }: PaneShellProps) {
         </Row>
         {hasTodayPane && sectionName === 'Feed' && (
           <View style={styles.todayPane}>
-            <ScreenLayer isVisible>
+            <ScreenLayer isVisible isTop={false}>
               <TodayColumn />
             </ScreenLayer>
           </View>
