@@ -1,5 +1,7 @@
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { TOAST_DURATION_MS } from '@/constants/motion';
 import { describeError } from '@/core/errors/userError';
 
 export type Toast = {
@@ -8,21 +10,32 @@ export type Toast = {
   action?: { label: string; onPress: () => void };
 };
 
-/** Each open dialog has its own host, and only the last of `hostIds` shows the toast. */
-export const useToastStore = create<{ toast: Toast | null; hostIds: string[] }>(() => ({
-  toast: null,
-  hostIds: [],
-}));
+type ToastHostInfo = { id: string; isModal: boolean };
 
-/** Returns the function that unregisters the host. */
-export function registerToastHost(hostId: string): () => void {
-  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () =>
-    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+type ToastState = { toast: Toast | null; hosts: ToastHostInfo[] };
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hosts: [] }));
+
+/** Each visible screen and modal has a host. The last modal's, or else screen's, shows the toast. */
+export function getActiveHostId({ hosts }: ToastState): string | undefined {
+  return (hosts.filter((host) => host.isModal).at(-1) ?? hosts.at(-1))?.id;
 }
 
+/** Returns the function that unregisters the host. */
+export function registerToastHost(host: ToastHostInfo): () => void {
+  useToastStore.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
+  return () =>
+    useToastStore.setState(({ hosts }) => ({ hosts: hosts.filter(({ id }) => id !== host.id) }));
+}
+
+/** An error stays until it is dismissed. Any other toast expires. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  if (toast.isError) return;
+  setTimeout(() => {
+    if (useToastStore.getState().toast === toast) dismissToast();
+  }, TOAST_DURATION_MS);
 }
 
 export function showErrorToast(error: unknown): void {

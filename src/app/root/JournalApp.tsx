@@ -6,7 +6,6 @@ import { connectQueryClient } from '@/app/data/queryCache';
 import { ServicesContext } from '@/app/data/services';
 import { LockGate } from '@/app/lock/LockGate';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
-import { ToastHost } from '@/components/common/ToastHost';
 import type { Services } from '@/core/services/services';
 
 import { BackgroundTasks } from './BackgroundTasks';
@@ -25,7 +24,6 @@ export function JournalApp({ services, queryClient }: JournalAppProps) {
           <LockGate>
             <RootNavigator />
             <MediaViewerHost />
-            <ToastHost />
           </LockGate>
         </LocaleProvider>
       </QueryClientProvider>

@@ -3,8 +3,10 @@ import { createContext, use, type ReactNode } from 'react';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
 
+import { ScreenFocusContext } from './screenFocus';
 import { ScrollArea } from './ScrollArea';
 import { Column, Row } from './Stack';
+import { ToastHost } from './ToastHost';
 
 /** True for a screen that is shown beside its list. */
 export const DetailPaneContext = createContext(false);
@@ -24,11 +26,13 @@ type ScreenProps = {
 export function Screen({ header, footer, actions, isFullWidth, children }: ScreenProps) {
   const styles = useStyles();
   const isDetailPane = use(DetailPaneContext);
+  const isFocused = use(ScreenFocusContext);
   return (
     <Column gap="medium" isFlexible style={!isFullWidth && styles.readableWidth}>
       <Column gap="medium" isFlexible style={isDetailPane && styles.pane}>
         {header}
         <Column isFlexible>{children}</Column>
+        {isFocused && <ToastHost isModal={false} />}
       </Column>
       {footer}
       {actions ? <Row style={styles.actions}>{actions}</Row> : null}

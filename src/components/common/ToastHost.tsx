@@ -1,39 +1,30 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { TOAST_DURATION_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/stores/theme';
-import { dismissToast, registerToastHost, useToastStore } from '@/stores/toast';
+import { dismissToast, getActiveHostId, registerToastHost, useToastStore } from '@/stores/toast';
 
 import { Button, IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 
-/** Shows the current toast at the top, where neither the keyboard nor the action bar is. */
-export function ToastHost() {
+/** Shows the current toast: at the top of a modal, or at the bottom of a screen's content. */
+export function ToastHost({ isModal = true }: { isModal?: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hostId = useId();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const id = useId();
+  const toast = useToastStore((state) => (getActiveHostId(state) === id ? state.toast : null));
 
-  useEffect(() => registerToastHost(hostId), [hostId]);
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.isError) return;
-    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  useEffect(() => registerToastHost({ id, isModal }), [id, isModal]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;
 
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.small }]}>
+    <View style={[styles.container, isModal ? { top: insets.top } : { bottom: 0 }]}>
       <FadeIn style={[styles.toast, isError && styles.error]}>
         <Text
           role={isError ? 'alert' : 'status'}
@@ -64,8 +55,9 @@ export function ToastHost() {
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
-    left: SPACING.medium,
-    right: SPACING.medium,
+    left: 0,
+    right: 0,
+    padding: SPACING.small,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
