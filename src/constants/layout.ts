@@ -9,5 +9,8 @@ export const MIN_TOUCH_SIZE = 44;
 /** Forms and prose stay within this width. */
 export const MAX_CONTENT_WIDTH = 720;
 
+/** Below this window width, divided by the font scale, controls leave out what they can. */
+export const NARROW_WIDTH = 380;
+
 /** The window widths from which each part of the wide layout appears. */
 export const BREAKPOINTS = { sidebar: 700, listPane: 1000, todayPane: 1200 } as const;

@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Caption } from '@/components/common/Caption';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { TrailingRow } from '@/components/common/TrailingRow';
 import { getEntryName } from '@/constants/entryKinds';
+import { SPACING } from '@/constants/layout';
 import type { ChecklistSummary } from '@/core/checklists/checklistSummaries';
 import type { Entry } from '@/core/entries/entry';
 
@@ -20,21 +22,23 @@ type ChecklistCardContentProps = {
 export function ChecklistCardContent({ entry, summary }: ChecklistCardContentProps) {
   return (
     <>
-      <Row gap="medium">
-        <Text variant="heading" isFlexible numberOfLines={2}>
+      <TrailingRow
+        trailing={
+          summary ? <ProgressSummary progress={summary} /> : <Caption>No items yet</Caption>
+        }
+      >
+        <Text variant="heading" numberOfLines={2}>
           {getEntryName(entry)}
         </Text>
-        {summary ? <ProgressSummary progress={summary} /> : <Caption>No items yet</Caption>}
-      </Row>
+      </TrailingRow>
       {summary && summary.previewItems.length > 0 && (
         <Column gap="none" style={styles.items}>
           {summary.previewItems.map((item) => (
             <Row key={item.id} gap="none">
               <StoredItemCheckbox item={item} />
-              <Row isFlexible>
-                <ItemText item={item} isFlexible numberOfLines={2} />
-                <DueLabel item={item} />
-              </Row>
+              <TrailingRow isFlexible trailing={<DueLabel item={item} />} style={styles.itemText}>
+                <ItemText item={item} numberOfLines={2} />
+              </TrailingRow>
             </Row>
           ))}
         </Column>
@@ -46,4 +50,5 @@ export function ChecklistCardContent({ entry, summary }: ChecklistCardContentPro
 const styles = StyleSheet.create({
   // Aligns the visible boxes, not their larger touch targets, with the card's content.
   items: { marginLeft: -CHECKBOX_INSET, marginVertical: -7 },
+  itemText: { paddingVertical: SPACING.small },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { ENTRY_KINDS, getEntryName } from '@/constants/entryKinds';
 import { formatEntryTime, getEntryKind, getLocalDateTime, type Entry } from '@/core/entries/entry';
 import { joinLabels } from '@/core/text/joinLabels';
@@ -9,7 +10,8 @@ import { useLocale } from '@/stores/locale';
 export function EntryHeader({ entry, trailing }: { entry: Entry; trailing?: ReactNode }) {
   const locale = useLocale();
   const kindLabel = ENTRY_KINDS[getEntryKind(entry)].label;
-  const day = locale.formatDay(getLocalDateTime(entry).day, 'shortWithYear');
+  const dayStyle = useWindowLayout().isNarrow ? undefined : 'shortWithYear';
+  const day = locale.formatDay(getLocalDateTime(entry).day, dayStyle);
   const title = getEntryName(entry);
   return (
     <ScreenHeader

@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 
@@ -25,6 +26,7 @@ export function FoldedRow({ title, foldedCount, onUnfold, onFold }: FoldedRowPro
       {foldedCount > 0 && (
         <ListRow
           label={joinLabels(title, `${count} more`)}
+          icon={CalendarClock}
           aria-expanded={false}
           trailing={<Icon icon={ChevronDown} />}
           onPress={onUnfold}
@@ -33,6 +35,7 @@ export function FoldedRow({ title, foldedCount, onUnfold, onFold }: FoldedRowPro
       {onFold && (
         <ListRow
           label={joinLabels(title, 'Show fewer')}
+          icon={CalendarClock}
           aria-expanded
           trailing={<Icon icon={ChevronUp} />}
           onPress={onFold}

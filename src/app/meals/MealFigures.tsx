@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { TrailingRow } from '@/components/common/TrailingRow';
 import { MacroLine } from '@/components/ui/MacroLine';
 import { formatKcal } from '@/core/nutrition/formatNutrition';
 import type { NutritionTotal } from '@/core/nutrition/nutrition';
@@ -14,12 +15,14 @@ export function MealFigures({ name, nutrition }: { name: string; nutrition: Nutr
   const { formatNumber } = useLocale();
   return (
     <Column>
-      <Row gap="medium" style={styles.heading}>
-        <Text variant="heading" isFlexible numberOfLines={3}>
+      <TrailingRow
+        trailing={<Text variant="labelStrong">{formatKcal(nutrition, formatNumber)}</Text>}
+        style={styles.heading}
+      >
+        <Text variant="heading" numberOfLines={3}>
           {name}
         </Text>
-        <Text variant="labelStrong">{formatKcal(nutrition, formatNumber)}</Text>
-      </Row>
+      </TrailingRow>
       <Row isWrapping style={styles.details}>
         <MacroLine nutrition={nutrition} />
         {nutrition.isIncomplete && <IncompleteMark />}

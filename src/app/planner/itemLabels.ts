@@ -5,6 +5,7 @@ import type { TimeRange } from '@/core/time/clock';
 import { toDay, type Day } from '@/core/time/days';
 import { formatDuration, type Formatter } from '@/core/time/formatter';
 
+const MAX_NAME_LENGTH = 32;
 const MAX_NAMED_OVERLAPS = 2;
 
 export function getItemName(item: PlannerItem): string {
@@ -33,11 +34,19 @@ export function formatSchedule(range: TimeRange, formatter: Formatter): string {
   );
 }
 
+function truncateName(name: string): string {
+  const characters = Array.from(name);
+  if (characters.length <= MAX_NAME_LENGTH) return name;
+  return `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`;
+}
+
 /** "Overlaps with Dentist and Swim" or, with `subjectName`, "Lunch overlaps with Dentist". */
 export function formatOverlaps(overlaps: readonly PlannerItem[], subjectName?: string): string {
-  const names = overlaps.slice(0, MAX_NAMED_OVERLAPS).map(getItemName);
+  const names = overlaps.slice(0, MAX_NAMED_OVERLAPS).map(getItemName).map(truncateName);
   const unnamedCount = overlaps.length - names.length;
   const nameList =
     unnamedCount > 0 ? `${names.join(', ')} and ${unnamedCount} more` : names.join(' and ');
-  return subjectName ? `${subjectName} overlaps with ${nameList}` : `Overlaps with ${nameList}`;
+  return subjectName
+    ? `${truncateName(subjectName)} overlaps with ${nameList}`
+    : `Overlaps with ${nameList}`;
 }

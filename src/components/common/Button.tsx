@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useShortcut } from './useShortcut';
+import { useWindowLayout } from './useWindowLayout';
 import type { ShortcutName } from '@/core/shortcuts/shortcuts';
 
 type ButtonVariant = 'outline' | 'primary' | 'plain' | 'danger';
@@ -31,10 +32,11 @@ const CONTENT_COLORS: Record<ButtonVariant, TextColor> = {
 
 export function Button({ icon, ...props }: ButtonProps) {
   const styles = useStyles();
-  const { variant = 'outline', label, style } = props;
+  const { variant = 'outline', label, isFlexible, style } = props;
+  const isCrowded = useWindowLayout().isNarrow && isFlexible;
   return (
     <ButtonFrame {...props} style={[styles.labelled, style]}>
-      {icon && <Icon icon={icon} size={20} color={CONTENT_COLORS[variant]} />}
+      {icon && !isCrowded && <Icon icon={icon} size={20} color={CONTENT_COLORS[variant]} />}
       <Text
         variant={variant === 'primary' ? 'labelStrong' : 'label'}
         color={CONTENT_COLORS[variant]}
@@ -66,6 +68,7 @@ function ButtonFrame({
   ...props
 }: ButtonProps & TouchableProps) {
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   useShortcut(props.isDisabled ? undefined : shortcut, props.onPress);
   return (
     <Touchable
@@ -73,6 +76,7 @@ function ButtonFrame({
       style={[
         styles.frame,
         styles[variant],
+        variant === 'primary' && !isNarrow && styles.wide,
         isActive && styles.active,
         isFlexible && styles.flexible,
         style,
@@ -91,9 +95,10 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 8,
   },
   labelled: { paddingHorizontal: SPACING.medium + 2, flexShrink: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   outline: { borderWidth: 1, borderColor: colors.outline },
-  primary: { backgroundColor: colors.primary, minWidth: 72 },
+  primary: { backgroundColor: colors.primary },
+  wide: { minWidth: 72 },
   plain: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
   danger: { borderWidth: 1, borderColor: colors.red.mark, backgroundColor: colors.red.fill },
   active: { backgroundColor: colors.field },

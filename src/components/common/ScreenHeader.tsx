@@ -4,6 +4,9 @@ import { Caption } from './Caption';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** A longer title is set in smaller type, so that more of it shows. */
+const MAX_LARGE_TITLE_LENGTH = 45;
+
 type ScreenHeaderProps = {
   title: string;
   /** One line of context: a string, or nested `Text`. */
@@ -12,10 +15,16 @@ type ScreenHeaderProps = {
 };
 
 export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps) {
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Row gap="medium">
       <Column gap="none" isFlexible>
-        <Text variant="title" role="heading" aria-level={1} numberOfLines={3}>
+        <Text
+          variant={isLong ? 'heading' : 'title'}
+          role="heading"
+          aria-level={1}
+          numberOfLines={isLong ? 5 : 3}
+        >
           {title}
         </Text>
         {subtitle ? <Caption>{subtitle}</Caption> : null}

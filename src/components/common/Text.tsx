@@ -52,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
   amber: { color: colors.amber.text },
   red: { color: colors.red.text },
   centered: { textAlign: 'center' },
-  flexible: { flex: 1 },
+  // Without `minWidth`, a browser keeps clamped text as wide as its longest word.
+  flexible: { flex: 1, minWidth: 0 },
 }));

@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-import { BREAKPOINTS } from '@/constants/layout';
+import { BREAKPOINTS, NARROW_WIDTH } from '@/constants/layout';
 
 export function useWindowLayout() {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return {
+    isNarrow: width / fontScale < NARROW_WIDTH,
     isWide: width >= BREAKPOINTS.sidebar,
     hasListPane: width >= BREAKPOINTS.listPane,
     hasTodayPane: width >= BREAKPOINTS.todayPane,

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { FieldButton } from '@/components/common/FieldButton';
@@ -53,8 +54,14 @@ export function DishChooser({ suggestions, personId, addedDishes, onAdd }: DishC
           label="Add food or recipe"
           icon={Search}
           onPress={() => setDialog({ type: 'search' })}
+          style={styles.search}
         />
-        <Button label="Quick meal" icon={Zap} onPress={() => openQuickMeal('')} />
+        <Button
+          label="Quick meal"
+          icon={Zap}
+          onPress={() => openQuickMeal('')}
+          style={styles.quickMeal}
+        />
       </Row>
       {shownSuggestions.length > 0 && <ListHeading title="Recent" />}
       {shownSuggestions.map(({ key, dishes }) => (
@@ -81,3 +88,5 @@ export function DishChooser({ suggestions, personId, addedDishes, onAdd }: DishC
     </>
   );
 }
+
+const styles = StyleSheet.create({ search: { flexGrow: 5 }, quickMeal: { flexGrow: 1 } });

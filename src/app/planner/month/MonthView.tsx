@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/common/Caption';
 import { Column, Row } from '@/components/common/Stack';
@@ -13,6 +13,9 @@ import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../timeline/gridMetrics';
 import type { PeriodViewProps } from '../viewProps';
 
 const CELL_GAP = 3;
+
+/** Fits a cell's date, hours, markers and load bar. A shorter window scrolls. */
+const MIN_CELL_HEIGHT = 72;
 
 export function MonthView({ period, plan, size, onOpenDay }: PeriodViewProps) {
   const { formatDay } = useLocale();
@@ -36,24 +39,31 @@ export function MonthView({ period, plan, size, onOpenDay }: PeriodViewProps) {
           </Caption>
         ))}
       </Row>
-      {weeks.map((week) => (
-        <Row key={week[0]?.day} isFlexible style={styles.week}>
-          {week.map((dayPlan) => (
-            <MonthCell
-              key={dayPlan.day}
-              dayPlan={dayPlan}
-              isInMonth={isInPeriod(period, dayPlan.day)}
-              lineCount={lineCount}
-              onOpenDay={onOpenDay}
-            />
-          ))}
-        </Row>
-      ))}
+      <ScrollView contentContainerStyle={styles.weeks}>
+        {weeks.map((week) => (
+          <Row
+            key={week[0]?.day}
+            isFlexible
+            style={[styles.week, { minHeight: MIN_CELL_HEIGHT * fontScale }]}
+          >
+            {week.map((dayPlan) => (
+              <MonthCell
+                key={dayPlan.day}
+                dayPlan={dayPlan}
+                isInMonth={isInPeriod(period, dayPlan.day)}
+                lineCount={lineCount}
+                onOpenDay={onOpenDay}
+              />
+            ))}
+          </Row>
+        ))}
+      </ScrollView>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   month: { gap: CELL_GAP },
+  weeks: { flexGrow: 1, gap: CELL_GAP },
   week: { gap: CELL_GAP, alignItems: 'stretch' },
 });
