@@ -1,7 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/routing/routeTypes';
 import { SectionBackButton } from '@/app/routing/SectionBackButton';
@@ -12,7 +11,6 @@ import { IconButton } from '@/components/common/Button';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { CONTROL_HEIGHT } from '@/constants/layout';
 
 import { RoutineList } from './RoutineList';
 
@@ -56,7 +54,6 @@ export function RoutinesScreen({ route }: ScreenProps<RoutinesParams | undefined
             label={isTemplatesTab ? 'New template' : 'New routine'}
             variant="primary"
             onPress={isTemplatesTab ? openMenu : () => navigation.navigate('NewRoutine')}
-            style={styles.addButton}
           />
         </>
       }
@@ -72,6 +69,3 @@ export function RoutinesScreen({ route }: ScreenProps<RoutinesParams | undefined
     </ScrollScreen>
   );
 }
-
-// A square button leaves room for both tab labels at 320 px.
-const styles = StyleSheet.create({ addButton: { minWidth: CONTROL_HEIGHT } });

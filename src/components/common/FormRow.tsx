@@ -35,6 +35,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   label: {
     width: '27%',
+    minWidth: 86,
     maxWidth: 170,
     minHeight: CONTROL_HEIGHT,
     justifyContent: 'center',

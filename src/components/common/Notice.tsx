@@ -24,7 +24,11 @@ export function Notice({ message, detail, tone, icon, action }: NoticeProps) {
   return (
     <Row
       gap="medium"
-      style={[styles.notice, { backgroundColor: tone ? colors[tone].fill : colors.field }]}
+      style={[
+        styles.notice,
+        !action && styles.withoutAction,
+        { backgroundColor: tone ? colors[tone].fill : colors.field },
+      ]}
     >
       {icon && <Icon icon={icon} size={18} color={color} />}
       <Column gap="none" isFlexible role={tone === 'red' ? 'alert' : 'status'} style={styles.text}>
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.medium + 2,
     borderRadius: RADIUS,
   },
+  withoutAction: { paddingRight: SPACING.medium },
   text: { paddingVertical: SPACING.small, minWidth: '40%' },
 });
