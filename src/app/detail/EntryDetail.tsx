@@ -11,7 +11,9 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { BackButton } from '@/components/ui/BackButton';
 import { SavedOverlapNotice } from '@/app/planner/SavedOverlapNotice';
+import { SPACING } from '@/constants/layout';
 import { getTimeRange, type Entry } from '@/core/entries/entry';
+import { createThemedStyles } from '@/stores/theme';
 
 import { EditEntryButton, EntryMenuButton } from './EntryActions';
 
@@ -21,6 +23,7 @@ const ChecklistDetail = createLazyScreen(
 );
 
 export function EntryDetail({ entry }: { entry: Entry }) {
+  const styles = useStyles();
   const range = getTimeRange(entry);
   const content = (
     <>
@@ -39,7 +42,7 @@ export function EntryDetail({ entry }: { entry: Entry }) {
         entry={entry}
         headerContent={content}
         footerContent={
-          <Column gap="large">
+          <Column gap="large" style={styles.checklistReplies}>
             {replies}
             <Row>
               <ReplyField entryId={entry.id} />
@@ -71,3 +74,13 @@ export function EntryDetail({ entry }: { entry: Entry }) {
     </ScrollScreen>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // Without the rule, the reply field looks like the field for the next item.
+  checklistReplies: {
+    marginTop: SPACING.large,
+    paddingTop: SPACING.section,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));
