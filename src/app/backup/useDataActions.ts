@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/app/data/services';
 import { useLockSettings } from '@/app/lock/queries';
-import { useOwnerCheck } from '@/app/sync/useOwnerCheck';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 import type { PickedFile } from '@/core/files/file';
 import { hasUnlockMethod } from '@/core/lock/lockSettings';
 import { hasHiddenContent } from '@/core/transfer/hiddenContent';

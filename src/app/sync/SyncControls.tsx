@@ -16,7 +16,7 @@ import { showErrorToast } from '@/stores/toast';
 
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { ServerDialog } from './ServerDialog';
-import { useOwnerCheck } from './useOwnerCheck';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 
 export function SyncControls() {
   const services = useServices();

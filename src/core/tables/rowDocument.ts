@@ -1,11 +1,10 @@
-import { v5 as deriveUuid } from 'uuid';
-
 import type { CellRow, CellValue } from '@/core/database/schema/customTables';
 import type { EntryRow } from '@/core/database/schema/entries';
 import type { Reader } from '@/core/database/transaction';
 import { createEntryRow } from '@/core/entries/entry';
 import { createDocument, type EntryDocument } from '@/core/entries/entryDocument';
 import { UserError } from '@/core/errors/userError';
+import { deriveUuid } from '@/core/text/deriveUuid';
 
 import { formatPlainValue } from './formatCell';
 import { parseCell, type ParsedCell } from './parseCell';

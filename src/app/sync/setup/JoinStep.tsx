@@ -21,7 +21,7 @@ import type { ServerLogin } from '@/core/sync/syncTarget';
 import { showErrorToast } from '@/stores/toast';
 
 import { SetupStep } from './SetupStep';
-import { useOwnerCheck } from '../useOwnerCheck';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 
 const BarcodeCamera = createLazyScreen(
   () => import('@/app/foods/camera/BarcodeCamera'),

@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY_NAME, type ServerLogin } from '@/core/sync/syncTarget';
 
 import { SetupStep } from './SetupStep';
 import { ServerFields } from '../ServerFields';
-import { useOwnerCheck } from '../useOwnerCheck';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 
 type ServerStepProps = {
   login: ServerLogin;

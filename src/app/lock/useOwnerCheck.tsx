@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { OwnerCheckDialog } from '@/app/lock/OwnerCheckDialog';
-import { useLockSettings } from '@/app/lock/queries';
+import { OwnerCheckDialog } from './OwnerCheckDialog';
+import { useLockSettings } from './queries';
 import { hasUnlockMethod } from '@/core/lock/lockSettings';
 
 type OwnerCheck = { title: string; onVerified: () => void };
