@@ -3,9 +3,9 @@ import type { Services } from '@/core/services/services';
 import { createServices } from '@/platform/services/createServices';
 import { registerRootComponent } from 'expo';
 
+import { seedSampleJournal } from './samples/sampleJournal';
 import { createFakeFoodSources } from '../test/fakes/fakeFoodSources';
 import { createFakeGuidedModel } from '../test/fakes/fakeGuidedModel';
-import { seedSampleJournal } from './samples/sampleJournal';
 
 async function createDemoServices(): Promise<Services> {
   const services: Services = {

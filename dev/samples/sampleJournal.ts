@@ -1,5 +1,3 @@
-import { seedRoutines } from './routines';
-import { seedOlderEntries } from './search';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import type { Services } from '@/core/services/services';
 
@@ -9,6 +7,8 @@ import { seedChecklists } from './checklists';
 import { seedMeals } from './meals';
 import { seedPlanner } from './planner';
 import { seedRecipes } from './recipes';
+import { seedRoutines } from './routines';
+import { seedOlderEntries } from './search';
 import { seedTables } from './tables';
 import { seedWriting } from './writing';
 

@@ -1,23 +1,23 @@
-import { createFakeSyncPlatform } from './fakeSyncPlatform';
-import { createFakeGuidedModel } from './fakeGuidedModel';
-import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
-import { createFakeNetwork } from './fakeNetwork';
-import { createFakeFoodSources } from './fakeFoodSources';
-import { createFakeMediaServices } from './fakeMedia';
-import { createFakePageFetcher } from './fakePageFetcher';
-import { createFakeCalendarSource } from './fakeCalendarSource';
 import { v7 as createUuid } from 'uuid';
 
 import { openJournal } from '@/core/journal/openJournal';
 import type { Services } from '@/core/services/services';
 
 import { createFakeAuthenticator } from './fakeAuthenticator';
+import { createFakeCalendarSource } from './fakeCalendarSource';
 import { createFakeCaptureInbox } from './fakeCaptureInbox';
-import { createFakeHomeWidgets } from './fakeHomeWidgets';
 import { createFakeClock } from './fakeClock';
 import { createFakeDevice, createFakeRecoveryStorage } from './fakeDevice';
 import { createFakeEmbedder } from './fakeEmbedder';
+import { createFakeFoodSources } from './fakeFoodSources';
+import { createFakeGuidedModel } from './fakeGuidedModel';
+import { createFakeHardwareKeyboard } from './fakeHardwareKeyboard';
+import { createFakeHomeWidgets } from './fakeHomeWidgets';
+import { createFakeMediaServices } from './fakeMedia';
+import { createFakeNetwork } from './fakeNetwork';
+import { createFakePageFetcher } from './fakePageFetcher';
 import { createFakeSecretStore } from './fakeSecretStore';
+import { createFakeSyncPlatform } from './fakeSyncPlatform';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;

@@ -1,5 +1,5 @@
-import { deleteEntries } from '@/core/entries/deleteEntries';
 import { JOURNAL_TABLE_NAMES } from '@/core/database/rowSchemas';
+import { deleteEntries } from '@/core/entries/deleteEntries';
 import { syncJournal } from '@/core/sync/syncJournal';
 import { enableSync } from '@/core/sync/syncSetup';
 import { createWebDavTarget } from '@/platform/sync/webDavTarget';

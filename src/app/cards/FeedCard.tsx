@@ -1,13 +1,13 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
+import { CardGallery } from '@/app/attachments/CardGallery';
 import { ChecklistCardContent } from '@/app/checklists/ChecklistCardContent';
-import { useHasRouteParam } from '@/app/routing/useHasRouteParam';
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
 import { getMealCaption, MealCardContent } from '@/app/meals/MealCardContent';
-import { CardGallery } from '@/app/attachments/CardGallery';
+import { OverlapLine } from '@/app/planner/OverlapLine';
+import { useHasRouteParam } from '@/app/routing/useHasRouteParam';
 import { getRowName, RowCardContent } from '@/app/tables/entry/RowCardContent';
 import { CardFooter } from '@/app/writing/CardFooter';
-import { OverlapLine } from '@/app/planner/OverlapLine';
 import { BlurredContent } from '@/components/ui/cards/BlurredContent';
 import { Card } from '@/components/ui/cards/Card';
 import { TextCardContent } from '@/components/ui/cards/TextCardContent';

@@ -58,11 +58,19 @@ export function usePagedRead<Page extends { nextCursor: unknown }>(
   options: SharedOptions = {},
 ) {
   const { database } = useServices();
-  return useInfiniteQuery({
-    ...useSharedOptions(key, options),
-    initialPageParam: null as Page['nextCursor'] | null,
-    queryFn: (context) =>
-      runTrackedRead(database, context, (reader) => readPage(reader, context.pageParam)),
-    getNextPageParam: (page: Page) => page.nextCursor,
-  });
+  const { data, isError, isPlaceholderData, hasNextPage, refetch, fetchNextPage } =
+    useInfiniteQuery({
+      ...useSharedOptions(key, options),
+      initialPageParam: null as Page['nextCursor'] | null,
+      queryFn: (context) =>
+        runTrackedRead(database, context, (reader) => readPage(reader, context.pageParam)),
+      getNextPageParam: (page: Page) => page.nextCursor,
+    });
+
+  function loadNextPage() {
+    // Cancelling a refetch in progress would leave the earlier pages stale.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data, isError, isPlaceholderData, hasNextPage, refetch, loadNextPage };
 }

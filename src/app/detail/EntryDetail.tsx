@@ -1,6 +1,7 @@
 import { EntryAttachments } from '@/app/attachments/EntryAttachments';
 import { EntryHeader } from '@/app/entries/EntryHeader';
 import { MealDetailContent } from '@/app/meals/entrySlots';
+import { SavedOverlapNotice } from '@/app/planner/SavedOverlapNotice';
 import { ReplyField } from '@/app/replies/ReplyField';
 import { ReplyThread } from '@/app/replies/ReplyThread';
 import { createLazyScreen } from '@/app/routing/lazyScreen';
@@ -10,7 +11,6 @@ import { EntryBody } from '@/app/writing/EntryBody';
 import { ScrollScreen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { BackButton } from '@/components/ui/BackButton';
-import { SavedOverlapNotice } from '@/app/planner/SavedOverlapNotice';
 import { SPACING } from '@/constants/layout';
 import { getTimeRange, type Entry } from '@/core/entries/entry';
 import { createThemedStyles } from '@/stores/theme';

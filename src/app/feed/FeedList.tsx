@@ -22,7 +22,7 @@ export function FeedList({ view }: { view: FeedView }) {
   const [unfoldedCount, setUnfoldedCount] = useState(0);
   const newerLimit = unfoldedCount + (view.startDay ? 0 : NEAREST_UPCOMING_COUNT);
   const extrasQuery = useFeedExtras();
-  const { data, isError, refetch, fetchNextPage } = useFeedPages({ ...view, newerLimit });
+  const { data, isError, refetch, loadNextPage } = useFeedPages({ ...view, newerLimit });
   if (!data) return isError ? <LoadFailure onRetry={() => void refetch()} /> : <LoadingIndicator />;
 
   const isFiltered = isFeedFiltered(view);
@@ -56,7 +56,7 @@ export function FeedList({ view }: { view: FeedView }) {
           />
         </>
       }
-      onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
     />
   );
 }

@@ -4,9 +4,9 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 
 import { BackupReminder } from '@/app/backup/BackupReminder';
-import { SyncNotice } from '@/app/sync/SyncNotice';
 import { AddEntryButton } from '@/app/entries/AddEntryButton';
 import type { ScreenProps } from '@/app/routing/routeTypes';
+import { SyncNotice } from '@/app/sync/SyncNotice';
 import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { setFeedLayout, useFeedLayout } from '@/stores/feedLayout';

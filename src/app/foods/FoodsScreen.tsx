@@ -98,7 +98,7 @@ function FoodList({ query }: { query: string }) {
             ListFooterComponent={<FoodCredits foods={foods} />}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => void foodPages.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={foodPages.loadNextPage}
           />
         );
       }}

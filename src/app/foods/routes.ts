@@ -6,11 +6,13 @@ export type FoodRouteParams = { Foods: undefined; FoodEditor: { foodId: string }
 export const FOOD_ROUTES: RouteTable<FoodRouteParams> = {
   Foods: {
     path: 'foods',
+    section: 'Recipes',
     title: 'Foods',
     component: createLazyScreen(() => import('./FoodsScreen'), 'FoodsScreen'),
   },
   FoodEditor: {
     path: 'foods/:foodId',
+    section: 'Recipes',
     title: 'Edit food',
     component: createLazyScreen(() => import('./FoodEditorScreen'), 'FoodEditorScreen'),
   },

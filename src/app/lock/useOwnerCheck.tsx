@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { hasUnlockMethod } from '@/core/lock/lockSettings';
+
 import { OwnerCheckDialog } from './OwnerCheckDialog';
 import { useLockSettings } from './queries';
-import { hasUnlockMethod } from '@/core/lock/lockSettings';
 
 type OwnerCheck = { title: string; onVerified: () => void };
 

@@ -1,31 +1,39 @@
-import { SETTINGS_ROUTES, type SettingsRouteParams } from '@/app/settings/routes';
+import { RECIPE_ROUTES, type RecipeRouteParams } from '@/app/recipes/routes';
+import { RECIPE_SECTIONS, type RecipeSectionParams } from '@/app/recipes/routes';
+import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
+import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import { BACKUP_ROUTES, type BackupRouteParams } from '@/app/backup/routes';
+
+import { CAPTURE_ROUTES, type CaptureRouteParams } from '@/app/capture/routes';
+import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
+import { EDITOR_ROUTES, type EditorRouteParams } from '@/app/editor/routes';
+import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
+import { MEAL_SECTIONS, type MealSectionParams } from '@/app/meals/routes';
+import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
+import { PLANNER_SECTIONS, type PlannerSectionParams } from '@/app/planner/routes';
+import {
+  ROUTINE_SECTIONS,
+  type RoutineSectionParams,
+  ROUTINE_ROUTES,
+  type RoutineRouteParams,
+} from '@/app/routines/routes';
+import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
+import { SEARCH_SECTIONS, type SearchSectionParams } from '@/app/search/routes';
+import {
+  SETTINGS_ROUTES,
+  type SettingsRouteParams,
+  SETTINGS_SECTIONS,
+  type SettingsSectionParams,
+} from '@/app/settings/routes';
 import { SYNC_ROUTES, type SyncRouteParams } from '@/app/sync/routes';
-import { ROUTINE_ROUTES, type RoutineRouteParams } from '@/app/routines/routes';
-import { ROUTINE_SECTIONS, type RoutineSectionParams } from '@/app/routines/routes';
+import { TAG_SECTIONS, type TagSectionParams } from '@/app/tagTree/routes';
 import {
   TRACK_ROUTES,
   TRACK_SECTIONS,
   type TrackRouteParams,
   type TrackSectionParams,
 } from '@/app/track/routes';
-import { TAG_SECTIONS, type TagSectionParams } from '@/app/tagTree/routes';
-import { PLANNER_SECTIONS, type PlannerSectionParams } from '@/app/planner/routes';
-import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
-import { MEAL_SECTIONS, type MealSectionParams } from '@/app/meals/routes';
-import { RECIPE_ROUTES, type RecipeRouteParams } from '@/app/recipes/routes';
-import { RECIPE_SECTIONS, type RecipeSectionParams } from '@/app/recipes/routes';
-import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
-import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
-import type { NavigatorScreenParams } from '@react-navigation/native';
-
-import { CAPTURE_ROUTES, type CaptureRouteParams } from '@/app/capture/routes';
-import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
-import { EDITOR_ROUTES, type EditorRouteParams } from '@/app/editor/routes';
-import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
-import type { RouteTable, SectionTable } from '@/app/routing/routeTypes';
-import { SEARCH_SECTIONS, type SearchSectionParams } from '@/app/search/routes';
-import { SETTINGS_SECTIONS, type SettingsSectionParams } from '@/app/settings/routes';
 
 type FeatureSectionParams = FeedSectionParams &
   RoutineSectionParams &

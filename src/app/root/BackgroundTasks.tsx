@@ -1,10 +1,11 @@
-import { usePreloadedScreens } from './usePreloadedScreens';
-import { useSyncScheduler } from '@/app/sync/useSyncScheduler';
-import { useRoutineRunner } from '@/app/routines/useRoutineRunner';
 import { useFileCleanup } from '@/app/attachments/useFileCleanup';
 import { useCalendarRefresh } from '@/app/calendar/useCalendarRefresh';
+import { useRoutineRunner } from '@/app/routines/useRoutineRunner';
 import { useBackgroundEmbedding } from '@/app/search/useBackgroundEmbedding';
+import { useSyncScheduler } from '@/app/sync/useSyncScheduler';
 import { useWidgetRefresh } from '@/app/widgets/useWidgetRefresh';
+
+import { usePreloadedScreens } from './usePreloadedScreens';
 
 /** The work that continues for as long as the app is open, whichever screen is shown. */
 export function BackgroundTasks() {

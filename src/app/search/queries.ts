@@ -19,7 +19,7 @@ const MEANING_DELAY_MS = 20;
 const RESULT_OPTIONS = { keepsPreviousData: true, isAlwaysSubscribed: true, gcTime: 0 };
 
 export function useKeywordResults(request: SearchRequest) {
-  const { data, hasNextPage, isError, isPlaceholderData, refetch, fetchNextPage } =
+  const { data, hasNextPage, isError, isPlaceholderData, refetch, loadNextPage } =
     usePagedRead<LoadedPage>(
       ['keywordResults', request],
       async (reader, cursor) => ({ ...(await getKeywordPage(reader, request, cursor)), request }),
@@ -30,8 +30,8 @@ export function useKeywordResults(request: SearchRequest) {
   // The first page is small, to be painted sooner, and may not fill the window.
   const isFirstPageOnly = pages.length === 1 && hasNextPage && !isPlaceholderData;
   useEffect(() => {
-    if (isFirstPageOnly) void fetchNextPage({ cancelRefetch: false });
-  }, [isFirstPageOnly, fetchNextPage]);
+    if (isFirstPageOnly) loadNextPage();
+  }, [isFirstPageOnly, loadNextPage]);
 
   return {
     /** The request that the results are for: the previous one until `request` has loaded. */
@@ -39,7 +39,7 @@ export function useKeywordResults(request: SearchRequest) {
     results: pages.flatMap((page) => page.results),
     isComplete: !pages.at(-1)?.nextCursor,
     isError,
-    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
+    loadNextPage,
     retryLoad: () => void refetch(),
   };
 }

@@ -5,6 +5,7 @@ import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 
 import { useServices } from '@/app/data/services';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Dialog } from '@/components/common/Dialog';
 import { ListRow } from '@/components/common/ListRow';
@@ -16,7 +17,6 @@ import { showErrorToast } from '@/stores/toast';
 
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { ServerDialog } from './ServerDialog';
-import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 
 export function SyncControls() {
   const services = useServices();

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import type { ShortcutName } from '@/core/shortcuts/shortcuts';
 import { createThemedStyles } from '@/stores/theme';
 
 import { Icon } from './Icon';
@@ -8,7 +9,6 @@ import { Text, type TextColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useShortcut } from './useShortcut';
 import { useWindowLayout } from './useWindowLayout';
-import type { ShortcutName } from '@/core/shortcuts/shortcuts';
 
 type ButtonVariant = 'outline' | 'primary' | 'plain' | 'danger';
 

@@ -1,4 +1,4 @@
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useLayoutEffect, useEffectEvent } from 'react';
 
 import type { ShortcutName } from '@/core/shortcuts/shortcuts';
 import { registerShortcut } from '@/stores/shortcutHandlers';
@@ -9,7 +9,7 @@ import { ScreenFocusContext } from './screenFocus';
 export function useShortcut(name: ShortcutName | undefined, handler: () => void): void {
   const isScreenFocused = use(ScreenFocusContext);
   const handleShortcut = useEffectEvent(handler);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (name && isScreenFocused)
       return registerShortcut({ name, runHandler: () => handleShortcut() });
   }, [name, isScreenFocused]);

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import type { JournalTableName, JournalTables } from './schema/tables';
 import { isValidFileId } from '@/core/files/fileStore';
+
+import type { JournalTableName, JournalTables } from './schema/tables';
 
 export const ID_SCHEMA = v.pipe(v.string(), v.regex(/^\w[\w:.-]{0,127}$/));
 

@@ -1,17 +1,17 @@
+import { getAttachmentsByEntry } from '@/core/attachments/attachments';
 import { getChecklistSummaries, type ChecklistSummary } from '@/core/checklists/checklistSummaries';
 import { getIds } from '@/core/collections/arrays';
+import type { AttachmentRow } from '@/core/database/schema/attachments';
 import type { ContentKind } from '@/core/database/schema/entries';
 import type { Reader } from '@/core/database/transaction';
 import type { Entry } from '@/core/entries/entry';
+import { getMealSummaries, type MealSummary } from '@/core/meals/mealSummaries';
 import { getOverlapsByEntry } from '@/core/planner/itemOverlaps';
 import type { PlannerItem } from '@/core/planner/plannerItems';
-import { getAttachmentsByEntry } from '@/core/attachments/attachments';
-import type { AttachmentRow } from '@/core/database/schema/attachments';
 import { countRepliesByEntry } from '@/core/replies/replies';
 import { getRowSummaries, type RowSummary } from '@/core/tables/rowValues';
 import type { Tag } from '@/core/tags/tagLabel';
 import { getTagsByEntry } from '@/core/tags/tagQueries';
-import { getMealSummaries, type MealSummary } from '@/core/meals/mealSummaries';
 
 /** An entry with everything that its card shows. `entry.body` is cut to an excerpt. */
 export type FeedItem = {

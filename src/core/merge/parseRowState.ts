@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { isValidClock, splitClocks } from '@/core/database/hybridClock';
-
 import { ID_SCHEMA, JOURNAL_TABLE_NAMES, ROW_SCHEMAS } from '@/core/database/rowSchemas';
+
 import type { RowState } from './rowState';
 
 const CLOCK_SCHEMA = v.pipe(v.string(), v.check(isValidClock));

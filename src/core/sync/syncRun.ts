@@ -1,5 +1,5 @@
-import type { Reader, Writer } from '@/core/database/transaction';
 import type { Database } from '@/core/database/database';
+import type { Reader, Writer } from '@/core/database/transaction';
 import type { SecretStore } from '@/core/device/secretStore';
 import type { FileStore } from '@/core/files/fileStore';
 import type { Clock } from '@/core/time/clock';

@@ -1,6 +1,7 @@
 import { getIds } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
 import type { Reader, Writer } from '@/core/database/transaction';
+import { writeInBatches, type ProgressListener } from '@/core/database/writeInBatches';
 import { parseDocument } from '@/core/entries/parseDocument';
 import { UserError } from '@/core/errors/userError';
 
@@ -8,7 +9,6 @@ import { mapDocumentTags, type LabelMapper } from './documentTags';
 import { rewriteEntryTags } from './rewriteEntryTags';
 import { saveTag } from './savedTags';
 import { getTagId, getTagKind, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
-import { writeInBatches, type ProgressListener } from '@/core/database/writeInBatches';
 
 export type TagRename = { label: string; newLabel: string };
 

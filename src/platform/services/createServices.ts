@@ -1,23 +1,24 @@
-import { syncPlatform } from '@/platform/sync/syncPlatform';
-import { guidedModel } from '@/platform/guided/guidedModel';
-import { hardwareKeyboard } from '@/platform/keyboard/hardwareKeyboard';
-import { createNetwork } from '@/platform/network/network';
-import { createFoodSources } from '@/platform/foods/foodSources';
 import { Platform } from 'react-native';
-import { createMediaServices } from '@/platform/media/createMediaServices';
-import { createPageFetcher } from '@/platform/recipes/pageFetcher';
-import { createCalendarSource } from '@/platform/calendar/calendarSource';
+
 import { openJournal } from '@/core/journal/openJournal';
 import type { Services } from '@/core/services/services';
+import { createCalendarSource } from '@/platform/calendar/calendarSource';
+import { createCaptureInbox } from '@/platform/capture/captureInbox';
 import { recoveryStorage } from '@/platform/database/recoveryStorage';
 import { openSqlDriver } from '@/platform/database/sqlDriver';
 import { device } from '@/platform/device/device';
 import { generateId } from '@/platform/device/generateId';
 import { createSecretStore } from '@/platform/device/secretStore';
 import { loadEmbedder } from '@/platform/embeddings/loadEmbedder';
-import { createCaptureInbox } from '@/platform/capture/captureInbox';
-import { homeWidgets } from '@/platform/widgets/homeWidgets';
+import { createFoodSources } from '@/platform/foods/foodSources';
+import { guidedModel } from '@/platform/guided/guidedModel';
+import { hardwareKeyboard } from '@/platform/keyboard/hardwareKeyboard';
 import { authenticator } from '@/platform/lock/authenticator';
+import { createMediaServices } from '@/platform/media/createMediaServices';
+import { createNetwork } from '@/platform/network/network';
+import { createPageFetcher } from '@/platform/recipes/pageFetcher';
+import { syncPlatform } from '@/platform/sync/syncPlatform';
+import { homeWidgets } from '@/platform/widgets/homeWidgets';
 
 /** Builds the real services for the journal stored under `journalName`. */
 export async function createServices(journalName: string): Promise<Services> {

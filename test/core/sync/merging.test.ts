@@ -1,6 +1,6 @@
 import { insertDocuments } from '@/core/entries/entryDocument';
-import { createFoodDish } from '@/core/meals/dish';
 import { deletePerson } from '@/core/meals/deletePerson';
+import { createFoodDish } from '@/core/meals/dish';
 import { mergeRows } from '@/core/merge/mergeRows';
 import { FIRST_PAGE, getStatePage } from '@/core/merge/statePages';
 import { addReply } from '@/core/replies/replies';

@@ -1,5 +1,5 @@
-import { openBackup } from '@/core/backup/openBackup';
 import { getPagePath, MANIFEST_PATH } from '@/core/backup/backupFormat';
+import { openBackup } from '@/core/backup/openBackup';
 import { restoreBackup } from '@/core/backup/restoreBackup';
 import { readBytes } from '@/core/files/file';
 import { importFiles } from '@/core/importers/importFiles';
@@ -17,7 +17,6 @@ import { readEvents } from '../../core/calendar/support';
 import { createMemoryFile } from '../../fakes/fakeFiles';
 import { createTestServices } from '../../fakes/testServices';
 import { processAllItems, queueKeyedLink } from '../../support/capture';
-
 import { addSensitiveEntries } from '../../support/sensitiveEntries';
 import { addTable, RUNS } from '../../support/tables';
 import { createZipBytes, saveBackupFile, saveExportFile, unzipTexts } from '../../support/transfer';

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/app/data/services';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { Button } from '@/components/common/Button';
 import { playHapticTick } from '@/components/common/haptics';
@@ -21,7 +22,6 @@ import type { ServerLogin } from '@/core/sync/syncTarget';
 import { showErrorToast } from '@/stores/toast';
 
 import { SetupStep } from './SetupStep';
-import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 
 const BarcodeCamera = createLazyScreen(
   () => import('@/app/foods/camera/BarcodeCamera'),

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/app/data/services';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 import { Caption } from '@/components/common/Caption';
 import { Text } from '@/components/common/Text';
 import { parseServerLogin } from '@/core/sync/serverLogin';
@@ -9,7 +10,6 @@ import { ROOT_DIRECTORY_NAME, type ServerLogin } from '@/core/sync/syncTarget';
 
 import { SetupStep } from './SetupStep';
 import { ServerFields } from '../ServerFields';
-import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 
 type ServerStepProps = {
   login: ServerLogin;

@@ -53,7 +53,7 @@ export function RowList({ table, filter, emptyState, sort, onSort }: RowListProp
             renderItem={({ item }) => renderRow(item)}
             CellRendererComponent={ListCell}
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={query.loadNextPage}
             onEndReachedThreshold={1}
           />
         );

@@ -1,19 +1,19 @@
-import { SYNC_SCHEMA } from './sync';
-import { BACKUP_SCHEMA } from './backup';
-import { GUIDED_SCHEMA } from './guided';
-import { ROUTINES_SCHEMA } from './routines';
-import { RECIPES_SCHEMA } from './recipes';
-import { CALENDAR_SCHEMA } from './calendar';
-import { FOODS_SCHEMA } from './foods';
 import { ATTACHMENTS_SCHEMA } from './attachments';
+import { BACKUP_SCHEMA } from './backup';
+import { CALENDAR_SCHEMA } from './calendar';
 import { CAPTURE_SCHEMA } from './capture';
 import { CHECKLISTS_SCHEMA } from './checklists';
 import { CUSTOM_TABLES_SCHEMA } from './customTables';
 import { ENTRIES_SCHEMA } from './entries';
+import { FOODS_SCHEMA } from './foods';
+import { GUIDED_SCHEMA } from './guided';
 import { LOCK_SCHEMA } from './lock';
 import { MEALS_SCHEMA } from './meals';
+import { RECIPES_SCHEMA } from './recipes';
 import { REPLIES_SCHEMA } from './replies';
+import { ROUTINES_SCHEMA } from './routines';
 import { SEARCH_SCHEMA } from './search';
+import { SYNC_SCHEMA } from './sync';
 import { SYSTEM_SCHEMA } from './system';
 import { TAGS_SCHEMA } from './tags';
 

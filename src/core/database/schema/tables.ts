@@ -1,28 +1,24 @@
-import type { SyncTables } from './sync';
-import type { BackupStateTables } from './backup';
-import type { GuidedTables } from './guided';
-import type { TemplateFileViews } from './routines';
-import type { RoutineTables } from './routines';
-import type { FileRemovalTables } from './attachments';
-import type { ReplyDraftTables } from './replies';
-import type { TagIndexTables } from './tags';
-import type { RecipeDraftTables } from './recipes';
-import type { RecipeTables } from './recipes';
+import type { FileRemovalTables, AttachmentTables } from './attachments';
 import type { CalendarDeviceTables } from './calendar';
 import type { CalendarTables } from './calendar';
 import type { FoodCacheTables } from './foods';
 import type { FoodTables } from './foods';
-import type { AttachmentTables } from './attachments';
+import type { BackupStateTables } from './backup';
 import type { CaptureTables } from './capture';
 import type { ChecklistTables } from './checklists';
 import type { CustomTableTables, RowTotalTables } from './customTables';
 import type { DraftRow, EntryRow } from './entries';
+import type { GuidedTables } from './guided';
 import type { LockTables } from './lock';
 import type { MealTables } from './meals';
-import type { ReplyTables } from './replies';
+import type { RecipeTables } from './recipes';
+import type { RecipeDraftTables } from './recipes';
+import type { ReplyDraftTables, ReplyTables } from './replies';
+import type { RoutineTables, TemplateFileViews } from './routines';
 import type { SearchTables } from './search';
+import type { SyncTables } from './sync';
 import type { SystemTables } from './system';
-import type { TagTables } from './tags';
+import type { TagIndexTables, TagTables } from './tags';
 
 /** The user's data. These rows are versioned, and change only through a `Writer`. */
 export type JournalTables = { entries: EntryRow } & AttachmentTables &
