@@ -10,9 +10,12 @@ function applyMetroOptions(config) {
     resolver: { ...config.resolver, assetExts: [...config.resolver.assetExts, 'bin'] },
     transformer: {
       ...config.transformer,
-      // With inline requires, a module is evaluated on first use and not at startup.
-      getTransformOptions: () =>
-        Promise.resolve({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
+      // With inline requires, a module is evaluated on first use and not at startup. The web
+      // build is split into chunks for that, and there they only slow each render.
+      getTransformOptions: (_entryFiles, { platform }) =>
+        Promise.resolve({
+          transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
+        }),
     },
   };
 }

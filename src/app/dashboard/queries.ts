@@ -1,20 +1,30 @@
+import type { ReadDefinition } from '@/app/data/usePrefetch';
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import type { DaySpan } from '@/core/calendar/eventTime';
 import { getFigure } from '@/core/dashboard/figures';
 import { getReport } from '@/core/dashboard/report';
-import { getDashboard, getWidgetData, type WidgetRequest } from '@/core/dashboard/widgetData';
+import {
+  getDashboard,
+  getWidgetData,
+  type CalendarSettings,
+  type Dashboard,
+  type WidgetRequest,
+} from '@/core/dashboard/widgetData';
 import { deleteWidget, moveWidget, saveWidget } from '@/core/dashboard/widgets';
 import type { RowScope } from '@/core/tables/rowFilter';
 import type { Table } from '@/core/tables/tables';
 import { useLocale } from '@/stores/locale';
 
 /** One read for all widgets, so that they appear together. */
+export function defineDashboardRead(calendar: CalendarSettings): ReadDefinition<Dashboard> {
+  return { key: ['dashboard', calendar], read: (reader) => getDashboard(reader, calendar) };
+}
+
 export function useDashboard() {
   const { today, firstWeekday } = useLocale();
-  return useRead(['dashboard', today, firstWeekday], (reader) =>
-    getDashboard(reader, { today, firstWeekday }),
-  );
+  const { key, read } = defineDashboardRead({ today, firstWeekday });
+  return useRead(key, read);
 }
 
 export function useWidgetData(request: WidgetRequest, { enabled = true } = {}) {

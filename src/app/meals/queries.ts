@@ -1,9 +1,10 @@
+import type { ReadDefinition } from '@/app/data/usePrefetch';
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import type { DishRow } from '@/core/database/schema/meals';
 import { copyDays, copyMeal, moveMeal } from '@/core/meals/copyMeals';
 import { getCurrentValues, getDishSources } from '@/core/meals/dishSources';
-import { getMealPlan } from '@/core/meals/mealPlan';
+import { getMealPlan, type PersonPlan } from '@/core/meals/mealPlan';
 import { getMealSummaries } from '@/core/meals/mealSummaries';
 import { listDishSuggestions, type SuggestionContext } from '@/core/meals/recentDishes';
 import { saveDishValues } from '@/core/meals/saveDishValues';
@@ -14,10 +15,13 @@ import { useLocale } from '@/stores/locale';
 
 const MAX_RECIPE_MATCHES = 5;
 
+export function defineMealPlanRead(days: readonly Day[]): ReadDefinition<PersonPlan[]> {
+  return { key: ['mealPlan', days], read: (reader) => getMealPlan(reader, days) };
+}
+
 export function useMealPlan(days: readonly Day[]) {
-  return useRead(['mealPlan', days], (reader) => getMealPlan(reader, days), {
-    keepsPreviousData: true,
-  });
+  const { key, read } = defineMealPlanRead(days);
+  return useRead(key, read, { keepsPreviousData: true });
 }
 
 export function useMealSummary(entryId: string) {

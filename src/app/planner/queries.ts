@@ -1,25 +1,44 @@
 import { useCalendarRange } from '@/app/calendar/useCalendarRange';
+import { usePrefetch, type ReadDefinition } from '@/app/data/usePrefetch';
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
 import { createBlock, rescheduleBlock } from '@/core/planner/blocks';
 import { getOverlapReport, type Placement } from '@/core/planner/itemOverlaps';
-import { getPeriodPlan } from '@/core/planner/periodPlan';
-import { getGridDays, type Period } from '@/core/planner/periods';
+import { getPeriodPlan, type PeriodPlan } from '@/core/planner/periodPlan';
+import { getGridDays, stepPeriod, type Period, type PlannerView } from '@/core/planner/periods';
 import type { TimeRange } from '@/core/time/clock';
-import { getDayRange, toDay } from '@/core/time/days';
+import { getDayRange, toDay, type Weekday } from '@/core/time/days';
 import type { Formatter } from '@/core/time/formatter';
 import { useLocale } from '@/stores/locale';
+
+const PLANNER_VIEWS: PlannerView[] = ['day', 'week', 'month'];
+
+export function definePeriodPlanRead(
+  period: Period,
+  firstWeekday: Weekday,
+): ReadDefinition<PeriodPlan> {
+  return {
+    key: ['periodPlan', period, firstWeekday],
+    read: (reader) => getPeriodPlan(reader, period, firstWeekday),
+  };
+}
 
 /** The data names its own period, since the previous period stays on screen while the next loads. */
 export function usePeriodPlan(period: Period) {
   const { firstWeekday } = useLocale();
   const { firstDay, lastDay } = getGridDays(period, firstWeekday);
   useCalendarRange(getDayRange(firstDay, lastDay));
-  return useRead(
-    ['periodPlan', period, firstWeekday],
-    (reader) => getPeriodPlan(reader, period, firstWeekday),
-    { keepsPreviousData: true },
+  const nearbyPeriods = [
+    stepPeriod(period, 1),
+    stepPeriod(period, -1),
+    ...PLANNER_VIEWS.map((view) => ({ ...period, view })),
+  ];
+  usePrefetch(
+    nearbyPeriods.map((nearbyPeriod) => definePeriodPlanRead(nearbyPeriod, firstWeekday)),
   );
+
+  const { key, read } = definePeriodPlanRead(period, firstWeekday);
+  return useRead(key, read, { keepsPreviousData: true });
 }
 
 export function useOverlapReport(placement: Placement) {

@@ -16,14 +16,17 @@ export const VIEW_OPTIONS: Option<PlannerView>[] = [
 
 export type PeriodNavigation = ReturnType<typeof usePeriodNavigation>;
 
+export function useDefaultPeriod(): Period {
+  return { view: useWindowLayout().isWide ? 'week' : 'day', day: useLocale().today };
+}
+
 /** The period in the address. Without a day in it, the planner follows today past midnight. */
 export function usePeriodNavigation(params: PlannerParams = {}) {
   const navigation = useNavigation<NavigationProp<{ Planner: PlannerParams }>>();
-  const { today } = useLocale();
-  const defaultView = useWindowLayout().isWide ? 'week' : 'day';
+  const defaultPeriod = useDefaultPeriod();
   const period: Period = {
-    view: VIEW_OPTIONS.find(({ value }) => value === params.view)?.value ?? defaultView,
-    day: params.day && isValidDay(params.day) ? params.day : today,
+    view: VIEW_OPTIONS.find(({ value }) => value === params.view)?.value ?? defaultPeriod.view,
+    day: params.day && isValidDay(params.day) ? params.day : defaultPeriod.day,
   };
 
   return {

@@ -1,4 +1,12 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+
+import { defineDashboardRead } from '@/app/dashboard/queries';
+import { usePrefetch } from '@/app/data/usePrefetch';
+import { defineMealPlanRead } from '@/app/meals/queries';
+import { definePeriodPlanRead } from '@/app/planner/queries';
+import { useDefaultPeriod } from '@/app/planner/usePeriodNavigation';
+import { listWeekDays } from '@/core/time/days';
+import { useLocale } from '@/stores/locale';
 
 const PRELOAD_DELAY_MS = 1_000;
 
@@ -7,6 +15,7 @@ const SCREEN_LOADERS = [
   () => import('@/app/search/SearchScreen'),
   () => import('@/app/planner/PlannerScreen'),
   () => import('@/app/meals/plan/MealsScreen'),
+  () => import('@/app/track/screens'),
   () => import('@/app/checklists/ChecklistDetail'),
 ];
 
@@ -17,11 +26,27 @@ async function preloadScreens(): Promise<void> {
   }
 }
 
-/** Loads the main screens while the app is idle, so that their first opening is as quick as later ones. */
+/** Loads the main screens and their data while the app is idle, to speed up their first opening. */
 export function usePreloadedScreens(): void {
+  const { today, firstWeekday } = useLocale();
+  const period = useDefaultPeriod();
+  const [isCodeLoaded, setIsCodeLoaded] = useState(false);
+
   useEffect(() => {
-    // A screen that fails to load here reports it when it is opened.
-    const timer = setTimeout(() => void preloadScreens().catch(() => undefined), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => {
+      // A screen that fails to load here reports it when it is opened.
+      preloadScreens().then(
+        () => setIsCodeLoaded(true),
+        () => undefined,
+      );
+    }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  const firstReads = [
+    definePeriodPlanRead(period, firstWeekday),
+    defineMealPlanRead(listWeekDays(today, firstWeekday)),
+    defineDashboardRead({ today, firstWeekday }),
+  ];
+  usePrefetch(isCodeLoaded ? firstReads : []);
 }

@@ -1,12 +1,13 @@
+import { usePrefetch } from '@/app/data/usePrefetch';
 import type { ScreenProps } from '@/app/routing/routeTypes';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { useShortcut } from '@/components/common/useShortcut';
 import type { PersonPlan } from '@/core/meals/mealPlan';
-import { addDays } from '@/core/time/days';
+import { addDays, DAYS_PER_WEEK } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
 
-import { useMealPlan } from '../queries';
+import { defineMealPlanRead, useMealPlan } from '../queries';
 import { PersonDayView } from './PersonDayView';
 import { PlanActions } from './PlanActions';
 import { PlanHeader } from './PlanHeader';
@@ -22,6 +23,11 @@ export function MealsScreen({ route }: ScreenProps<MealsParams | undefined>) {
   useShortcut('today', () => view.setDay(today));
   useShortcut('previousPeriod', () => view.setDay(addDays(view.day, -view.dayCount)));
   useShortcut('nextPeriod', () => view.setDay(addDays(view.day, view.dayCount)));
+  usePrefetch(
+    [DAYS_PER_WEEK, -DAYS_PER_WEEK].map((dayCount) =>
+      defineMealPlanRead(view.weekDays.map((day) => addDays(day, dayCount))),
+    ),
+  );
 
   const PlanScreen = view.isWeek ? WeekScreen : DayScreen;
   return (

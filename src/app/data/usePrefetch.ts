@@ -1,0 +1,33 @@
+import { hashKey, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Reader } from '@/core/database/transaction';
+
+import { runTrackedRead } from './queryCache';
+import { useServices } from './services';
+
+/** The arguments of `useRead`, for a read that is also prefetched. */
+export type ReadDefinition<Data> = { key: QueryKey; read: (reader: Reader) => Promise<Data> };
+
+const PREFETCH_DELAY_MS = 250;
+
+/** Caches the reads that the next tap is likely to need, once the current screen has painted. */
+export function usePrefetch(definitions: readonly ReadDefinition<unknown>[]): void {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  const keyHash = hashKey(definitions.map(({ key }) => key));
+
+  const prefetchReads = useEffectEvent(async () => {
+    for (const { key, read } of definitions) {
+      await queryClient.prefetchQuery({
+        queryKey: key,
+        queryFn: (context) => runTrackedRead(database, context, read),
+      });
+    }
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => void prefetchReads(), PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [keyHash]);
+}
