@@ -20,8 +20,6 @@ import { createFakeSecretStore } from './fakeSecretStore';
 import { createFakeSyncPlatform } from './fakeSyncPlatform';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
-export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
-
 /** An empty journal on real in-memory SQLite, with a fake for every other service. */
 export async function createTestServices(sqlDriver = createNodeSqlDriver()) {
   const clock = createFakeClock();

@@ -12,7 +12,6 @@ export const FOOD_ROUTES: RouteTable<FoodRouteParams> = {
   },
   FoodEditor: {
     path: 'foods/:foodId',
-    section: 'Recipes',
     title: 'Edit food',
     component: createLazyScreen(() => import('./FoodEditorScreen'), 'FoodEditorScreen'),
   },

@@ -10,8 +10,6 @@ import { getLocalDaySpan, getUtcDaySpan, toUtcRange } from './eventTime';
 
 /** An occurrence as screens see it: `isBusy` includes its override. */
 export type CalendarEvent = Occurrence & { id: string; calendarName: string };
-export type TimedCalendarEvent = Extract<CalendarEvent, { isAllDay: false }>;
-export type AllDayCalendarEvent = Extract<CalendarEvent, { isAllDay: true }>;
 
 // The override of an occurrence takes precedence over that of its series.
 const OVERRIDE_MODE = sql<OverrideMode | null>`(

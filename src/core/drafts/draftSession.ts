@@ -31,8 +31,6 @@ type Dependencies = {
   generateId: () => string;
 };
 
-export type DraftSession = ReturnType<typeof createDraftSession>;
-
 /** Holds the document of one open editor, and autosaves it until it is committed or discarded. */
 export function createDraftSession(
   { database, recoveryStorage, generateId }: Dependencies,
