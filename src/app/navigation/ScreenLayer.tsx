@@ -38,9 +38,9 @@ export function ScreenLayer({ isVisible, isTop = isVisible, children }: ScreenLa
 }
 
 const styles = StyleSheet.create({
-  // In a browser, only `visibility` also takes the screen out of the tab order.
-  invisible: Platform.select<ViewStyle & { visibility?: 'hidden' }>({
-    web: { visibility: 'hidden' },
+  // In a browser, these also take the screen out of the tab order and out of layout work.
+  invisible: Platform.select<ViewStyle & { visibility?: 'hidden'; contentVisibility?: 'hidden' }>({
+    web: { visibility: 'hidden', contentVisibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
   }),
 });

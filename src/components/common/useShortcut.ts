@@ -7,7 +7,8 @@ import { ScreenFocusContext } from './screenFocus';
 
 /** Handles the keyboard shortcut `name` while the screen is shown. */
 export function useShortcut(name: ShortcutName | undefined, handler: () => void): void {
-  const isScreenFocused = use(ScreenFocusContext);
+  // Most buttons have no shortcut, and must not render again when their screen is covered.
+  const isScreenFocused = name !== undefined && use(ScreenFocusContext);
   const handleShortcut = useEffectEvent(handler);
   useLayoutEffect(() => {
     if (name && isScreenFocused)
