@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { v2 as webdav } from 'webdav-server';
@@ -22,6 +22,7 @@ export async function startWebDavServer(directory: string, port = 0) {
     httpAuthentication: new webdav.HTTPBasicAuthentication(userManager, 'Daystrand demo'),
     rootFileSystem: new webdav.PhysicalFileSystem(directory),
   });
+  const handleWebDavRequest = webDavServer.executeRequest as RequestListener;
 
   /** Tests set these to make the server misbehave. */
   const faults = { omitsCorsHeaders: false, isFull: false };
@@ -30,7 +31,7 @@ export async function startWebDavServer(directory: string, port = 0) {
     if (!faults.omitsCorsHeaders) response.setHeaders(CORS_HEADERS);
     if (request.method === 'OPTIONS') endResponse(response, 204);
     else if (request.method === 'PUT' && faults.isFull) endResponse(response, 507);
-    else webDavServer.executeRequest(request, response);
+    else handleWebDavRequest(request, response);
   });
   await once(httpServer.listen(port, '127.0.0.1'), 'listening');
 

@@ -4,11 +4,7 @@ import { syncJournal } from '@/core/sync/syncJournal';
 
 import { runKillLoop } from './support/killLoop';
 import { addNotes, createLedger, hashBytes } from './support/ledger';
-import {
-  clearStoredJournal,
-  hasOpenTransaction,
-  verifyStoredJournal,
-} from './support/storedJournal';
+import { clearStoredJournal, verifyStoredJournal } from './support/storedJournal';
 import { withProfile } from '../../bench/support/profile';
 import {
   getButton,

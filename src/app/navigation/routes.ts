@@ -1,17 +1,21 @@
-import { RECIPE_ROUTES, type RecipeRouteParams } from '@/app/recipes/routes';
-import { RECIPE_SECTIONS, type RecipeSectionParams } from '@/app/recipes/routes';
-import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
-import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { BACKUP_ROUTES, type BackupRouteParams } from '@/app/backup/routes';
 
+import { BACKUP_ROUTES, type BackupRouteParams } from '@/app/backup/routes';
+import { CALENDAR_ROUTES, type CalendarRouteParams } from '@/app/calendar/routes';
 import { CAPTURE_ROUTES, type CaptureRouteParams } from '@/app/capture/routes';
 import { DETAIL_ROUTES, type DetailRouteParams } from '@/app/detail/routes';
 import { EDITOR_ROUTES, type EditorRouteParams } from '@/app/editor/routes';
 import { FEED_SECTIONS, type FeedSectionParams } from '@/app/feed/routes';
+import { FOOD_ROUTES, type FoodRouteParams } from '@/app/foods/routes';
 import { MEAL_SECTIONS, type MealSectionParams } from '@/app/meals/routes';
 import { PERSON_SECTIONS, type PersonSectionParams } from '@/app/persons/routes';
 import { PLANNER_SECTIONS, type PlannerSectionParams } from '@/app/planner/routes';
+import {
+  RECIPE_SECTIONS,
+  type RecipeSectionParams,
+  RECIPE_ROUTES,
+  type RecipeRouteParams,
+} from '@/app/recipes/routes';
 import {
   ROUTINE_SECTIONS,
   type RoutineSectionParams,

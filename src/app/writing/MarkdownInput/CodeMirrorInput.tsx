@@ -62,7 +62,9 @@ export function CodeMirrorInput({
     });
     viewRef.current = view;
     editor.setState({ input: createEditorInput(view) });
-    if (initialProps.autoFocus) view.focus();
+    // This editor loads late, by when the user may already be typing in another field.
+    const isTypingElsewhere = document.activeElement instanceof HTMLInputElement;
+    if (initialProps.autoFocus && !isTypingElsewhere) view.focus();
     return () => {
       editor.setState(editor.getInitialState());
       view.destroy();
