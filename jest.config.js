@@ -52,6 +52,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a run also transpiles React Native.
   testTimeout: 300_000,
+  // Each screen test file loads the whole app, so workers are recycled.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,
