@@ -15,7 +15,10 @@ const WASM_MODULES = [
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
 buildSync({
-  entryPoints: ['src/platform/database/worker/sqlite.worker.ts', 'src/platform/database/worker/preloadWorker.ts'],
+  entryPoints: [
+    'src/platform/database/worker/sqlite.worker.ts',
+    'src/platform/database/worker/preloadWorker.ts',
+  ],
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   minify: true,

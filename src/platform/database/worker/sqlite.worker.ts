@@ -51,7 +51,11 @@ function endSessionIfIdle(): void {
   session = undefined;
 }
 
-async function executeRequest({ fileName, sql, parameters }: WorkerRequest): Promise<WorkerResponse> {
+async function executeRequest({
+  fileName,
+  sql,
+  parameters,
+}: WorkerRequest): Promise<WorkerResponse> {
   try {
     session ??= await startSession(fileName);
     return { rows: session.connection.execute(sql, parameters) };
