@@ -1,7 +1,8 @@
 import type { Writer } from '@/core/database/transaction';
 import { createCustomFood } from '@/core/foods/food';
 import { saveFood } from '@/core/foods/foods';
-import { createRecipe } from '@/core/recipes/saveRecipe';
+
+import { createRecipe } from './createRecipe';
 
 export const SAMPLE_RECIPE_IDS = {
   lentilBowl: 'sample-lentil-bowl',

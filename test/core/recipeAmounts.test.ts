@@ -32,6 +32,10 @@ describe('weights', () => {
     ['½ lb butter', 226.8],
     ['1-1/2 lbs beef', 680.4],
     ['1 lb 2 oz beef', 510.3],
+    ['1 kg 200 g beef', 1200],
+    ['1 500 g potatoes', 1500],
+    ['1 500 g bag potatoes', 500],
+    ['50g/2oz butter', 50],
     ['200g/7oz flour', 200],
     ['1 cup (120 g) flour', 120],
     ['5 tablespoons/70 grams butter', 70],
@@ -156,4 +160,20 @@ test('pasted steps lose their numbers but keep a leading amount', () => {
   const text = '1. Chop.\nStep 2\nFry.\n1.5 litres of stock go in last.';
 
   expect(splitStepLines(text)).toEqual(['Chop.', 'Fry.', '1.5 litres of stock go in last.']);
+});
+
+test('a line with two different weights is an estimate', () => {
+  expect(getWeight('1 tin (400 g) beans, drained (240 g)').source).toBe('estimate');
+});
+
+test.each([
+  ['200 g chickpeas, dried', 'dried chickpeas'],
+  ['400 g chickpeas (canned)', 'canned chickpeas'],
+  ['200 g dried chickpeas', 'dried chickpeas'],
+  ['1 tbsp thyme (or 1 tsp dried)', 'thyme'],
+  ['100 g peas (fresh or frozen)', 'peas'],
+  ['500 g minced beef', 'minced beef'],
+  ['1 tsp minced ginger', 'ginger'],
+])('the ingredient of "%s" is "%s"', (line, name) => {
+  expect(parseIngredientLine(line).name).toBe(name);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { deleteFood, saveFood } from '@/core/foods/foods';
-import { recallIngredients } from '@/core/recipes/ingredientAnswers';
+import { recallIngredients, rememberIngredient } from '@/core/recipes/ingredientAnswers';
 import {
   commitRecipeDraft,
   listRecipeDrafts,
@@ -267,4 +267,26 @@ describe('shopping items', () => {
 
     expect(items.map(({ text }) => text)).toEqual(['Olive oil: 60 g', 'Red lentils: 650 g']);
   });
+});
+
+test.each([
+  '400 g lentils (canned)',
+  '1 tin lentils',
+  '200 g lentils, cooked',
+  '200 g lentils (green)',
+])('the food that was matched to plain lentils is not recalled for "%s"', async (line) => {
+  await services.database.write(async (writer) => {
+    const food = await saveFood(writer, LENTILS);
+    await rememberIngredient(writer, {
+      line: '200 g lentils',
+      food,
+      weight: null,
+      isSetAside: false,
+    });
+  });
+
+  expect([(await recallLine('1 kg lentils')).food?.id, (await recallLine(line)).food]).toEqual([
+    LENTILS.id,
+    null,
+  ]);
 });

@@ -6,8 +6,8 @@ import { addDishes, createMealDocument } from '@/core/meals/mealDocument';
 import { getMealPlan } from '@/core/meals/mealPlan';
 import { NO_TARGETS, OWNER_PERSON_ID, savePerson } from '@/core/persons/persons';
 import { getRecipe } from '@/core/recipes/recipes';
-import { createRecipe } from '@/core/recipes/saveRecipe';
 
+import { createRecipe } from '../../dev/samples/createRecipe';
 import { TEST_DAY } from '../fakes/fakeClock';
 
 export function buildNutrition(kcal, values = {}) {

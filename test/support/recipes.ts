@@ -1,6 +1,7 @@
 import { createCustomFood } from '@/core/foods/food';
 import { saveFood } from '@/core/foods/foods';
-import { createRecipe } from '@/core/recipes/saveRecipe';
+
+import { createRecipe } from '../../dev/samples/createRecipe';
 
 export const LENTILS = createCustomFood({
   id: 'lentils',

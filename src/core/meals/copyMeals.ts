@@ -1,5 +1,5 @@
 import type { MealSlot } from '@/core/database/schema/meals';
-import type { Viewer, Writer } from '@/core/database/transaction';
+import { UNRESTRICTED_VIEWER, type Viewer, type Writer } from '@/core/database/transaction';
 import { copyDocument } from '@/core/entries/copyDocument';
 import { insertDocuments, type EntryDocument } from '@/core/entries/entryDocument';
 import { saveEdit } from '@/core/entries/saveEdit';
@@ -26,7 +26,8 @@ export async function moveMeal(
   { entryId, day, slot }: { entryId: string; day: Day; slot: MealSlot },
 ): Promise<void> {
   const base = await requireMeal(writer, entryId);
-  await saveEdit(writer, { base, document: rescheduleMeal(base, day, slot) });
+  const [document = base] = await refreshMealDocuments(writer, [rescheduleMeal(base, day, slot)]);
+  await saveEdit(writer, { base, document });
 }
 
 export async function copyMeal(
@@ -46,15 +47,25 @@ export async function copyDays(
   writer: Writer,
   { dayCopies, personId }: CopyDaysInput,
 ): Promise<number> {
-  const days = dayCopies.flatMap(({ sourceDay, targetDay }) => [sourceDay, targetDay]);
-  const meals = await getMealDocuments({ ...writer, viewer: COPYING_VIEWER }, days);
-  const listMealsOn = (day: Day) => meals.filter(({ entry }) => entry.day === day);
+  const sourceMeals = await getMealDocuments(
+    { ...writer, viewer: COPYING_VIEWER },
+    dayCopies.map(({ sourceDay }) => sourceDay),
+  );
+  // Hidden meals count in totals, so they must not be doubled either.
+  const targetMeals = await getMealDocuments(
+    { ...writer, viewer: UNRESTRICTED_VIEWER },
+    dayCopies.map(({ targetDay }) => targetDay),
+  );
+  const filterByDay = (meals: EntryDocument[], day: Day) =>
+    meals.filter(({ entry }) => entry.day === day);
 
   const copies = dayCopies.flatMap(({ sourceDay, targetDay }) =>
-    listMealsOn(sourceDay).flatMap((meal) => {
+    filterByDay(sourceMeals, sourceDay).flatMap((meal) => {
       const portions = meal.portions
         .filter((portion) => personId === undefined || portion.personId === personId)
-        .filter((portion) => !hasSameShare(listMealsOn(targetDay), meal, portion.personId));
+        .filter(
+          (portion) => !hasSameShare(filterByDay(targetMeals, targetDay), meal, portion.personId),
+        );
       if (portions.length === 0) return [];
       return [rescheduleMeal(removeUnusedDishes({ ...meal, portions }), targetDay)];
     }),

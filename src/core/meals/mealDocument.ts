@@ -30,13 +30,21 @@ export function createMealDocument(
 
 /** The person's own amount, or else that of anyone, or else the default of the unit. */
 export function getSuggestedAmount({ values, amounts }: NewDish, personId: string): number {
-  return amounts[personId] ?? Object.values(amounts)[0] ?? getDefaultAmount(values);
+  const otherAmount = Object.values(amounts).find((amount) => amount > 0);
+  return amounts[personId] ?? otherAmount ?? getDefaultAmount(values);
 }
 
 /** Returns `dish` with an amount for exactly `personIds`. */
 export function assignPersons(dish: NewDish, personIds: readonly string[]): NewDish {
   const amountEntries = personIds.map((id) => [id, getSuggestedAmount(dish, id)] as const);
   return { values: dish.values, amounts: Object.fromEntries(amountEntries) };
+}
+
+/** The `dishes` of which any of `personIds` has some, with an amount for exactly those persons. */
+export function assignDishes(dishes: readonly NewDish[], personIds: readonly string[]): NewDish[] {
+  return dishes
+    .map((dish) => assignPersons(dish, personIds))
+    .filter(({ amounts }) => Object.values(amounts).some((amount) => amount > 0));
 }
 
 export function addDishes(

@@ -1,7 +1,11 @@
 import { getIds } from '@/core/collections/arrays';
 import type { Reader } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
-import { selectOpenEntries, type EntryQuery } from '@/core/entries/entryAccess';
+import {
+  selectEntriesIncludingPrivate,
+  selectOpenEntries,
+  type EntryQuery,
+} from '@/core/entries/entryAccess';
 import { getDocument, getDocuments, type EntryDocument } from '@/core/entries/entryDocument';
 import { UserError } from '@/core/errors/userError';
 import type { Day } from '@/core/time/days';
@@ -21,6 +25,15 @@ export async function getMealDocuments(
     .where('entry.day', 'in', toValueList(days))
     .execute();
   return getDocuments(reader, getIds(entries));
+}
+
+/** Includes blurred and hidden meals, as the plan does. */
+export async function countMeals(reader: Reader, days: readonly Day[]): Promise<number> {
+  const { mealCount } = await filterMeals(selectEntriesIncludingPrivate(reader))
+    .select(({ fn }) => fn.countAll<number>().as('mealCount'))
+    .where('entry.day', 'in', toValueList(days))
+    .executeTakeFirstOrThrow();
+  return mealCount;
 }
 
 /** Throws a `UserError` if the meal was deleted or is not open to the viewer. */

@@ -42,8 +42,9 @@ export async function listDishSuggestions(
     const hasPerson = meal.portions.some((portion) => portion.personId === personId);
     const isMatch = hasPerson && getMealSlot(meal.entry) === slot;
     const dishes = sortDishes(meal.dishes).flatMap((dish) => toNewDish(meal, dish, sources) ?? []);
-    const wholeMeals = isMatch && dishes.length > 1 ? [dishes] : [];
-    return [...wholeMeals, ...dishes.map((dish) => [dish])].map((group) => toUse(group, isMatch));
+    const wholeMeals = isMatch && dishes.length > 1 ? [addZeroAmounts(dishes)] : [];
+    const singleDishes = dishes.map((dish) => [omitZeroAmounts(dish)]);
+    return [...wholeMeals, ...singleDishes].map((group) => toUse(group, isMatch));
   });
 
   const suggestions = rankUses(uses);
@@ -92,6 +93,19 @@ function toNewDish(meal: MealParts, dish: DishRow, sources: DishSources): NewDis
     .filter((portion) => portion.dishId === dish.id)
     .map((portion) => [portion.personId, portion.amount] as const);
   return values && { values, amounts: Object.fromEntries(amountEntries) };
+}
+
+/** In a whole meal, a person who had none of a dish gets none of it again. */
+function addZeroAmounts(dishes: readonly NewDish[]): NewDish[] {
+  const personIds = dishes.flatMap(({ amounts }) => Object.keys(amounts));
+  const zeroAmounts = Object.fromEntries(personIds.map((personId) => [personId, 0]));
+  return dishes.map(({ values, amounts }) => ({ values, amounts: { ...zeroAmounts, ...amounts } }));
+}
+
+/** A dish that is chosen alone is meant for everyone in the meal. */
+function omitZeroAmounts({ values, amounts }: NewDish): NewDish {
+  const amountEntries = Object.entries(amounts).filter(([, amount]) => amount > 0);
+  return { values, amounts: Object.fromEntries(amountEntries) };
 }
 
 function toUse(dishes: NewDish[], isMatch: boolean): SuggestionUse {

@@ -6,13 +6,15 @@ import { buildShoppingItems, type ShoppingNeed } from '@/core/recipes/shoppingIt
 import type { Day } from '@/core/time/days';
 
 import { getDishSources, type DishSources } from './dishSources';
-import { getMealDocuments } from './mealEntries';
+import { countMeals, getMealDocuments } from './mealEntries';
 import { listTotalAmounts, type DishAmount } from './mealParts';
 
 export type ShoppingList = {
   lines: string[];
   /** The dishes without ingredients: quick meals and deleted recipes. */
   omittedNames: string[];
+  /** The blurred and hidden meals on the days. */
+  omittedMealCount: number;
 };
 
 /**
@@ -36,7 +38,8 @@ export async function getShoppingList(
     else omittedNames.add(dishAmount.dish.name);
   }
   const lines = buildShoppingItems(needs, decimalSeparator).map((item) => item.text);
-  return { lines, omittedNames: [...omittedNames] };
+  const omittedMealCount = (await countMeals(reader, days)) - meals.length;
+  return { lines, omittedNames: [...omittedNames], omittedMealCount };
 }
 
 /** Returns the id of the new checklist. */

@@ -6,7 +6,7 @@ import { getFoodsByIds } from '@/core/foods/foods';
 import { deriveUuid } from '@/core/text/deriveUuid';
 
 import { getMeanQuantity } from './amounts/amount';
-import { getIngredientKey } from './amounts/ingredientName';
+import { getIngredientKey, listVarieties } from './amounts/ingredientName';
 import { getLineWeight } from './amounts/ingredientWeight';
 import { parseIngredientLine, type ParsedIngredient } from './amounts/parseIngredientLine';
 import { getUnitGrams } from './amounts/units';
@@ -15,13 +15,16 @@ import type { Ingredient } from './recipe';
 const ANSWER_NAMESPACE = '6f0d2c53-8a41-4b7e-9c35-1e7a40d9b862';
 
 /**
- * A food is remembered by name, and a weight by name and unit. Setting aside is remembered by the
- * whole line, because "oil for the tin" says nothing about "100 ml oil".
+ * A food is remembered by name and variety, and a weight by name and unit. Setting aside is
+ * remembered by the whole line, because "oil for the tin" says nothing about "100 ml oil".
  */
 function getAnswerIds({ text, name, amount }: ParsedIngredient) {
   const key = getIngredientKey(name || text);
+  // A can of chickpeas has a third of the energy of the same weight of dry ones.
+  const varieties = [...(amount?.unit === 'can' ? ['canned'] : []), ...listVarieties(text)];
+  const foodKey = [...varieties.filter((variety) => !key.includes(variety)), key].join(' ');
   return {
-    food: deriveUuid(`food/${key}`, ANSWER_NAMESPACE),
+    food: deriveUuid(`food/${foodKey}`, ANSWER_NAMESPACE),
     weight: deriveUuid(`weight/${amount?.unit ?? ''}/${key}`, ANSWER_NAMESPACE),
     setAside: deriveUuid(`setAside/${getIngredientKey(text)}`, ANSWER_NAMESPACE),
   };

@@ -6,11 +6,8 @@ import type { RecipeRow } from '@/core/database/schema/recipes';
 import type { Writer } from '@/core/database/transaction';
 import { UserError } from '@/core/errors/userError';
 import { normalizeFoodText } from '@/core/foods/searchText';
-import { UNKNOWN_NUTRITION } from '@/core/nutrition/nutrition';
 import { mergeTexts } from '@/core/text/mergeTexts';
 
-import { getLineWeight } from './amounts/ingredientWeight';
-import { parseIngredientLine } from './amounts/parseIngredientLine';
 import { rememberIngredient } from './ingredientAnswers';
 import { toIngredientRow } from './ingredientRows';
 import { MAX_SERVINGS, type EditedIngredient, type Recipe, type StoredIngredient } from './recipe';
@@ -42,27 +39,6 @@ export async function saveRecipe(writer: Writer, edit: RecipeEdit): Promise<void
   }
   await writer.updateRows('recipes', [recipe.id], values);
   await saveIngredients(writer, recipe, { base: base.ingredients, stored: stored.ingredients });
-}
-
-type NewRecipe = Pick<Recipe, 'title' | 'servings'> &
-  Partial<Omit<EditedRecipe, 'ingredients'>> & {
-    ingredients?: (string | (Partial<EditedIngredient> & { line: string }))[];
-  };
-
-/** Inserts a recipe whose weights are read from its ingredient lines. Returns its id. */
-export async function createRecipe(writer: Writer, values: NewRecipe): Promise<string> {
-  const ingredients = (values.ingredients ?? [])
-    .map((ingredient) => (typeof ingredient === 'string' ? { line: ingredient } : ingredient))
-    .map(({ food = null, ...ingredient }) => ({
-      food,
-      weight: getLineWeight(parseIngredientLine(ingredient.line), food),
-      isSetAside: false,
-      ...ingredient,
-    }));
-  const defaults = { steps: [], sourceUrl: '', publishedNutrition: UNKNOWN_NUTRITION };
-  const recipe = { ...defaults, ...values, id: values.id ?? writer.generateId(), ingredients };
-  await saveRecipe(writer, { base: null, recipe });
-  return recipe.id;
 }
 
 function validateRecipe({ title, servings }: EditedRecipe): void {

@@ -123,3 +123,23 @@ test('undoing a copy leaves only the original', async () => {
   expect(await listTomorrowKcal()).toEqual([null, null]);
   expect(await getDayKcal(services)).toBe(600);
 });
+
+test('a copy does not double a meal that is hidden on the target day', async () => {
+  await addMeal(services, [sharedStew]);
+  await addMeal(services, [sharedStew], { day: TOMORROW, isHidden: 1 });
+
+  await expect(copyToTomorrow()).rejects.toThrow('There are no new meals to copy.');
+});
+
+test('a past meal that moves to the future gets the current figures', async () => {
+  const oats = await storeFood(services, { name: 'Oats', per100g: buildNutrition(400) });
+  const { entry } = await addMeal(services, [buildDish(createFoodDish(oats), 100)], {
+    day: '2027-01-06',
+  });
+  await storeFood(services, { ...oats, per100g: buildNutrition(200) });
+  await services.database.write((writer) =>
+    moveMeal(writer, { entryId: entry.id, day: TOMORROW, slot: 'lunch' }),
+  );
+
+  expect(await getDayKcal(services, TOMORROW)).toBe(200);
+});

@@ -1,11 +1,19 @@
 import { UNRESTRICTED_VIEWER } from '@/core/database/transaction';
 import { deleteFood } from '@/core/foods/foods';
 import { createFoodDish } from '@/core/meals/dish';
+import { assignDishes } from '@/core/meals/mealDocument';
 import { listDishSuggestions, searchSuggestions } from '@/core/meals/recentDishes';
 import { OWNER_PERSON_ID } from '@/core/persons/persons';
 
 import { createTestServices } from '../../fakes/testServices';
-import { addMeal, buildDish, buildNutrition, buildQuickDish, storeFood } from '../../support/meals';
+import {
+  addMeal,
+  addPerson,
+  buildDish,
+  buildNutrition,
+  buildQuickDish,
+  storeFood,
+} from '../../support/meals';
 
 let services;
 beforeEach(async () => {
@@ -74,4 +82,29 @@ test('searching suggestions ignores case, accents and word order', async () => {
 
   const matches = searchSuggestions(await listBreakfastSuggestions(), 'LAIT cafe');
   expect(listNames(matches)).toEqual(['Café au lait']);
+});
+
+describe('after a meal in which each person had their own dish', () => {
+  let partnerId;
+  beforeEach(async () => {
+    partnerId = await addPerson(services, { name: 'Partner' });
+    await addBreakfast('2027-01-06', [
+      buildQuickDish('Oats', 300, { [OWNER_PERSON_ID]: 1, [partnerId]: 0 }),
+      buildQuickDish('Fry-up', 900, { [partnerId]: 1 }),
+    ]);
+  });
+
+  test('the whole meal gives a person only their own dish', async () => {
+    const [wholeMeal] = await listBreakfastSuggestions();
+
+    expect(assignDishes(wholeMeal.dishes, [OWNER_PERSON_ID])).toMatchObject([
+      { values: { name: 'Oats' } },
+    ]);
+  });
+
+  test('a single dish can go to a person who had none of it', async () => {
+    const [, oats] = await listBreakfastSuggestions();
+
+    expect(assignDishes(oats.dishes, [partnerId])).toMatchObject([{ amounts: { [partnerId]: 1 } }]);
+  });
 });

@@ -61,14 +61,22 @@ test('a food logged by the piece is bought by the piece', async () => {
 test('a quick meal is named as left out', async () => {
   await addMeal(services, [buildQuickDish('Pizza out', 800)]);
 
-  expect(await readShoppingList()).toEqual({ lines: [], omittedNames: ['Pizza out'] });
+  expect(await readShoppingList()).toEqual({
+    lines: [],
+    omittedNames: ['Pizza out'],
+    omittedMealCount: 0,
+  });
 });
 
 test('blurred and hidden meals are left out, even while they are shown', async () => {
   await addMeal(services, [buildDish(dal)], { isBlurred: 1 });
   await addMeal(services, [buildDish(dal), buildQuickDish('Cake', 500)], { isHidden: 1 });
 
-  expect(await readShoppingList(UNRESTRICTED_VIEWER)).toEqual({ lines: [], omittedNames: [] });
+  expect(await readShoppingList(UNRESTRICTED_VIEWER)).toEqual({
+    lines: [],
+    omittedNames: [],
+    omittedMealCount: 2,
+  });
 });
 
 test('the list is saved as an ordinary checklist', async () => {

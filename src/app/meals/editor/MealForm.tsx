@@ -12,7 +12,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Column } from '@/components/common/Stack';
 import { getIds } from '@/core/collections/arrays';
 import { createRecipeDish } from '@/core/meals/dishSources';
-import { addDishes, assignPersons, setMealPersons, type NewDish } from '@/core/meals/mealDocument';
+import { addDishes, assignDishes, setMealPersons, type NewDish } from '@/core/meals/mealDocument';
 import { sortDishes, type MealParts } from '@/core/meals/mealParts';
 import { getMealSlot, getSlotValues } from '@/core/meals/mealSlots';
 import { listMealShares } from '@/core/meals/mealSummaries';
@@ -63,7 +63,7 @@ function MealFields({ draft, isUndated, persons }: MealFormProps & { persons: re
   }
 
   function appendDishes(dishes: readonly NewDish[]) {
-    const assignedDishes = dishes.map((dish) => assignPersons(dish, personIds));
+    const assignedDishes = assignDishes(dishes, personIds);
     updateDocument((current) => addDishes(current, assignedDishes, generateId));
   }
 

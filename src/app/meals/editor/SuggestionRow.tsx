@@ -20,15 +20,14 @@ type SuggestionRowProps = {
 
 export function SuggestionRow({ dishes, personId, icon, onAdd }: SuggestionRowProps) {
   const { formatNumber } = useLocale();
-  const dishAmounts = dishes.map((dish) => ({
-    dish: dish.values,
-    amount: getSuggestedAmount(dish, personId),
-  }));
+  const dishAmounts = dishes
+    .map((dish) => ({ dish: dish.values, amount: getSuggestedAmount(dish, personId) }))
+    .filter(({ amount }) => amount > 0);
   const amountLabels = dishAmounts.map(({ dish, amount }) =>
     formatAmount(amount, dish, formatNumber),
   );
   const kcalLabel = formatKcal(sumDishAmounts(dishAmounts), formatNumber);
-  const dishValues = dishes.map((dish) => dish.values);
+  const dishValues = dishAmounts.map(({ dish }) => dish);
   return (
     <ListRow
       label={getMealName('', dishValues)}

@@ -6,8 +6,14 @@ const DESCRIPTORS =
   grated halved large lightly medium melted minced optional packed peeled quartered rinsed ripe
   roughly shredded sifted sliced small softened thinly warm`.split(/\s+/);
 
+const MINCED_MEAT = 'minced (?:lean )?(?:beef|chicken|lamb|meat|pork|turkey|veal)';
+
+/** A remark that makes it a different food: "chickpeas, dried", but not "(or 1 tsp dried)". */
+const STATE_PATTERN =
+  /[,(] ?(canned|cooked|dried|dry|frozen|ground|raw|(?:semi-)?skimmed|smoked|tinned|uncooked)(?= ?(?:[,)]|$))/gi;
+
 const DESCRIPTOR_PATTERN = new RegExp(
-  String.raw`(?<=^| )(?:very |extra[ -])?(?:${DESCRIPTORS.join('|')})(?: and)?(?= |$)`,
+  String.raw`(?<=^| )(?:very |extra[ -])?(?!${MINCED_MEAT})(?:${DESCRIPTORS.join('|')})(?: and)?(?= |$)`,
   'gi',
 );
 
@@ -22,6 +28,21 @@ export function extractIngredientName(description: string): string {
     .split(REMARK_PATTERN)
     .map((part) => part.replace(/\s+/g, ' ').replace(/^[\s.:*)-]+|[\s.:*~(-]+$/g, ''));
   return names.find(Boolean) ?? description.trim();
+}
+
+/** Prefixes `name` with the states that `line` remarks on: "rice, cooked" gives "cooked rice". */
+export function addIngredientStates(name: string, line: string): string {
+  const states = [...line.matchAll(STATE_PATTERN)]
+    .map(([, state = '']) => state.toLowerCase())
+    .filter((state) => !name.toLowerCase().includes(state));
+  return name && [...states, name].join(' ');
+}
+
+/** The one-word remarks in parentheses that can name a variety, as in "flour (almond)". */
+export function listVarieties(line: string): string[] {
+  return [...line.toLowerCase().matchAll(/\((\p{L}+)\)/gu)]
+    .map(([, word = '']) => word)
+    .filter((word) => !DESCRIPTORS.includes(word));
 }
 
 /** Equal for names that differ only in case, accents or English plural endings. */

@@ -10,6 +10,9 @@ import type { IngredientWeight } from '../recipe';
 
 const CUP_MILLILITERS = 236.588;
 
+/** Recipes round when they restate a weight: "50 g / 2 oz" differs by 13%. */
+const CONVERSION_TOLERANCE = 0.2;
+
 /** Recipes use these only for liquids, which weigh about 1 g per ml. */
 const LIQUID_UNITS: readonly (string | null)[] = [
   'milliliter',
@@ -32,7 +35,8 @@ export function getLineWeight(
     if (grams === null) continue;
     const hasRange = amounts.some(({ quantity, maxQuantity }) => maxQuantity > quantity);
     const hasUnreadAmount = parsed.secondaryAmounts.some(({ role }) => role === 'other');
-    return { grams, source: isAmbiguous || hasRange || hasUnreadAmount ? 'estimate' : 'weight' };
+    const isUncertain = isAmbiguous || hasRange || hasUnreadAmount || hasConflict(readings, grams);
+    return { grams, source: isUncertain ? 'estimate' : 'weight' };
   }
   for (const { amounts } of readings) {
     const grams = sumGrams(amounts, (unit) => estimateUnitGrams(unit, parsed, food));
@@ -57,6 +61,14 @@ function sumGrams(
 
 /** One way in which a line states its total: the sum of `amounts`. */
 type Reading = { amounts: Amount[]; isAmbiguous?: boolean };
+
+/** Whether the line also states a clearly different weight, such as the drained one. */
+function hasConflict(readings: readonly Reading[], grams: number): boolean {
+  return readings.some(({ amounts }) => {
+    const otherGrams = sumGrams(amounts, getUnitGrams) ?? grams;
+    return Math.abs(otherGrams - grams) > grams * CONVERSION_TOLERANCE;
+  });
+}
 
 function listReadings({ amount, secondaryAmounts }: ParsedIngredient): Reading[] {
   if (!amount) return [];

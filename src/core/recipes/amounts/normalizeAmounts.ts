@@ -12,6 +12,11 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   // Before g or ml, three digits are thousands ("1,000 g"). Any other comma is decimal ("1,5 kg").
   [/\b([1-9])[.,](\d{3})(?= ?(?:g|gr|gra?m\w*|ml)\b)/gi, '$1$2'],
   [/\b([1-9]) 000\b/g, '$1000'],
+  // "1 500 g" is grouped digits, unless a container follows. "2 400 g" stays a count and a size.
+  [
+    /^1 (\d{3})(?= ?(?:g|ml)\b(?! (?:bag|block|bottle|box|can|carton|jar|pack\w*|pot|tin|tub)\b))/i,
+    '1$1',
+  ],
   [/(\d),(\d)/g, '$1.$2'],
   // Mixed numbers: "1-1/2" and "1 and 1/2", but not the range "1/4-1/2".
   [new RegExp(String.raw`(?<![\d/.])(\d+) ?(?:-|and|&|\+) ?(${FRACTION})`, 'gi'), '$1 $2'],

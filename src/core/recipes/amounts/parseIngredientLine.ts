@@ -1,7 +1,7 @@
 import { extractMeasurements, parseIngredient, type Measurement } from 'parse-ingredient';
 
 import { toAmount, type Amount } from './amount';
-import { extractIngredientName } from './ingredientName';
+import { addIngredientStates, extractIngredientName } from './ingredientName';
 import { normalizeAmounts, NUMBER } from './normalizeAmounts';
 import { toSecondaryAmount, type SecondaryAmount } from './secondaryAmount';
 import { SIZE_WORDS, UNITS } from './units';
@@ -45,7 +45,7 @@ export function parseIngredientLine(line: string): ParsedIngredient {
     .replace(UNIT_MODIFIER_PATTERN, '')
     .replace(FRENCH_SPOON_PATTERN, (_, size) => (size === 's' ? 'tbsp' : 'tsp'));
   const { amount, description } = parseMainText(mainText);
-  const name = extractIngredientName(description);
+  const name = addIngredientStates(extractIngredientName(description), text);
   if (amount) {
     const secondaryAmounts = secondaries.map((part) => toSecondaryAmount(text, amount, part));
     return { text, name, amount, amountIndex: firstNumberIndex, secondaryAmounts };

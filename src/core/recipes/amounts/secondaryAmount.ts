@@ -22,6 +22,9 @@ export type SecondaryAmount = Amount & Relation & { startIndex: number };
 /** The text of the line on either side of a secondary amount. */
 type Context = { before: string; after: string };
 
+/** The pairs of units that add up without a conjunction, as in "1 kg 200 g". */
+const COMPOUND_UNITS = ['pound ounce', 'kilogram gram', 'liter milliliter'];
+
 const QUALIFIER = String.raw`(?:about|approx\w*\.?|around|roughly|ca\.|~)?`;
 const MEASUREMENT = `${NUMBER} [a-z.]+`;
 
@@ -54,9 +57,8 @@ export function toSecondaryAmount(
 
 function relateToMeasurement(main: Amount, amount: Amount, { before }: Context): Relation {
   const isAdjacent = ONLY_MEASUREMENT_PATTERN.test(before.replace(CONJUNCTION_PATTERN, ''));
-  const isPoundsAndOunces = main.unit === 'pound' && amount.unit === 'ounce';
-  if (isAdjacent && (CONJUNCTION_PATTERN.test(before) || isPoundsAndOunces))
-    return { role: 'addition' };
+  const isCompound = COMPOUND_UNITS.includes(`${main.unit} ${amount.unit}`);
+  if (isAdjacent && (CONJUNCTION_PATTERN.test(before) || isCompound)) return { role: 'addition' };
   return { role: isAdjacent || isRestatement(before) ? 'equivalent' : 'other' };
 }
 
