@@ -12,5 +12,8 @@ export const MAX_CONTENT_WIDTH = 720;
 /** Below this window width, divided by the font scale, controls leave out what they can. */
 export const NARROW_WIDTH = 380;
 
+/** Below this window height, divided by the font scale, screens leave out secondary bars. */
+export const SHORT_HEIGHT = 700;
+
 /** The window widths from which each part of the wide layout appears. */
 export const BREAKPOINTS = { sidebar: 700, listPane: 1000, todayPane: 1200 } as const;

@@ -168,6 +168,38 @@ test('a keyboard moves, resizes and opens a block @desktop', async ({ page, open
   await expect(getTitle(page)).toHaveText('Walk');
 });
 
+test('the focus follows a block that a keyboard moves to another day @desktop', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: DAY_PATH, seed: addAfternoon });
+  await getTile(page, 'Walk').focus();
+  await page.keyboard.press('Alt+ArrowRight');
+
+  await expect(getTitle(page)).toHaveText('Tomorrow | Fri 8 Jan');
+  await expect(getTile(page, 'Walk')).toBeFocused();
+});
+
+test('stepping to another day scrolls to its blocks', async ({ page, openApp }) => {
+  await openApp({
+    path: DAY_PATH,
+    seed: (services) =>
+      addBlock(services, { title: 'Film', day: '2027-01-08', start: '21:00', end: '22:00' }),
+  });
+  await pressButton(page, 'Next day');
+
+  await expect(getTile(page, 'Film')).toBeInViewport();
+});
+
+test('"Add details" keeps a title that was typed without a time', async ({ page, openApp }) => {
+  await openApp({ path: DAY_PATH });
+  await pressButton(page, 'Add');
+  await getTextbox(page, 'Quick add').fill('Dentist');
+  await pressButton(page, 'Add details');
+
+  await expect(getTextbox(page, 'Title')).toHaveValue('Dentist');
+});
+
 test('quick add shows what it understood and the overlap before saving @both', async ({
   page,
   openApp,

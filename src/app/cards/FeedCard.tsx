@@ -32,6 +32,10 @@ export function FeedCard({ item }: { item: FeedItem }) {
     hasRedEdge: item.overlaps.length > 0,
   };
 
+  const overlapLine = entry.startAt !== null && (
+    <OverlapLine startAt={entry.startAt} overlaps={item.overlaps} />
+  );
+
   if (entry.access === 'blurred') {
     return (
       <Card
@@ -41,7 +45,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
         onPress={() => revealEntry(entry.id)}
       >
         <BlurredContent />
-        <OverlapLine overlaps={item.overlaps} />
+        {overlapLine}
       </Card>
     );
   }
@@ -58,7 +62,7 @@ export function FeedCard({ item }: { item: FeedItem }) {
       onPress={() => openEntry(entry.id)}
     >
       <KindContent item={item} />
-      <OverlapLine overlaps={item.overlaps} />
+      {overlapLine}
       <CardGallery attachments={item.attachments} />
       <CardFooter tags={item.tags} replyCount={item.replyCount} />
     </Card>

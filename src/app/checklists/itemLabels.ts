@@ -2,6 +2,7 @@ import { isItemOverdue } from '@/core/checklists/dueItems';
 import { listBranch, type ItemNode } from '@/core/checklists/itemTree';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import { formatCount } from '@/core/text/formatCount';
+import { truncateText } from '@/core/text/truncateText';
 import type { Locale } from '@/stores/locale';
 
 export type CaptionPart = { text: string; isOverdue: boolean };
@@ -18,9 +19,7 @@ export function getItemName(item: NamedItem): string {
 
 /** The name of `item` in quotation marks, shortened to fit a toast. */
 export function quoteItemName(item: NamedItem): string {
-  const characters = [...getItemName(item)];
-  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
-  return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
+  return `“${truncateText(getItemName(item), MAX_QUOTED_LENGTH)}”`;
 }
 
 export function describeCompletion(item: NamedItem, isCompleted: boolean): string {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/app/data/services';
+import { useStableCallback } from '@/components/common/useStableCallback';
 import { createItemRowsFromText } from '@/core/checklists/createItemRows';
 import type { EditBatch } from '@/core/checklists/editQueue';
 import { applyItemEdit, type ItemEdit, type ItemValues } from '@/core/checklists/itemEdits';
@@ -26,7 +27,6 @@ import { showErrorToast } from '@/stores/toast';
 import type { ItemCommand } from './itemCommands';
 import { describeCompletion, describeRemoval, quoteItemName } from './itemLabels';
 import { setItemCollapsed, useOutlineView } from './outlineViews';
-import { useStableCallback } from './useStableCallback';
 
 /** The items to edit: those of a stored checklist, or those of a draft. */
 export type OutlineSource = {

@@ -1,11 +1,11 @@
-import type { DaySpan } from '@/core/calendar/eventTime';
 import { getFigureValue, type Figure, type Statistic } from '@/core/dashboard/figures';
-import type { PeriodUnit } from '@/core/dashboard/periods';
 import type { WidgetData } from '@/core/dashboard/widgetData';
 import type { WidgetOperation } from '@/core/database/schema/customTables';
 import { formatAggregate } from '@/core/tables/formatCell';
 import { formatCount } from '@/core/text/formatCount';
 import { joinLabels } from '@/core/text/joinLabels';
+import type { DaySpan } from '@/core/time/days';
+import type { PeriodUnit } from '@/core/time/periods';
 import type { Locale } from '@/stores/locale';
 
 /** What a figure shows, and the unit of its field. */
@@ -36,15 +36,10 @@ export function formatFigure(figure: Figure, { statistic, unit }: Measure, local
 
 export function formatDayRange(
   { firstDay, lastDay }: Partial<DaySpan>,
-  { today, formatDay }: Locale,
+  { formatDate, formatDaySpan }: Locale,
 ): string {
-  const formatEnd = (day: string) =>
-    formatDay(day, day.startsWith(today.slice(0, 4)) ? 'dayAndMonth' : 'dayMonthAndYear');
-  if (!firstDay) return lastDay ? `Until ${formatEnd(lastDay)}` : 'All time';
-  if (!lastDay) return `Since ${formatEnd(firstDay)}`;
-  if (firstDay === lastDay) return formatDay(firstDay);
-  const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
-  return `${formatDay(firstDay, isOneYear ? 'dayAndMonth' : 'dayMonthAndYear')} – ${formatEnd(lastDay)}`;
+  if (!firstDay) return lastDay ? `Until ${formatDate(lastDay)}` : 'All time';
+  return lastDay ? formatDaySpan({ firstDay, lastDay }) : `Since ${formatDate(firstDay)}`;
 }
 
 export function formatPeriod(span: DaySpan, unit: PeriodUnit, locale: Locale): string {

@@ -1,7 +1,6 @@
 import type { ReadDefinition } from '@/app/data/usePrefetch';
 import { useRead } from '@/app/data/useRead';
 import { useWrite } from '@/app/data/useWrite';
-import type { DaySpan } from '@/core/calendar/eventTime';
 import { getFigure } from '@/core/dashboard/figures';
 import { getReport } from '@/core/dashboard/report';
 import {
@@ -14,6 +13,7 @@ import {
 import { deleteWidget, moveWidget, saveWidget } from '@/core/dashboard/widgets';
 import type { RowScope } from '@/core/tables/rowFilter';
 import type { Table } from '@/core/tables/tables';
+import type { DaySpan } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
 
 /** One read for all widgets, so that they appear together. */

@@ -11,19 +11,24 @@ export type ReadDefinition<Data> = { key: QueryKey; read: (reader: Reader) => Pr
 
 const PREFETCH_DELAY_MS = 250;
 
-/** Caches the reads that the next tap is likely to need, once the current screen has painted. */
-export function usePrefetch(definitions: readonly ReadDefinition<unknown>[]): void {
+/** Returns a function that caches a read without subscribing to it. */
+export function usePrefetcher() {
   const { database } = useServices();
   const queryClient = useQueryClient();
+  return ({ key, read }: ReadDefinition<unknown>) =>
+    queryClient.prefetchQuery({
+      queryKey: key,
+      queryFn: (context) => runTrackedRead(database, context, read),
+    });
+}
+
+/** Caches the reads that the next tap is likely to need, once the current screen has painted. */
+export function usePrefetch(definitions: readonly ReadDefinition<unknown>[]): void {
+  const prefetchRead = usePrefetcher();
   const keyHash = hashKey(definitions.map(({ key }) => key));
 
   const prefetchReads = useEffectEvent(async () => {
-    for (const { key, read } of definitions) {
-      await queryClient.prefetchQuery({
-        queryKey: key,
-        queryFn: (context) => runTrackedRead(database, context, read),
-      });
-    }
+    for (const definition of definitions) await prefetchRead(definition);
   });
 
   useEffect(() => {

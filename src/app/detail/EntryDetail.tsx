@@ -17,7 +17,7 @@ import { createThemedStyles } from '@/stores/theme';
 
 import { EditEntryButton, EntryMenuButton } from './EntryActions';
 
-const ChecklistDetail = createLazyScreen(
+export const ChecklistDetail = createLazyScreen(
   () => import('@/app/checklists/ChecklistDetail'),
   'ChecklistDetail',
 );

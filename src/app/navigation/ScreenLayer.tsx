@@ -1,9 +1,9 @@
-import { createContext, Suspense, use, type ReactNode } from 'react';
+import { createContext, Suspense, use, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { LoadingIndicator } from '@/components/common/LoadingIndicator';
-import { ScreenFocusContext } from '@/components/common/screenFocus';
+import { ScreenFocusContext, ScreenPreloadContext } from '@/components/common/screenFocus';
 
 import { FocusAnchor } from './FocusAnchor';
 
@@ -20,17 +20,26 @@ type ScreenLayerProps = {
 export function ScreenLayer({ isVisible, isTop = isVisible, children }: ScreenLayerProps) {
   const isParentFocused = use(ScreenFocusContext);
   const isTopLayer = use(TopLayerContext) && isTop;
+  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+  if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
+
   return (
     <View
       aria-hidden={!isVisible}
-      style={[StyleSheet.absoluteFill, !isVisible && styles.invisible]}
+      style={[
+        StyleSheet.absoluteFill,
+        !isVisible && styles.invisible,
+        !isVisible && hasBeenVisible && styles.frozen,
+      ]}
     >
       <FocusAnchor isActive={isTopLayer} />
       <ScreenFocusContext value={isVisible && isParentFocused}>
         <TopLayerContext value={isTopLayer}>
-          <ErrorBoundary>
-            <Suspense fallback={<LoadingIndicator />}>{children}</Suspense>
-          </ErrorBoundary>
+          <ScreenPreloadContext value={!hasBeenVisible}>
+            <ErrorBoundary>
+              <Suspense fallback={<LoadingIndicator />}>{children}</Suspense>
+            </ErrorBoundary>
+          </ScreenPreloadContext>
         </TopLayerContext>
       </ScreenFocusContext>
     </View>
@@ -38,9 +47,14 @@ export function ScreenLayer({ isVisible, isTop = isVisible, children }: ScreenLa
 }
 
 const styles = StyleSheet.create({
-  // In a browser, these also take the screen out of the tab order and out of layout work.
-  invisible: Platform.select<ViewStyle & { visibility?: 'hidden'; contentVisibility?: 'hidden' }>({
-    web: { visibility: 'hidden', contentVisibility: 'hidden' },
+  // In a browser, this also takes the screen out of the tab order.
+  invisible: Platform.select<ViewStyle & { visibility?: 'hidden' }>({
+    web: { visibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
+  }),
+  // Skips layout work. A preloaded screen is exempt, so that it is laid out before it is opened.
+  frozen: Platform.select<ViewStyle & { contentVisibility?: 'hidden' }>({
+    web: { contentVisibility: 'hidden' },
+    default: {},
   }),
 });

@@ -9,6 +9,7 @@ import { MoreScreen } from './MoreScreen';
 import { SECTIONS } from './routes';
 import { ScreenLayer } from './ScreenLayer';
 import { TabBar } from './TabBar';
+import { usePreloadedSections } from './usePreloadedSections';
 
 const Tabs = createBottomTabNavigator<ParamListBase>();
 
@@ -16,10 +17,14 @@ const SelectedRouteKeyContext = createContext<string | undefined>(undefined);
 
 export function SectionNavigator() {
   const { isWide } = useWindowLayout();
+  const preloadedNames = usePreloadedSections();
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedNames.includes(route.name),
+      })}
       layout={({ state, children }) => (
         <SelectedRouteKeyContext value={state.routes[state.index]?.key}>
           {children}

@@ -1,14 +1,19 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { useCalendarRange } from '@/app/calendar/useCalendarRange';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import type { PlannerItem } from '@/core/planner/plannerItems';
+import { getDayRange, toDay } from '@/core/time/days';
 
 import { formatOverlaps } from './itemLabels';
 
-/** Names what a block overlaps. Renders nothing if `overlaps` is empty. */
-export function OverlapLine({ overlaps }: { overlaps: readonly PlannerItem[] }) {
+type OverlapLineProps = { startAt: number; overlaps: readonly PlannerItem[] };
+
+/** Names what the block that begins at `startAt` overlaps. Renders nothing if it is free. */
+export function OverlapLine({ startAt, overlaps }: OverlapLineProps) {
+  useCalendarRange(getDayRange(toDay(startAt)));
   if (overlaps.length === 0) return null;
   return (
     <Row>

@@ -1,3 +1,4 @@
+import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { WeekStrip, type WeekStripDay } from '@/components/ui/WeekStrip';
 import type { PeriodPlan } from '@/core/planner/periodPlan';
 import { countAgendaItems, type DayPlan } from '@/core/planner/plan';
@@ -20,7 +21,8 @@ function toStripDay(dayPlan: DayPlan): WeekStripDay {
 }
 
 export function PlannerFooter({ period, plan, suggestion, onSelectDay }: PlannerFooterProps) {
-  const reschedule = useRescheduleBlock();
+  const { mutate: rescheduleBlock } = useRescheduleBlock();
+  const { isShort } = useWindowLayout();
   return (
     <>
       {suggestion && (
@@ -29,11 +31,11 @@ export function PlannerFooter({ period, plan, suggestion, onSelectDay }: Planner
           range={suggestion.item}
           subjectName={getItemName(suggestion.item)}
           onMove={(range) =>
-            reschedule.mutate({ entryId: suggestion.item.id, getRange: () => range })
+            rescheduleBlock({ entryId: suggestion.item.id, getRange: () => range })
           }
         />
       )}
-      {period.view === 'day' && (
+      {period.view === 'day' && !isShort && (
         <WeekStrip
           days={plan.days.map(toStripDay)}
           selectedDay={period.day}

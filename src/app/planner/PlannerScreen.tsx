@@ -43,7 +43,6 @@ export function PlannerScreen({ route }: ScreenProps<PlannerParams | undefined>)
             const PeriodView = VIEW_COMPONENTS[period.view];
             return (
               <PeriodView
-                key={period.view === 'day' ? period.day : plan.firstDay}
                 period={period}
                 plan={plan}
                 size={size}

@@ -1,6 +1,7 @@
 import { getEntryName } from '@/constants/entryKinds';
 import type { PlannerItem } from '@/core/planner/plannerItems';
 import { joinLabels } from '@/core/text/joinLabels';
+import { truncateText } from '@/core/text/truncateText';
 import type { TimeRange } from '@/core/time/clock';
 import { toDay, type Day } from '@/core/time/days';
 import { formatDuration, type Formatter } from '@/core/time/formatter';
@@ -34,19 +35,15 @@ export function formatSchedule(range: TimeRange, formatter: Formatter): string {
   );
 }
 
-function truncateName(name: string): string {
-  const characters = Array.from(name);
-  if (characters.length <= MAX_NAME_LENGTH) return name;
-  return `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`;
-}
-
 /** "Overlaps with Dentist and Swim" or, with `subjectName`, "Lunch overlaps with Dentist". */
 export function formatOverlaps(overlaps: readonly PlannerItem[], subjectName?: string): string {
-  const names = overlaps.slice(0, MAX_NAMED_OVERLAPS).map(getItemName).map(truncateName);
+  const names = overlaps
+    .slice(0, MAX_NAMED_OVERLAPS)
+    .map((item) => truncateText(getItemName(item), MAX_NAME_LENGTH));
   const unnamedCount = overlaps.length - names.length;
   const nameList =
     unnamedCount > 0 ? `${names.join(', ')} and ${unnamedCount} more` : names.join(' and ');
   return subjectName
-    ? `${truncateName(subjectName)} overlaps with ${nameList}`
+    ? `${truncateText(subjectName, MAX_NAME_LENGTH)} overlaps with ${nameList}`
     : `Overlaps with ${nameList}`;
 }

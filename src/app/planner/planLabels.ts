@@ -1,16 +1,14 @@
 import type { Period } from '@/core/planner/periods';
 import type { DayPlan } from '@/core/planner/plan';
 import { formatCount } from '@/core/text/formatCount';
-import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/core/time/days';
 import { formatDuration } from '@/core/time/formatter';
+import { getPeriod } from '@/core/time/periods';
 import type { Locale } from '@/stores/locale';
 
 export function formatPeriod({ view, day }: Period, locale: Locale): string {
   if (view === 'day') return locale.formatDayHeading(day);
   if (view === 'month') return locale.formatDay(day, 'monthAndYear');
-  const firstDay = getWeekStart(day, locale.firstWeekday);
-  const lastDay = addDays(firstDay, DAYS_PER_WEEK - 1);
-  return `${locale.formatDay(firstDay, 'dayAndMonth')} – ${locale.formatDay(lastDay, 'dayMonthAndYear')}`;
+  return locale.formatDaySpan(getPeriod(day, 'week', locale.firstWeekday));
 }
 
 export function formatPlannedTime(plannedMs: number): string {

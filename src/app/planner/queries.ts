@@ -5,13 +5,13 @@ import { useWrite } from '@/app/data/useWrite';
 import { createBlock, rescheduleBlock } from '@/core/planner/blocks';
 import { getOverlapReport, type Placement } from '@/core/planner/itemOverlaps';
 import { getPeriodPlan, type PeriodPlan } from '@/core/planner/periodPlan';
-import { getGridDays, stepPeriod, type Period, type PlannerView } from '@/core/planner/periods';
+import { getGridDays, stepPeriod, type Period } from '@/core/planner/periods';
 import type { TimeRange } from '@/core/time/clock';
 import { getDayRange, toDay, type Weekday } from '@/core/time/days';
 import type { Formatter } from '@/core/time/formatter';
 import { useLocale } from '@/stores/locale';
 
-const PLANNER_VIEWS: PlannerView[] = ['day', 'week', 'month'];
+import { VIEW_OPTIONS } from './usePeriodNavigation';
 
 export function definePeriodPlanRead(
   period: Period,
@@ -31,7 +31,7 @@ export function usePeriodPlan(period: Period) {
   const nearbyPeriods = [
     stepPeriod(period, 1),
     stepPeriod(period, -1),
-    ...PLANNER_VIEWS.map((view) => ({ ...period, view })),
+    ...VIEW_OPTIONS.map(({ value: view }) => ({ ...period, view })),
   ];
   usePrefetch(
     nearbyPeriods.map((nearbyPeriod) => definePeriodPlanRead(nearbyPeriod, firstWeekday)),

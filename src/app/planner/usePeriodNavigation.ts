@@ -1,6 +1,8 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useState } from 'react';
 
 import type { Option } from '@/components/common/Select';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { stepPeriod, type Period, type PlannerView } from '@/core/planner/periods';
 import { isValidDay, type Day } from '@/core/time/days';
@@ -29,12 +31,27 @@ export function usePeriodNavigation(params: PlannerParams = {}) {
     day: params.day && isValidDay(params.day) ? params.day : defaultPeriod.day,
   };
 
+  /** The view from which the day was opened. */
+  const [parentView, setParentView] = useState<PlannerView>();
+
+  function setView(view: PlannerView) {
+    setParentView(undefined);
+    navigation.setParams({ view });
+  }
+
+  function openDay(day: Day) {
+    setParentView(period.view);
+    navigation.setParams({ view: 'day', day });
+  }
+
+  useHardwareBack(parentView && (() => setView(parentView)));
+
   return {
     period,
-    setView: (view: PlannerView) => navigation.setParams({ view }),
+    setView,
     setDay: (day: Day) => navigation.setParams({ view: period.view, day }),
     showToday: () => navigation.setParams({ view: period.view, day: undefined }),
     stepPeriod: (stepCount: number) => navigation.setParams(stepPeriod(period, stepCount)),
-    openDay: (day: Day) => navigation.setParams({ view: 'day', day }),
+    openDay,
   };
 }

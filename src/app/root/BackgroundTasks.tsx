@@ -5,8 +5,6 @@ import { useBackgroundEmbedding } from '@/app/search/useBackgroundEmbedding';
 import { useSyncScheduler } from '@/app/sync/useSyncScheduler';
 import { useWidgetRefresh } from '@/app/widgets/useWidgetRefresh';
 
-import { usePreloadedScreens } from './usePreloadedScreens';
-
 /** The work that continues for as long as the app is open, whichever screen is shown. */
 export function BackgroundTasks() {
   useBackgroundEmbedding();
@@ -15,6 +13,5 @@ export function BackgroundTasks() {
   useWidgetRefresh();
   useRoutineRunner();
   useSyncScheduler();
-  usePreloadedScreens();
   return null;
 }

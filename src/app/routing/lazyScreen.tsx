@@ -7,6 +7,13 @@ type PropsOf<Component> = Component extends (props: infer Props) => unknown
   ? Props & object
   : never;
 
+const loadersByScreen = new WeakMap<object, () => Promise<unknown>>();
+
+/** Loads a screen from `createLazyScreen` ahead of use, so that its first render is complete. */
+export async function preloadScreen(screen: FunctionComponent<never>): Promise<void> {
+  await loadersByScreen.get(screen)?.();
+}
+
 /**
  * Loads the component exported as `exportName` when it is first shown. `React.lazy` is not used,
  * because React keeps a Suspense fallback on screen for at least 300 ms.
@@ -23,7 +30,7 @@ export function createLazyScreen<Module, Name extends keyof Module>(
     return { ...cache, hasFailed: false };
   }
 
-  return function LazyScreen(props) {
+  function LazyScreen(props: PropsOf<Module[Name]>) {
     const [{ Component, hasFailed }, setState] = useState({ ...cache, hasFailed: false });
     const isLoading = !Component && !hasFailed;
 
@@ -37,5 +44,8 @@ export function createLazyScreen<Module, Name extends keyof Module>(
     ) : (
       <LoadingIndicator />
     );
-  };
+  }
+
+  loadersByScreen.set(LazyScreen, loadComponent);
+  return LazyScreen;
 }

@@ -5,14 +5,14 @@ import { useServices } from '@/app/data/services';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { formatCount } from '@/core/text/formatCount';
-import { HOUR_MS } from '@/core/time/clock';
+import { DAY_MS } from '@/core/time/clock';
 
 import { useConflicts, useSyncState } from './queries';
 import { useSyncActivity } from './useSyncScheduler';
 import { useSyncStatus } from './useSyncStatus';
 
 /** An unreachable server is worth a notice only after this long. */
-const OVERDUE_MS = 24 * HOUR_MS;
+const OVERDUE_MS = DAY_MS;
 
 /** For the feed. It appears only during a first sync, or when sync needs the user. */
 export function SyncNotice() {

@@ -4,7 +4,7 @@ import { chunkArray } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
-import { HOUR_MS } from '@/core/time/clock';
+import { DAY_MS } from '@/core/time/clock';
 
 import type { MediaServices } from './mediaServices';
 import { getThumbnailId } from './thumbnails';
@@ -12,7 +12,7 @@ import { getThumbnailId } from './thumbnails';
 type CleanupServices = MediaServices & { database: Database };
 
 /** An import, a sync or an unrecovered draft can still add the row of a file that has none. */
-export const ORPHAN_RETENTION_MS = 24 * HOUR_MS;
+export const ORPHAN_RETENTION_MS = DAY_MS;
 
 const SWEEP_BATCH_SIZE = 2_000;
 

@@ -1,6 +1,8 @@
 // The layout of a backup, which is a zip file. docs/formats.md describes it.
 import * as v from 'valibot';
 
+import { LAST_INSTANT } from '@/core/time/clock';
+
 export const BACKUP_FORMAT_VERSION = 1;
 
 /** Safari would unpack a downloaded `.zip` and discard it. */
@@ -8,8 +10,6 @@ export const BACKUP_EXTENSION = '.daystrand';
 
 export const MANIFEST_PATH = 'daystrand-backup.json';
 export const FILE_PATH_PREFIX = 'files/';
-
-const LAST_INSTANT = Date.UTC(9999, 0);
 
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 

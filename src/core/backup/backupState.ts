@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { BackupStateRow } from '@/core/database/schema/backup';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { getLastSyncedAt } from '@/core/sync/syncState';
-import { HOUR_MS } from '@/core/time/clock';
+import { DAY_MS } from '@/core/time/clock';
 
-export const REMINDER_DELAY_MS = 30 * 24 * HOUR_MS;
+export const REMINDER_DELAY_MS = 30 * DAY_MS;
 
 export function getBackupState({ db }: Reader): Promise<BackupStateRow> {
   return db.selectFrom('backupState').selectAll().executeTakeFirstOrThrow();

@@ -1,16 +1,10 @@
-import { HOUR_MS, type TimeRange } from '@/core/time/clock';
-import { toDay, type Day } from '@/core/time/days';
-
-/** Both days are included. */
-export type DaySpan = { firstDay: Day; lastDay: Day };
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
+import { toDay, type Day, type DaySpan } from '@/core/time/days';
 
 export type EventTime = ({ isAllDay: false } & TimeRange) | ({ isAllDay: true } & DaySpan);
 
-/** UTC has no daylight saving, so all its days have this length. */
-export const UTC_DAY_MS = 24 * HOUR_MS;
-
 export function toUtcRange({ firstDay, lastDay }: DaySpan): TimeRange {
-  return { startAt: Date.parse(firstDay), endAt: Date.parse(lastDay) + UTC_DAY_MS };
+  return { startAt: Date.parse(firstDay), endAt: Date.parse(lastDay) + DAY_MS };
 }
 
 export function toUtcDay(instant: number): Day {

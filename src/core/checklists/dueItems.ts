@@ -2,7 +2,7 @@ import { compareStrings } from '@/core/collections/arrays';
 import { compareBySortKey } from '@/core/collections/sortKeys';
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import type { Reader } from '@/core/database/transaction';
-import { toDay, toInstant, type Day } from '@/core/time/days';
+import { toDay, toInstant, type Day, type DaySpan } from '@/core/time/days';
 
 import { selectItems } from './checklistItems';
 import { isItemCompleted } from './itemTree';
@@ -21,8 +21,6 @@ export type DueItems = {
   isTruncated: boolean;
 };
 
-export type DueRange = { firstDay: Day; lastDay: Day };
-
 export const MAX_OVERDUE_ITEM_COUNT = 100;
 const MAX_SCHEDULED_ITEM_COUNT = 2_000;
 
@@ -36,7 +34,7 @@ export function isItemOverdue(item: ChecklistItemRow, today: Day): boolean {
  */
 export async function listDueItems(
   reader: Reader,
-  { firstDay, lastDay }: DueRange,
+  { firstDay, lastDay }: DaySpan,
 ): Promise<DueItems> {
   const today = toDay(reader.now);
   const includesToday = firstDay <= today && today <= lastDay;

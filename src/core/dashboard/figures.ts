@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 
-import type { DaySpan } from '@/core/calendar/eventTime';
 import type { Reader } from '@/core/database/transaction';
 import { listCategories } from '@/core/tables/formatCell';
 import type { RowScope } from '@/core/tables/rowFilter';
 import { selectTotals } from '@/core/tables/rowTotals';
 import type { Field } from '@/core/tables/tables';
-import { HOUR_MS } from '@/core/time/clock';
-import { addDays, type Day, type Weekday } from '@/core/time/days';
-
-import { splitIntoPeriods, type PeriodUnit } from './periods';
+import { DAY_MS } from '@/core/time/clock';
+import { addDays, type Day, type DaySpan, type Weekday } from '@/core/time/days';
+import { splitIntoPeriods, type PeriodUnit } from '@/core/time/periods';
 
 export type Statistic = 'count' | 'sum' | 'average';
 
@@ -23,8 +21,6 @@ export type Series = { unit: PeriodUnit; figures: PeriodFigure[] };
 export type CategoryFigure = Figure & { label: string };
 
 export type Streak = { scope: RowScope; dayCount: number };
-
-const UTC_DAY_MS = 24 * HOUR_MS;
 
 const AGGREGATES = [
   sql<number>`coalesce(sum(rowCount), 0)`.as('rowCount'),
@@ -116,9 +112,7 @@ export async function getStreak(
   if (!lastDay || lastDay < requiredDay) return null;
 
   const lastMidnight = Date.parse(lastDay);
-  const gapIndex = days.findIndex(
-    (day, index) => lastMidnight - Date.parse(day) > index * UTC_DAY_MS,
-  );
+  const gapIndex = days.findIndex((day, index) => lastMidnight - Date.parse(day) > index * DAY_MS);
   const dayCount = gapIndex < 0 ? days.length : gapIndex;
   return { scope: { ...scope, firstDay: days[dayCount - 1], lastDay }, dayCount };
 }

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
-import type { DaySpan } from '@/core/calendar/eventTime';
 import type { Reader } from '@/core/database/transaction';
 import { countBlurredRows, selectTotals } from '@/core/tables/rowTotals';
 import type { Field, Table } from '@/core/tables/tables';
-import { countDaysBetween, type Day, type Weekday } from '@/core/time/days';
+import { countDaysBetween, type Day, type DaySpan, type Weekday } from '@/core/time/days';
+import type { PeriodUnit } from '@/core/time/periods';
 
 import {
   combineFigures,
@@ -15,7 +15,6 @@ import {
   type Figure,
   type Series,
 } from './figures';
-import type { PeriodUnit } from './periods';
 
 /** `field` is undefined in the section about the rows themselves. */
 export type ReportSection = {

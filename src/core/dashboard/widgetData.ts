@@ -1,10 +1,10 @@
-import type { DaySpan } from '@/core/calendar/eventTime';
 import { indexById } from '@/core/collections/arrays';
 import type { Reader } from '@/core/database/transaction';
 import type { RowScope } from '@/core/tables/rowFilter';
 import { countBlurredRows } from '@/core/tables/rowTotals';
 import { listTables, type Field, type Table } from '@/core/tables/tables';
-import type { Day, Weekday } from '@/core/time/days';
+import type { Day, DaySpan, Weekday } from '@/core/time/days';
+import { addPeriods, getPeriod, type PeriodUnit } from '@/core/time/periods';
 
 import {
   combineFigures,
@@ -17,7 +17,6 @@ import {
   type Series,
   type Streak,
 } from './figures';
-import { addPeriods, getPeriod, type PeriodUnit } from './periods';
 import { listWidgetFields, listWidgets, type Widget } from './widgets';
 
 export type CalendarSettings = { today: Day; firstWeekday: Weekday };

@@ -2,7 +2,7 @@ import { getIds, indexById } from '@/core/collections/arrays';
 import type { FoodSourceName } from '@/core/database/schema/foods';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
-import { HOUR_MS } from '@/core/time/clock';
+import { DAY_MS } from '@/core/time/clock';
 
 import { listBarcodeForms } from './barcode';
 import type { Food } from './food';
@@ -13,7 +13,7 @@ import {
   rankSearchText,
 } from './searchText';
 
-export const CACHE_LIFETIME_MS = 30 * 24 * HOUR_MS;
+export const CACHE_LIFETIME_MS = 30 * DAY_MS;
 
 export type SourceQuery = { source: FoodSourceName; query: string };
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { ReadableFile } from '@/core/files/file';
 import type { Services } from '@/core/services/services';
-import type { DateOrder } from '@/core/tables/parseDate';
+import type { DateOrder } from '@/core/time/parseDate';
 import { createProblemLog, type ProblemGroup } from '@/core/transfer/problemLog';
 import { startPhase, sumByteCounts, type TransferOptions } from '@/core/transfer/progress';
 import { readJsonContent } from '@/core/transfer/readContent';

@@ -3,8 +3,8 @@ import { parse as parseUuid, v5 as deriveUuid, v7 as createTimeUuid } from 'uuid
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import type { EntryRow } from '@/core/database/schema/entries';
 import type { ReplyRow } from '@/core/database/schema/replies';
-import type { DateOrder } from '@/core/tables/parseDate';
 import { findLabelError, getTagPrefix, normalizeTagLabel } from '@/core/tags/tagLabel';
+import type { DateOrder } from '@/core/time/parseDate';
 import type { DishProperties, TableProperties } from '@/core/transfer/entryProperties';
 import type { ProblemLog } from '@/core/transfer/problemLog';
 

@@ -1,7 +1,7 @@
 import { UserError } from '@/core/errors/userError';
 import { splitFileName } from '@/core/files/fileNames';
-import { parseDateTime, type DateOrder } from '@/core/tables/parseDate';
 import { toInstant, type Day, type LocalTime } from '@/core/time/days';
+import { parseDateTime, type DateOrder } from '@/core/time/parseDate';
 
 import { getBaseName } from './sourceFiles';
 

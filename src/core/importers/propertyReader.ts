@@ -1,4 +1,4 @@
-import type { DateOrder } from '@/core/tables/parseDate';
+import type { DateOrder } from '@/core/time/parseDate';
 
 import type { FrontMatter } from './frontMatter';
 import { parseNoteDate, type NoteDate } from './noteDates';

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { createItemRows } from '@/core/checklists/createItemRows';
 import { createEntryRow } from '@/core/entries/entry';
 import { UserError } from '@/core/errors/userError';
+import { LAST_INSTANT } from '@/core/time/clock';
 import { joinParagraphs } from '@/core/transfer/entryMarkdown';
 
 import {
@@ -15,8 +16,6 @@ import {
   type ReaderContext,
 } from './importedEntry';
 import type { SourceFile } from './sourceFiles';
-
-const LAST_INSTANT = Date.UTC(9999, 0);
 
 const optionalText = v.nullish(v.string(), '');
 const microsecondTimestamp = v.nullish(

@@ -1,6 +1,6 @@
 import { joinLabels } from '@/core/text/joinLabels';
 
-import { MACROS, NUTRIENT_LABELS, type Nutrition } from './nutrition';
+import { MACROS, NUTRIENT_LABELS, type Nutrient, type Nutrition } from './nutrition';
 
 type FormatNumber = (value: number) => string;
 
@@ -19,11 +19,24 @@ export function formatMacros(nutrition: Nutrition, formatNumber: FormatNumber): 
   return joinLabels(...labels);
 }
 
-/** "P 34 | C 72 | F ?" */
-export function formatShortMacros(nutrition: Nutrition, formatNumber: FormatNumber): string {
-  const labels = MACROS.map((macro) => {
+/** "P 34 | C 72 | F ?" or, with `isCompact`, "P34 C72 F?", which fits a quarter of a phone's width. */
+export function abbreviateMacros(
+  formatValue: (macro: Nutrient) => string,
+  isCompact = false,
+): string {
+  const labels = MACROS.map((macro) => [NUTRIENT_LABELS[macro].charAt(0), formatValue(macro)]);
+  return isCompact
+    ? labels.map((parts) => parts.join('')).join(' ')
+    : joinLabels(...labels.map((parts) => parts.join(' ')));
+}
+
+export function formatShortMacros(
+  nutrition: Nutrition,
+  formatNumber: FormatNumber,
+  isCompact = false,
+): string {
+  return abbreviateMacros((macro) => {
     const grams = nutrition[macro];
-    return `${NUTRIENT_LABELS[macro].charAt(0)} ${grams === null ? '?' : formatNumber(grams)}`;
-  });
-  return joinLabels(...labels);
+    return grams === null ? '?' : formatNumber(grams);
+  }, isCompact);
 }

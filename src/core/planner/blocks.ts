@@ -7,7 +7,7 @@ import { getEntry, selectEntriesIncludingPrivate } from '@/core/entries/entryAcc
 import { createDocument, insertDocuments } from '@/core/entries/entryDocument';
 import { validateEntry } from '@/core/entries/validateEntry';
 import { UserError } from '@/core/errors/userError';
-import { HOUR_MS, type TimeRange } from '@/core/time/clock';
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
 
 import { areRangesEqual } from './overlaps';
 
@@ -17,7 +17,7 @@ export type Block = Pick<Entry, 'id' | 'access' | 'title' | 'contentKind' | 'dur
 
 export type NewBlock = { title: string; range: TimeRange };
 
-const MAX_SHORT_BLOCK_MS = 24 * HOUR_MS;
+const MAX_SHORT_BLOCK_MS = DAY_MS;
 
 /** The blocks that overlap any of `ranges`, including private ones, which have no title. */
 export async function listBlocks(reader: Reader, ranges: readonly TimeRange[]): Promise<Block[]> {

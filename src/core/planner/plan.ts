@@ -1,11 +1,17 @@
-import type { DaySpan } from '@/core/calendar/eventTime';
 import { listDueItems, type DueItem } from '@/core/checklists/dueItems';
 import { indexById } from '@/core/collections/arrays';
 import type { Reader } from '@/core/database/transaction';
 import { listEventTagDays } from '@/core/tags/eventTags';
 import type { Tag } from '@/core/tags/tagLabel';
-import { HOUR_MS, type TimeRange } from '@/core/time/clock';
-import { countDaysBetween, getDayRange, listDays, toDay, type Day } from '@/core/time/days';
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
+import {
+  countDaysBetween,
+  getDayRange,
+  listDays,
+  toDay,
+  type Day,
+  type DaySpan,
+} from '@/core/time/days';
 
 import { areRangesOverlapping, getCoveredDuration, listOverlappingPairs } from './overlaps';
 import { listPlannerItems, type PlannerItem } from './plannerItems';
@@ -30,8 +36,6 @@ export type Plan = {
   days: DayPlan[];
   overlapsByItemId: Map<string, PlannerItem[]>;
 };
-
-const SEVERAL_DAY_MS = 24 * HOUR_MS;
 
 function isOwnItem(item: PlannerItem): boolean {
   return item.type !== 'event';
@@ -105,7 +109,7 @@ export function listPlanItems(plan: Plan): PlannerItem[] {
 
 /** Items that last a whole day or longer. They are named above the time grid. */
 export function listDayLongItems({ items }: DayPlan): PlannerItem[] {
-  return items.filter((item) => item.isAllDay || item.endAt - item.startAt >= SEVERAL_DAY_MS);
+  return items.filter((item) => item.isAllDay || item.endAt - item.startAt >= DAY_MS);
 }
 
 /** The number of things that a day lists apart from its time grid. */

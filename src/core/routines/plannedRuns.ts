@@ -5,7 +5,7 @@ import type { Entry } from '@/core/entries/entry';
 import { parseDocument } from '@/core/entries/parseDocument';
 import { canInstantiate, resolveDocument } from '@/core/templates/resolveTemplate';
 import { selectTemplatesIncludingPrivate } from '@/core/templates/templates';
-import { HOUR_MS, type TimeRange } from '@/core/time/clock';
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
 
 import { listActiveRoutines } from './routines';
 import { filterPendingRuns, listRuns } from './runs';
@@ -16,7 +16,7 @@ type BlockTemplate = Pick<Entry, 'access' | 'title' | 'contentKind' | 'durationM
 export type PlannedRun = BlockTemplate & { id: string; routineId: string; startAt: number };
 
 // Bounds the work for a range that is a block lasting for years.
-const MAX_RANGE_MS = 366 * 24 * HOUR_MS;
+const MAX_RANGE_MS = 366 * DAY_MS;
 
 /** The future runs that overlap any of `ranges`, including private ones, which have no title. */
 export async function listPlannedRuns(

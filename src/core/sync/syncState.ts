@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { SyncStateRow } from '@/core/database/schema/sync';
 import type { Reader, Writer } from '@/core/database/transaction';
-import { HOUR_MS } from '@/core/time/clock';
+import { DAY_MS } from '@/core/time/clock';
 
 /** The number of batches of each log, by log id. */
 export type BatchCounts = Record<string, number>;
@@ -16,7 +16,7 @@ const SYNC_TABLE_NAMES = [
   'syncRepairs',
 ] as const;
 
-const PARTIAL_PULL_TIMEOUT_MS = 24 * HOUR_MS;
+const PARTIAL_PULL_TIMEOUT_MS = DAY_MS;
 
 /** Returns `null` while sync is off. */
 export async function getSyncState({ db }: Reader): Promise<SyncStateRow | null> {

@@ -1,8 +1,8 @@
 import type { CellValue } from '@/core/database/schema/customTables';
 import { formatCount } from '@/core/text/formatCount';
 import { parseNumber } from '@/core/text/parseNumber';
+import { DATE_ORDERS, parseDateTime } from '@/core/time/parseDate';
 
-import { DATE_ORDERS, parseDateTime } from './parseDate';
 import { normalizeName, type Field } from './tables';
 
 export type ParsedCell =

@@ -14,7 +14,11 @@ export type LocalTime = string;
 /** 0 is Sunday and 6 is Saturday, as in `Date.getDay`. */
 export type Weekday = number;
 
+/** Both days are included. */
+export type DaySpan = { firstDay: Day; lastDay: Day };
+
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 export function isValidDay(text: string): boolean {
   // `Date` turns 30 February into a day in March, which then formats differently.
@@ -64,6 +68,10 @@ export function getWeekday(day: Day): Weekday {
 
 export function getWeekStart(day: Day, firstWeekday: Weekday): Day {
   return addDays(day, -((getWeekday(day) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
+export function getMonthStart(day: Day): Day {
+  return `${day.slice(0, 'YYYY-MM'.length)}-01`;
 }
 
 export function listWeekDays(day: Day, firstWeekday: Weekday): Day[] {

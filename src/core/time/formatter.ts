@@ -1,7 +1,16 @@
 import { joinLabels } from '@/core/text/joinLabels';
 
 import { MINUTE_MS, type TimeRange } from './clock';
-import { countDaysBetween, toDate, toDay, toInstant, type Day, type LocalTime } from './days';
+import {
+  countDaysBetween,
+  getMonthStart,
+  toDate,
+  toDay,
+  toInstant,
+  type Day,
+  type DaySpan,
+  type LocalTime,
+} from './days';
 
 export type FormatterOptions = { languageTag: string; uses24HourClock: boolean; today: Day };
 
@@ -42,11 +51,20 @@ export function createFormatter({ languageTag, uses24HourClock, today }: Formatt
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
 
+  function isInCurrentYear(day: Day): boolean {
+    return day.startsWith(today.slice(0, 'YYYY'.length));
+  }
+
   /** Without `style`: "Thu 7 Jan", with the year if it is not the current one. */
   function formatDay(day: Day, style?: DayStyle): string {
-    const resolvedStyle = style ?? (day.startsWith(today.slice(0, 4)) ? 'short' : 'shortWithYear');
+    const resolvedStyle = style ?? (isInCurrentYear(day) ? 'short' : 'shortWithYear');
     dayFormats[resolvedStyle] ??= new Intl.DateTimeFormat(languageTag, DAY_STYLES[resolvedStyle]);
     return dayFormats[resolvedStyle].format(toDate(day));
+  }
+
+  /** "7 Jan", with the year if it is not the current one. */
+  function formatDate(day: Day): string {
+    return formatDay(day, isInCurrentYear(day) ? 'dayAndMonth' : 'dayMonthAndYear');
   }
 
   function getRelativeName(day: Day): string | undefined {
@@ -61,6 +79,20 @@ export function createFormatter({ languageTag, uses24HourClock, today }: Formatt
   /** For use inside a sentence: "yesterday" or "Fri 8 Jan". */
   function formatRelativeDay(day: Day): string {
     return getRelativeName(day)?.toLowerCase() ?? formatDay(day);
+  }
+
+  /** "4 – 10 Jan" or "28 Dec 2026 – 3 Jan", naming years other than the current one. */
+  function formatDaySpan({ firstDay, lastDay }: DaySpan): string {
+    if (firstDay === lastDay) return formatDay(firstDay);
+    const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
+    const start = formatDay(firstDay, isOneYear ? 'dayAndMonth' : 'dayMonthAndYear');
+    const end = formatDate(lastDay);
+    if (getMonthStart(firstDay) !== getMonthStart(lastDay)) return `${start} – ${end}`;
+
+    // The month is named once, on the side where the locale puts it.
+    const startNumber = formatDay(firstDay, 'dayOfMonth');
+    if (start.startsWith(startNumber)) return `${startNumber} – ${end}`;
+    return `${start} – ${isInCurrentYear(lastDay) ? formatDay(lastDay, 'dayOfMonth') : end}`;
   }
 
   function formatTime(instant: number): string {
@@ -91,6 +123,8 @@ export function createFormatter({ languageTag, uses24HourClock, today }: Formatt
 
   return {
     formatDay,
+    formatDate,
+    formatDaySpan,
     formatDayHeading,
     formatRelativeDay,
     formatTime,

@@ -1,8 +1,5 @@
-import { MINUTE_MS } from './clock';
+import { DAY_MS } from './clock';
 import type { LocalTime } from './days';
-import { MINUTES_PER_DAY } from './wallClock';
-
-const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 /** Milliseconds since midnight. The epoch's first day in UTC has no daylight saving. */
 function toOffset(time: LocalTime): number {

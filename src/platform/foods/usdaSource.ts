@@ -1,7 +1,7 @@
 import type { SecretStore } from '@/core/device/secretStore';
 import { FoodSourceError, type FoodSource } from '@/core/foods/foodSource';
 import { getUsdaKey } from '@/core/foods/usdaKey';
-import { HOUR_MS, type Clock } from '@/core/time/clock';
+import { DAY_MS, HOUR_MS, type Clock } from '@/core/time/clock';
 
 import { sendRequest } from './httpRequest';
 import { createRateLimiter } from './rateLimiter';
@@ -11,7 +11,7 @@ import { parseUsdaSearch } from './usdaResponse';
 const DEMO_KEY = 'DEMO_KEY';
 const DEMO_KEY_LIMITS = [
   { requestCount: 30, windowMs: HOUR_MS },
-  { requestCount: 50, windowMs: 24 * HOUR_MS },
+  { requestCount: 50, windowMs: DAY_MS },
 ];
 const OWN_KEY_LIMITS = [{ requestCount: 1000, windowMs: HOUR_MS }];
 

@@ -3,12 +3,12 @@ import { useRef, useState, type RefObject } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { playHapticTick } from '@/components/common/haptics';
+import { useStableCallback } from '@/components/common/useStableCallback';
 import { findDropTarget, type DragGeometry, type Point } from '@/core/checklists/dragGeometry';
 import { getDropPosition } from '@/core/checklists/movePositions';
 import { findRowIndex, getBranchEndIndex, type OutlineRow } from '@/core/checklists/outlineRows';
 
 import type { Outline } from '../useOutline';
-import { useStableCallback } from '../useStableCallback';
 
 export type ListRef = RefObject<FlashListRef<OutlineRow> | null>;
 

@@ -7,8 +7,8 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { FieldButton } from '@/components/common/FieldButton';
 import { OptionList } from '@/components/common/Select';
-import type { DaySpan } from '@/core/calendar/eventTime';
-import { addPeriods, getPeriod, type PeriodUnit } from '@/core/dashboard/periods';
+import type { DaySpan } from '@/core/time/days';
+import { addPeriods, getPeriod, type PeriodUnit } from '@/core/time/periods';
 import { useLocale, type Locale } from '@/stores/locale';
 
 import { formatDayRange } from '../labels';

@@ -12,9 +12,9 @@ import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { Column } from '@/components/common/Stack';
 import { BackButton } from '@/components/ui/BackButton';
-import type { DaySpan } from '@/core/calendar/eventTime';
 import type { Table } from '@/core/tables/tables';
 import { joinLabels } from '@/core/text/joinLabels';
+import type { DaySpan } from '@/core/time/days';
 
 import { formatBlurredCount } from '../labels';
 import { useReport } from '../queries';

@@ -21,7 +21,7 @@ import { useAddMeal } from './useAddMeal';
 
 export function PersonDayView({ personDay }: { personDay: PersonDay }) {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <DayTotalsPanel personDay={personDay} />
       {MEAL_SLOTS.map((slot) => (
         <SlotPanel key={slot} personDay={personDay} slot={slot} />

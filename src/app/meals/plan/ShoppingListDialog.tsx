@@ -16,7 +16,6 @@ import type { Day } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
 
 import { DayPicker } from '../scheduling/DayPicker';
-import { formatDayRange } from '../scheduling/formatDays';
 
 type ShoppingListDialogProps = { weekDays: readonly Day[]; onClose: () => void };
 
@@ -37,7 +36,10 @@ export function ShoppingListDialog({ weekDays, onClose }: ShoppingListDialogProp
   const lines = listQuery.data?.lines ?? [];
 
   function createChecklist() {
-    const period = formatDayRange(days[0] ?? today, days.at(-1) ?? today, locale);
+    const period = locale.formatDaySpan({
+      firstDay: days[0] ?? today,
+      lastDay: days.at(-1) ?? today,
+    });
     function openChecklist(entryId: string) {
       onClose();
       openEntry(entryId);
@@ -70,7 +72,7 @@ export function ShoppingListDialog({ weekDays, onClose }: ShoppingListDialogProp
 }
 
 function ListPreview({ list, dayCount }: { list: ShoppingList; dayCount: number }) {
-  const { lines, omittedNames } = list;
+  const { lines, omittedNames, omittedMealCount } = list;
   return (
     <>
       <Text variant="labelStrong">
@@ -81,6 +83,9 @@ function ListPreview({ list, dayCount }: { list: ShoppingList; dayCount: number 
       </Text>
       {omittedNames.length > 0 && (
         <Caption>Left out, with no ingredients to buy: {omittedNames.join(', ')}</Caption>
+      )}
+      {omittedMealCount > 0 && (
+        <Caption>Left out: {formatCount(omittedMealCount, 'blurred or hidden meal')}</Caption>
       )}
     </>
   );

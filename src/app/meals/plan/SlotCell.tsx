@@ -9,9 +9,7 @@ import type { MealSlot } from '@/core/database/schema/meals';
 import type { PersonDay } from '@/core/meals/mealPlan';
 import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
 import { formatKcal, formatShortMacros } from '@/core/nutrition/formatNutrition';
-import { MACROS, NUTRIENT_LABELS, type Nutrition } from '@/core/nutrition/nutrition';
 import { joinLabels } from '@/core/text/joinLabels';
-import type { Formatter } from '@/core/time/formatter';
 import { useLocale } from '@/stores/locale';
 import { createThemedStyles } from '@/stores/theme';
 
@@ -31,7 +29,6 @@ export function SlotCell({ personDay, slot, actions, isCompact }: SlotCellProps)
   const meals = personDay.meals.filter((meal) => meal.slot === slot);
   const slotName = MEAL_SLOT_LABELS[slot].toLowerCase();
   const position = `${slotName} for ${personDay.person.name} on ${formatDay(personDay.day)}`;
-  const formatMacroLine = isCompact ? formatCompactMacros : formatShortMacros;
 
   return (
     <Column isFlexible>
@@ -65,24 +62,12 @@ export function SlotCell({ personDay, slot, actions, isCompact }: SlotCellProps)
             )}
           </Text>
           <Text variant="small" color="secondaryText">
-            {formatMacroLine(meal.nutrition, formatNumber)}
+            {formatShortMacros(meal.nutrition, formatNumber, isCompact)}
           </Text>
         </Touchable>
       ))}
     </Column>
   );
-}
-
-/** "P34 C72 F24", which fits a quarter of a phone's width. */
-function formatCompactMacros(
-  nutrition: Nutrition,
-  formatNumber: Formatter['formatNumber'],
-): string {
-  const labels = MACROS.map((macro) => {
-    const grams = nutrition[macro];
-    return NUTRIENT_LABELS[macro].charAt(0) + (grams === null ? '?' : formatNumber(grams));
-  });
-  return labels.join(' ');
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -6,8 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { formatTotal } from '@/core/meals/bands';
 import type { DayTotals, PersonDay } from '@/core/meals/mealPlan';
-import { MACROS, NUTRIENT_LABELS } from '@/core/nutrition/nutrition';
-import { joinLabels } from '@/core/text/joinLabels';
+import { abbreviateMacros } from '@/core/nutrition/formatNutrition';
 import { useLocale } from '@/stores/locale';
 import { useColors } from '@/stores/theme';
 
@@ -44,9 +43,6 @@ function BandedTotal({
   const { total, status } = useProgressLabels(totals.kcal, day);
   const { band } = totals.kcal;
   const color = band ?? 'text';
-  const macroLabels = MACROS.map(
-    (macro) => `${NUTRIENT_LABELS[macro].charAt(0)} ${formatTotal(totals[macro], formatNumber)}`,
-  );
   const note = totals.isIncomplete && status !== 'Incomplete' ? 'Incomplete' : '';
   const description = [`${total} kcal`, status, note].filter(Boolean).join(', ');
 
@@ -69,7 +65,7 @@ function BandedTotal({
         </Text>
       </Row>
       <Text variant="small" color={color}>
-        {joinLabels(...macroLabels)}
+        {abbreviateMacros((macro) => formatTotal(totals[macro], formatNumber))}
       </Text>
       {note !== '' && (
         <Text variant="smallStrong" color={color}>

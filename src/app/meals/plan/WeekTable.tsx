@@ -1,7 +1,8 @@
-import { useDeferredValue } from 'react';
+import { use, useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '@/components/common/Caption';
+import { ScreenPreloadContext } from '@/components/common/screenFocus';
 import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -18,6 +19,7 @@ import type { GridActions, GridLayoutProps } from './weekGridTypes';
 
 const MIN_PERSON_HEIGHT = 400;
 const SCREEN_CHROME_HEIGHT = 190;
+const NO_PLANS: readonly PersonPlan[] = [];
 
 /** The week grid of wide screens: a column for each day, and a block of rows for each person. */
 export function WeekTable({ plans, actions }: GridLayoutProps) {
@@ -25,7 +27,7 @@ export function WeekTable({ plans, actions }: GridLayoutProps) {
   const { height } = useWindowDimensions();
   // The persons below the fold render after the first paint, so a large household does not delay it.
   const visibleCount = Math.ceil((height - SCREEN_CHROME_HEIGHT) / MIN_PERSON_HEIGHT);
-  const deferredPlans = useDeferredValue(plans, []);
+  const deferredPlans = useDeferredValue(use(ScreenPreloadContext) ? NO_PLANS : plans, NO_PLANS);
   const renderedPlans = [
     ...plans.slice(0, visibleCount),
     ...deferredPlans.slice(visibleCount, plans.length),

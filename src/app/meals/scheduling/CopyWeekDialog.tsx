@@ -13,20 +13,20 @@ export function CopyWeekDialog({ day, ...props }: CopyDialogProps) {
   const { firstWeekday } = useLocale();
   const { data: plans = [] } = useMealPlan(listWeekDays(day, firstWeekday));
   const hasMeals = plans.some((plan) => plan.days.some(({ meals }) => meals.length > 0));
-  const [fromDay, setFromDay] = useState(hasMeals ? day : addDays(day, -DAYS_PER_WEEK));
-  const [toDay, setToDay] = useState(addDays(fromDay, DAYS_PER_WEEK));
+  const [sourceWeekDay, setSourceWeekDay] = useState(hasMeals ? day : addDays(day, -DAYS_PER_WEEK));
+  const [targetWeekDay, setTargetWeekDay] = useState(addDays(sourceWeekDay, DAYS_PER_WEEK));
 
-  const dayCopies = listWeekDays(fromDay, firstWeekday).map((sourceDay) => ({
+  const dayCopies = listWeekDays(sourceWeekDay, firstWeekday).map((sourceDay) => ({
     sourceDay,
-    targetDay: addDays(sourceDay, countDaysBetween(fromDay, toDay)),
+    targetDay: addDays(sourceDay, countDaysBetween(sourceWeekDay, targetWeekDay)),
   }));
   return (
     <CopyDaysDialog {...props} title="Copy week" submitLabel="Copy" dayCopies={dayCopies}>
       <FormRow label="From">
-        <WeekStepper label="From" day={fromDay} onChange={setFromDay} />
+        <WeekStepper label="From" day={sourceWeekDay} onChange={setSourceWeekDay} />
       </FormRow>
       <FormRow label="To">
-        <WeekStepper label="To" day={toDay} onChange={setToDay} />
+        <WeekStepper label="To" day={targetWeekDay} onChange={setTargetWeekDay} />
       </FormRow>
     </CopyDaysDialog>
   );

@@ -4,19 +4,16 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { Plan } from '@/core/planner/plan';
-import type { PlannerItem } from '@/core/planner/plannerItems';
 import { toNewRange } from '@/core/planner/timeGrid';
-import { toDay } from '@/core/time/days';
 import { MINUTES_PER_DAY } from '@/core/time/wallClock';
 
 import { DragPreview } from './DragPreview';
 import { toHitArea } from './hitTest';
+import { useAdjustBlock } from './useAdjustBlock';
 import { useBrowserDragGuards } from './useBrowserDragGuards';
 import { useDragState } from './useDragState';
 import { useGridGesture } from './useGridGesture';
 import { useTimelineScroll } from './useTimelineScroll';
-import { useRescheduleBlock } from '../queries';
-import type { Adjustment } from '../timeline/adjustments';
 import { GRID_PADDING, useGridMetrics } from '../timeline/gridMetrics';
 import { listGridTiles } from '../timeline/gridTiles';
 import { TileLayer } from '../timeline/TileLayer';
@@ -33,7 +30,7 @@ export type EditableTimelineProps = Pick<PeriodViewProps, 'onCreate' | 'onShowDa
 export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableTimelineProps) {
   const { firstDay, days, overlapsByItemId } = plan;
   const { minuteHeight, gutterWidth } = useGridMetrics();
-  const { mutate: rescheduleBlock } = useRescheduleBlock();
+  const { adjustBlock, focusRequest } = useAdjustBlock(plan, onShowDay);
   const { drag, liftBlock, dropBlock, endDrag } = useDragState(plan, onCreate);
   const gridRef = useRef<View>(null);
   const tiles = listGridTiles(plan, width - gutterWidth);
@@ -63,13 +60,6 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
   function createAtPress() {
     const press = pressedDrag.get();
     if (press?.mode === 'create') onCreate(toNewRange(firstDay, press.span));
-  }
-
-  function adjustBlock(item: PlannerItem, { getRange }: Adjustment) {
-    const newDay = toDay(getRange(item).startAt);
-    const isLeavingView = newDay !== toDay(item.startAt) && !days.some(({ day }) => day === newDay);
-    rescheduleBlock({ entryId: item.id, getRange });
-    if (isLeavingView) onShowDay(newDay);
   }
 
   function handleViewportLayout(event: LayoutChangeEvent) {
@@ -108,6 +98,7 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
                 tiles={tiles}
                 overlapsByItemId={overlapsByItemId}
                 liftedItemId={drag?.itemId}
+                focusRequest={focusRequest}
                 onAdjust={adjustBlock}
               />
             </View>

@@ -8,7 +8,7 @@ import { MINUTES_PER_DAY } from '@/core/time/wallClock';
 import { findDrag, type Drag, type GridPoint, type HitArea } from './hitTest';
 import { rejectMouse, requireMouse } from './pointerFilters';
 import { GRID_PADDING, useGridMetrics } from '../timeline/gridMetrics';
-import { MOUSE_EDGE_SIZE } from '../timeline/ItemTile';
+import { MOUSE_EDGE_SIZE } from '../timeline/ResizeHandles';
 
 const LONG_PRESS_MS = 300;
 const MIN_DRAG_DISTANCE = 4;

@@ -8,6 +8,8 @@ import type { TextColor } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { DayPlan } from '@/core/planner/plan';
+import { formatCount } from '@/core/text/formatCount';
+import { joinLabels } from '@/core/text/joinLabels';
 import { HOUR_MS } from '@/core/time/clock';
 import { toInstant, type Day } from '@/core/time/days';
 import type { Formatter } from '@/core/time/formatter';
@@ -28,14 +30,19 @@ const MARKER_SIZE = 13;
 /** The height that a cell needs for its date, load bar and padding. */
 const FRAME_HEIGHT = 52;
 
+/** One line would only ever read "+3 more", so a cell then shows its markers instead. */
+const MIN_LINE_COUNT = 2;
+
 export function countCellLines(cellHeight: number): number {
-  return Math.max(Math.floor((cellHeight - FRAME_HEIGHT) / LINE_HEIGHT), 0);
+  const lineCount = Math.floor((cellHeight - FRAME_HEIGHT) / LINE_HEIGHT);
+  return lineCount < MIN_LINE_COUNT ? 0 : lineCount;
 }
 
 type Line = { id: string; text: string; color: TextColor };
 
 function listLines(dayPlan: DayPlan, lineCount: number, { formatTime }: Formatter): Line[] {
   const dueCount = countOpenDueItems(dayPlan);
+  const overlapCount = dayPlan.overlaps.length;
   const dayStartAt = toInstant(dayPlan.day);
   const overlappingIds = new Set(
     dayPlan.overlaps.flatMap(({ items }) => items.map(({ id }) => id)),
@@ -52,7 +59,12 @@ function listLines(dayPlan: DayPlan, lineCount: number, { formatTime }: Formatte
       };
     }),
   ];
-  if (dueCount > 0) lines.unshift({ id: 'due', text: `${dueCount} due`, color: 'link' });
+  const summary = joinLabels(
+    overlapCount > 0 && formatCount(overlapCount, 'overlap'),
+    dueCount > 0 && `${dueCount} due`,
+  );
+  if (summary)
+    lines.unshift({ id: 'summary', text: summary, color: overlapCount > 0 ? 'red' : 'link' });
   if (lines.length <= lineCount) return lines;
 
   const shownLines = lines.slice(0, lineCount - 1);
@@ -97,15 +109,17 @@ export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCel
             {`${locale.formatNumber(plannedMs / HOUR_MS, 1)} h`}
           </TileText>
         )}
-        <View style={styles.markers}>
-          {hasOverlap && <Icon icon={TriangleAlert} size={MARKER_SIZE} color="red" />}
-          {isCompact && countOpenDueItems(dayPlan) > 0 && (
-            <Icon icon={SquareCheck} size={MARKER_SIZE} color="link" />
-          )}
-          {isCompact && countEvents(dayPlan) > 0 && (
-            <Icon icon={Calendar} size={MARKER_SIZE} color="secondaryText" />
-          )}
-        </View>
+        {isCompact && (
+          <View style={styles.markers}>
+            {hasOverlap && <Icon icon={TriangleAlert} size={MARKER_SIZE} color="red" />}
+            {countOpenDueItems(dayPlan) > 0 && (
+              <Icon icon={SquareCheck} size={MARKER_SIZE} color="link" />
+            )}
+            {countEvents(dayPlan) > 0 && (
+              <Icon icon={Calendar} size={MARKER_SIZE} color="secondaryText" />
+            )}
+          </View>
+        )}
       </View>
       {!isCompact &&
         listLines(dayPlan, lineCount, locale).map(({ id, text, color }) => (

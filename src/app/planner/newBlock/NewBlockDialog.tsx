@@ -10,6 +10,7 @@ export function NewBlockDialog({ range, onClose }: { range: TimeRange; onClose: 
   const form = useBlockForm({
     field: TITLE_FIELD,
     parseText: (text) => ({ block: { title: text.trim(), range } }),
+    defaultRange: range,
     onDone: onClose,
   });
   return <BlockFormDialog form={form} />;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useEntryNavigation, type NewEntryParams } from '@/app/entries/useEntryNavigation';
+import type { NewBlock } from '@/core/planner/blocks';
 import { areRangesEqual } from '@/core/planner/overlaps';
 import type { QuickAddResult } from '@/core/planner/quickAdd/parseQuickAdd';
 import type { TimeRange } from '@/core/time/clock';
@@ -10,15 +11,15 @@ import { useCreateBlock } from '../queries';
 type BlockFormOptions = {
   field: { label: string; placeholder: string };
   parseText: (text: string) => QuickAddResult;
-  /** What the editor opens with if nothing has been typed. */
-  editorParams?: NewEntryParams;
+  /** The time with which the editor opens if the text names none. */
+  defaultRange: TimeRange;
   onDone: () => void;
 };
 
 export type BlockForm = ReturnType<typeof useBlockForm>;
 
 /** One line of text that becomes a new block. */
-export function useBlockForm({ field, parseText, editorParams, onDone }: BlockFormOptions) {
+export function useBlockForm({ field, parseText, defaultRange, onDone }: BlockFormOptions) {
   const { createEntry, editEntry } = useEntryNavigation();
   const createBlock = useCreateBlock();
   const [text, setText] = useState('');
@@ -35,9 +36,9 @@ export function useBlockForm({ field, parseText, editorParams, onDone }: BlockFo
     onDone();
   }
 
-  function saveBlock(onSaved?: (entryId: string) => void) {
-    if (!block || createBlock.isPending) return;
-    createBlock.mutate(block, {
+  function saveBlock(newBlock: NewBlock | undefined, onSaved?: (entryId: string) => void) {
+    if (!newBlock || createBlock.isPending) return;
+    createBlock.mutate(newBlock, {
       onSuccess(entryId) {
         resetForm();
         onSaved?.(entryId);
@@ -47,9 +48,10 @@ export function useBlockForm({ field, parseText, editorParams, onDone }: BlockFo
 
   /** Typed text is saved first, because an address may not carry it to the editor. */
   function openEditor() {
-    if (block && text.trim()) return saveBlock(editEntry);
+    const newBlock = block ?? { title: text.trim(), range: defaultRange };
+    if (text.trim()) return saveBlock(newBlock, editEntry);
     onDone();
-    createEntry('block', block ? toEditorParams(block.range) : editorParams);
+    createEntry('block', toEditorParams(newBlock.range));
   }
 
   return {
@@ -59,7 +61,7 @@ export function useBlockForm({ field, parseText, editorParams, onDone }: BlockFo
     block,
     hint: error,
     moveBlock: (range: TimeRange) => parsedBlock && setMove({ from: parsedBlock.range, to: range }),
-    saveBlock: () => saveBlock(),
+    saveBlock: () => saveBlock(block),
     openEditor,
     resetForm,
   };

@@ -1,3 +1,4 @@
+import { DEFAULT_BLOCK_DURATION_MS, getDefaultBlockStart } from '@/core/entries/entry';
 import { parseQuickAdd } from '@/core/planner/quickAdd/parseQuickAdd';
 import type { Day } from '@/core/time/days';
 import { useCurrentMinute, useLocale } from '@/stores/locale';
@@ -9,10 +10,11 @@ const QUICK_ADD_FIELD = { label: 'Quick add', placeholder: 'Lunch tomorrow 12:30
 export function useQuickAddForm(defaultDay: Day, onDone: () => void) {
   const now = useCurrentMinute();
   const { languageTag } = useLocale();
+  const startAt = getDefaultBlockStart(defaultDay, now);
   return useBlockForm({
     field: QUICK_ADD_FIELD,
     parseText: (text) => parseQuickAdd(text, { now, defaultDay, languageTag }),
-    editorParams: { day: defaultDay },
+    defaultRange: { startAt, endAt: startAt + DEFAULT_BLOCK_DURATION_MS },
     onDone,
   });
 }

@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useState, type Ref } from 'react';
+import { View } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
 import { canMoveItem, isPrivateItem, type PlannerItem } from '@/core/planner/plannerItems';
@@ -7,14 +8,16 @@ import { useLocale } from '@/stores/locale';
 import { getAdjustmentProps, type Adjustment } from './adjustments';
 import { useGridMetrics } from './gridMetrics';
 import type { GridTile } from './gridTiles';
+import { ResizeEdges, ResizeGrip } from './ResizeHandles';
 import { TileContent } from './TileContent';
 import { getTilePosition, useTileStyles } from './tileStyles';
 import { formatItemTime, formatOverlaps, getItemName } from '../itemLabels';
 
-/** The height of the strip at a block's top and bottom in which a mouse resizes it. */
-export const MOUSE_EDGE_SIZE = 6;
+/** A smaller tile needs all of its area for text. */
+const MIN_GRIP_TILE_SIZE = { width: 160, height: 50 };
 
 export type ItemTileProps = {
+  ref?: Ref<View>;
   tile: GridTile;
   item: PlannerItem;
   overlaps: readonly PlannerItem[];
@@ -24,16 +27,19 @@ export type ItemTileProps = {
   onAdjust?: (item: PlannerItem, adjustment: Adjustment) => void;
 };
 
-export function ItemTile({ tile, item, overlaps, isLifted, onOpen, onAdjust }: ItemTileProps) {
+export function ItemTile({ ref, tile, item, overlaps, isLifted, onOpen, onAdjust }: ItemTileProps) {
   const tileStyles = useTileStyles();
   const locale = useLocale();
   const { minuteHeight, fontScale } = useGridMetrics();
+  const [isHovered, setIsHovered] = useState(false);
 
+  // Each layout makes a new `tile`. Depending on its numbers lets an unchanged tile skip rendering.
+  const { start, end, left, width, pixelWidth } = tile;
   const name = getItemName(item);
   const time = formatItemTime(item, tile.day, locale);
   const overlapText = overlaps.length > 0 ? formatOverlaps(overlaps) : undefined;
   const label = [name, time, overlapText].filter(Boolean).join(', ');
-  const position = getTilePosition(tile, minuteHeight);
+  const position = getTilePosition({ start, end, left, width, pixelWidth }, minuteHeight);
   const style = [
     tileStyles.tile,
     overlapText ? tileStyles.overlapping : item.type === 'event' && tileStyles.outlined,
@@ -46,7 +52,7 @@ export function ItemTile({ tile, item, overlaps, isLifted, onOpen, onAdjust }: I
       title={name}
       detail={time}
       overlapText={overlapText}
-      width={tile.pixelWidth / fontScale}
+      width={pixelWidth / fontScale}
       height={position.height / fontScale}
       isMuted={!canMoveItem(item)}
       style={item.type === 'block' && !overlapText && tileStyles.tinted}
@@ -62,29 +68,21 @@ export function ItemTile({ tile, item, overlaps, isLifted, onOpen, onAdjust }: I
   }
 
   const isAdjustable = onAdjust && canMoveItem(item);
+  const hasGrip =
+    pixelWidth >= MIN_GRIP_TILE_SIZE.width && position.height >= MIN_GRIP_TILE_SIZE.height;
   return (
     <Touchable
+      ref={ref}
       label={label}
       onPress={() => onOpen(item)}
+      onPointerEnter={() => setIsHovered(true)}
+      onPointerLeave={() => setIsHovered(false)}
       {...(isAdjustable && getAdjustmentProps((adjustment) => onAdjust(item, adjustment)))}
       style={style}
     >
       {content}
-      {isAdjustable && Platform.OS === 'web' && (
-        <>
-          <View style={[styles.edge, styles.topEdge]} />
-          <View style={[styles.edge, styles.bottomEdge]} />
-        </>
-      )}
+      {isAdjustable && hasGrip && <ResizeGrip />}
+      {isAdjustable && isHovered && <ResizeEdges />}
     </Touchable>
   );
 }
-
-// React Native's types list only the cursors that iOS has.
-const RESIZE_CURSOR = 'ns-resize' as ViewStyle['cursor'];
-
-const styles = StyleSheet.create({
-  edge: { position: 'absolute', left: 0, right: 0, height: MOUSE_EDGE_SIZE, cursor: RESIZE_CURSOR },
-  topEdge: { top: 0 },
-  bottomEdge: { bottom: 0 },
-});

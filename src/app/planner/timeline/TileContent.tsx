@@ -12,7 +12,7 @@ const TOP_PADDING = 4;
 /** Below this width there is room for the title and an icon only. */
 const MIN_DETAIL_WIDTH = 100;
 
-/** Below this width each word is one clipped line, since wrapping would break words apart. */
+/** Below this width each word has a line of its own, since wrapping would break words apart. */
 const MIN_WRAP_WIDTH = 72;
 
 type TileContentProps = {
@@ -26,6 +26,13 @@ type TileContentProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** One word a line. The last line takes the remaining words. */
+function splitTitle(title: string, lineCount: number): string[] {
+  const words = title.split(' ');
+  const lastLine = words.slice(lineCount - 1).join(' ');
+  return [...words.slice(0, lineCount - 1), lastLine].filter(Boolean);
+}
+
 /** Shows as much as fits, in order of importance: the title, the overlap, the detail. */
 export function TileContent({
   title,
@@ -37,30 +44,40 @@ export function TileContent({
   style,
 }: TileContentProps) {
   const lineCount = Math.max(Math.floor((height - TOP_PADDING) / LINE_HEIGHT), 1);
-  const isRoomy = width >= MIN_DETAIL_WIDTH;
+  const hasDetailWidth = width >= MIN_DETAIL_WIDTH;
   const canWrap = width >= MIN_WRAP_WIDTH;
   const overlapLineCount = overlapText
-    ? Math.min(lineCount - 1, isRoomy && lineCount > 3 ? 2 : 1)
+    ? Math.min(lineCount - 1, hasDetailWidth && lineCount > 3 ? 2 : 1)
     : 0;
-  const detailLineCount = isRoomy
+  const detailLineCount = hasDetailWidth
     ? Math.min(lineCount - overlapLineCount - 1, lineCount > 4 ? 2 : 1)
     : 0;
   const titleLineCount = lineCount - overlapLineCount - detailLineCount;
-  const hasOverlapText = isRoomy && overlapLineCount > 0;
+  const hasOverlapText = hasDetailWidth && overlapLineCount > 0;
 
   return (
     <View
-      style={[styles.content, isRoomy && styles.roomy, lineCount === 1 && styles.singleLine, style]}
+      style={[
+        styles.content,
+        hasDetailWidth && styles.detailed,
+        lineCount === 1 && styles.singleLine,
+        style,
+      ]}
     >
-      <TileText
-        variant={isRoomy ? 'captionStrong' : 'smallStrong'}
-        color={isMuted ? 'secondaryText' : 'text'}
-        numberOfLines={titleLineCount}
-        style={canWrap ? styles.title : styles.clippedTitle}
-      >
-        {canWrap || titleLineCount === 1 ? title : title.replaceAll(' ', '\n')}
-        {isRoomy && lineCount === 1 && <TileText color="secondaryText">{`  ${detail}`}</TileText>}
-      </TileText>
+      {(canWrap ? [title] : splitTitle(title, titleLineCount)).map((text, index) => (
+        <TileText
+          key={index}
+          variant={hasDetailWidth ? 'captionStrong' : 'smallStrong'}
+          color={isMuted ? 'secondaryText' : 'text'}
+          numberOfLines={canWrap ? titleLineCount : 1}
+          style={styles.title}
+        >
+          {text}
+          {hasDetailWidth && lineCount === 1 && (
+            <TileText color="secondaryText">{`  ${detail}`}</TileText>
+          )}
+        </TileText>
+      ))}
       {detailLineCount > 0 && (
         <TileText color="secondaryText" numberOfLines={detailLineCount}>
           {detail}
@@ -82,8 +99,7 @@ export function TileText(props: TextProps) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingTop: TOP_PADDING, paddingHorizontal: 2 },
-  roomy: { paddingLeft: 7 },
+  detailed: { paddingLeft: 7 },
   singleLine: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingTop: 0 },
   title: { flexShrink: 1, lineHeight: LINE_HEIGHT },
-  clippedTitle: { minWidth: MIN_DETAIL_WIDTH },
 });

@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
+import type { View } from 'react-native';
 
 import type { Plan } from '@/core/planner/plan';
+import type { Day } from '@/core/time/days';
 
 import type { GridTile } from './gridTiles';
 import { GroupDialog } from './GroupDialog';
@@ -8,13 +10,23 @@ import { GroupTile } from './GroupTile';
 import { ItemTile, type ItemTileProps } from './ItemTile';
 import { useItemOpener } from '../useItemOpener';
 
+/** `ref` receives the tile of `itemId` once it is shown on `day`. */
+export type FocusRequest = { itemId: string; day: Day; ref: RefCallback<View> };
+
 type TileLayerProps = Pick<ItemTileProps, 'onAdjust'> & {
   tiles: readonly GridTile[];
   overlapsByItemId: Plan['overlapsByItemId'];
   liftedItemId?: string;
+  focusRequest?: FocusRequest;
 };
 
-export function TileLayer({ tiles, overlapsByItemId, liftedItemId, onAdjust }: TileLayerProps) {
+export function TileLayer({
+  tiles,
+  overlapsByItemId,
+  liftedItemId,
+  focusRequest,
+  onAdjust,
+}: TileLayerProps) {
   const { openItem, itemDialog } = useItemOpener();
   const [openGroup, setOpenGroup] = useState<GridTile | null>(null);
 
@@ -22,9 +34,11 @@ export function TileLayer({ tiles, overlapsByItemId, liftedItemId, onAdjust }: T
     <>
       {tiles.map((tile) => {
         const [item] = tile.items;
+        const isFocusTarget = focusRequest?.day === tile.day && focusRequest.itemId === item?.id;
         return item && tile.items.length === 1 ? (
           <ItemTile
             key={tile.key}
+            ref={isFocusTarget ? focusRequest.ref : undefined}
             tile={tile}
             item={item}
             overlaps={overlapsByItemId.get(item.id) ?? []}

@@ -7,7 +7,9 @@ import type { GridTile } from './gridTiles';
 const HORIZONTAL_GAP = 2;
 const VERTICAL_GAP = 1;
 
-export function getTilePosition(tile: GridTile, minuteHeight: number) {
+type TileBounds = Pick<GridTile, 'start' | 'end' | 'left' | 'width' | 'pixelWidth'>;
+
+export function getTilePosition(tile: TileBounds, minuteHeight: number) {
   return {
     top: tile.start * minuteHeight,
     height: (tile.end - tile.start) * minuteHeight - VERTICAL_GAP,

@@ -1,24 +1,29 @@
-import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
+import { use, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import { Platform, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
+import { ScreenFocusContext } from '@/components/common/screenFocus';
 import { listPlanItems, type Plan } from '@/core/planner/plan';
 import { getInitialScrollMinute } from '@/core/planner/scrollPosition';
-import { toInstant } from '@/core/time/days';
+import { toInstant, type Day } from '@/core/time/days';
 import { getMinuteOfDay } from '@/core/time/wallClock';
 import { useCurrentMinute, useLocale } from '@/stores/locale';
 
 import { useGridMetrics } from './gridMetrics';
 
-/** Scrolls a new timeline to what matters. Returns the `onLayout` handler of its scroll view. */
+/** Scrolls to what matters in each new period. Returns the scroll view's `onLayout` handler. */
 export function useInitialScroll(plan: Plan, scrollRef: RefObject<ScrollView | null>) {
   const { minuteHeight } = useGridMetrics();
   const { today } = useLocale();
   const now = useCurrentMinute();
-  const hasScrolledRef = useRef(false);
+  const isScreenFocused = use(ScreenFocusContext);
+  const viewportHeightRef = useRef(0);
+  const scrolledDayRef = useRef<Day>(undefined);
 
-  function scrollOnce(viewportHeight: number) {
-    if (hasScrolledRef.current || viewportHeight === 0) return;
-    hasScrolledRef.current = true;
+  function scrollOncePerPeriod(viewportHeight: number) {
+    viewportHeightRef.current = viewportHeight;
+    if (!isScreenFocused || scrolledDayRef.current === plan.firstDay || viewportHeight === 0)
+      return;
+    scrolledDayRef.current = plan.firstDay;
     const planStartAt = toInstant(plan.firstDay);
     const minute = getInitialScrollMinute({
       startMinutes: listPlanItems(plan)
@@ -33,11 +38,12 @@ export function useInitialScroll(plan: Plan, scrollRef: RefObject<ScrollView | n
   // A browser calls `onLayout` only after painting, which would show midnight for a frame.
   const scrollBeforePaint = useEffectEvent(() => {
     const node: unknown = scrollRef.current?.getScrollableNode();
-    if (node instanceof HTMLElement) scrollOnce(node.clientHeight);
+    const isElement = Platform.OS === 'web' && node instanceof HTMLElement;
+    scrollOncePerPeriod(isElement ? node.clientHeight : viewportHeightRef.current);
   });
   useLayoutEffect(() => {
-    if (Platform.OS === 'web') scrollBeforePaint();
-  }, []);
+    if (isScreenFocused && scrolledDayRef.current !== plan.firstDay) scrollBeforePaint();
+  }, [isScreenFocused, plan.firstDay]);
 
-  return (event: LayoutChangeEvent) => scrollOnce(event.nativeEvent.layout.height);
+  return (event: LayoutChangeEvent) => scrollOncePerPeriod(event.nativeEvent.layout.height);
 }

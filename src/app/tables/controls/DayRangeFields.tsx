@@ -1,4 +1,4 @@
-import type { DaySpan } from '@/core/calendar/eventTime';
+import type { DaySpan } from '@/core/time/days';
 
 import { OptionalDateRow } from './OptionalDateRow';
 

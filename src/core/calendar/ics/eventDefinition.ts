@@ -1,6 +1,6 @@
 import type { EventDetails, Occurrence } from '@/core/calendar/calendarSource';
-import { getUtcDaySpan, UTC_DAY_MS, type EventTime } from '@/core/calendar/eventTime';
-import type { TimeRange } from '@/core/time/clock';
+import { getUtcDaySpan, type EventTime } from '@/core/calendar/eventTime';
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
 
 import { expandRule } from './expandRule';
 import type { RecurrenceRule } from './recurrenceRule';
@@ -32,7 +32,7 @@ export type EventDefinition = {
 };
 
 // Exceeds the difference between any wall time and its instant.
-const ZONE_MARGIN_MS = UTC_DAY_MS;
+const ZONE_MARGIN_MS = DAY_MS;
 
 /** Returns at least the occurrences of `definition` that touch `range`. */
 export function expandDefinition(definition: EventDefinition, range: TimeRange): Occurrence[] {

@@ -1,5 +1,5 @@
-import { UTC_DAY_MS } from '@/core/calendar/eventTime';
-import { HOUR_MS, MINUTE_MS, type TimeRange } from '@/core/time/clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type TimeRange } from '@/core/time/clock';
+import { MONTHS_PER_YEAR } from '@/core/time/days';
 
 import { getStartOfWeek, isMatchingDay, UTC_WEEK_MS } from './matchDay';
 import { includesPosition, type RecurrenceRule } from './recurrenceRule';
@@ -11,7 +11,6 @@ type PeriodScale = {
   getStart: (index: number) => WallTime;
 };
 
-const MONTHS_PER_YEAR = 12;
 const EPOCH_YEAR = 1970;
 
 /**
@@ -39,7 +38,7 @@ export function* expandRule(rule: RecurrenceRule, range: TimeRange): Generator<W
 function listStarts(rule: RecurrenceRule, { startAt, endAt }: TimeRange): WallTime[] {
   const timesOfDay = listTimesOfDay(rule, new Date(startAt));
   const starts: WallTime[] = [];
-  for (let dayStart = getStartOfDay(startAt); dayStart < endAt; dayStart += UTC_DAY_MS) {
+  for (let dayStart = getStartOfDay(startAt); dayStart < endAt; dayStart += DAY_MS) {
     if (isMatchingDay(rule, dayStart)) starts.push(...timesOfDay.map((time) => dayStart + time));
   }
 
@@ -70,7 +69,7 @@ function getPeriodScale({ frequency, firstWeekday }: RecurrenceRule): PeriodScal
     case 'HOURLY':
       return createFixedScale(HOUR_MS);
     case 'DAILY':
-      return createFixedScale(UTC_DAY_MS);
+      return createFixedScale(DAY_MS);
     case 'WEEKLY':
       return createFixedScale(UTC_WEEK_MS, getStartOfWeek(0, firstWeekday));
     case 'MONTHLY':

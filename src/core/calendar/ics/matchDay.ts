@@ -1,11 +1,10 @@
-import { UTC_DAY_MS } from '@/core/calendar/eventTime';
-import type { TimeRange } from '@/core/time/clock';
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
 import { DAYS_PER_WEEK, type Weekday } from '@/core/time/days';
 
 import { includesPosition, type RecurrenceRule } from './recurrenceRule';
 import { getStartOfDay, type WallTime } from './timeZone';
 
-export const UTC_WEEK_MS = DAYS_PER_WEEK * UTC_DAY_MS;
+export const UTC_WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 
 /** Whether the day that begins at `dayStart` passes every day filter of `rule`. */
 export function isMatchingDay(rule: RecurrenceRule, dayStart: WallTime): boolean {
@@ -14,12 +13,12 @@ export function isMatchingDay(rule: RecurrenceRule, dayStart: WallTime): boolean
 
   const month = getMonthRange(date);
   const year = getYearRange(date);
-  if (rule.monthDays && !isAtPosition(dayStart, rule.monthDays, month, UTC_DAY_MS)) return false;
-  if (rule.yearDays && !isAtPosition(dayStart, rule.yearDays, year, UTC_DAY_MS)) return false;
+  if (rule.monthDays && !isAtPosition(dayStart, rule.monthDays, month, DAY_MS)) return false;
+  if (rule.yearDays && !isAtPosition(dayStart, rule.yearDays, year, DAY_MS)) return false;
 
   if (rule.weekNumbers) {
     // A week belongs to the year that contains its fourth day.
-    const fourthDay = getStartOfWeek(dayStart, rule.firstWeekday) + 3 * UTC_DAY_MS;
+    const fourthDay = getStartOfWeek(dayStart, rule.firstWeekday) + 3 * DAY_MS;
     const weekYear = getYearRange(new Date(fourthDay));
     if (!isAtPosition(fourthDay, rule.weekNumbers, weekYear, UTC_WEEK_MS)) return false;
   }
@@ -35,7 +34,7 @@ export function isMatchingDay(rule: RecurrenceRule, dayStart: WallTime): boolean
 
 export function getStartOfWeek(wallTime: WallTime, firstWeekday: Weekday): WallTime {
   const dayIndex = (new Date(wallTime).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return getStartOfDay(wallTime) - dayIndex * UTC_DAY_MS;
+  return getStartOfDay(wallTime) - dayIndex * DAY_MS;
 }
 
 /** Counts the position of `dayStart` from both ends of `range`, in steps of `stepMs`. */

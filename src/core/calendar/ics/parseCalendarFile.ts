@@ -5,6 +5,7 @@ import { UserError } from '@/core/errors/userError';
 import { readText, type ReadableFile } from '@/core/files/file';
 import { splitFileName } from '@/core/files/fileNames';
 import { formatCount } from '@/core/text/formatCount';
+import { createTimeSlicer, FOREGROUND_SLICE_MS } from '@/core/time/timeSlicer';
 
 import { combineSeries } from './combineSeries';
 import type { EventDefinition } from './eventDefinition';
@@ -23,7 +24,6 @@ export type ParsedCalendar = {
 
 const MAX_FILE_MEGABYTES = 50;
 const MAX_EVENT_COUNT = 100_000;
-const SLICE_DURATION_MS = 30;
 
 /** Throws a `UserError` that names `file` if it has no readable event or exceeds a limit. */
 export async function parseCalendarFile(file: ReadableFile): Promise<ParsedCalendar> {
@@ -55,7 +55,7 @@ async function parseEvents({ eventTexts, timeZoneTexts }: CalendarParts) {
   const resolveTimeZone = createTimeZoneResolver(timeZoneTexts.flatMap(tryParseComponent));
   const events: ParsedEvent[] = [];
   const problems: string[] = [];
-  let sliceStart = performance.now();
+  const yieldIfDue = createTimeSlicer(FOREGROUND_SLICE_MS);
 
   for (const eventText of eventTexts) {
     try {
@@ -63,11 +63,7 @@ async function parseEvents({ eventTexts, timeZoneTexts }: CalendarParts) {
     } catch (error) {
       problems.push(describeProblem(eventText, error));
     }
-    if (performance.now() - sliceStart > SLICE_DURATION_MS) {
-      // Lets the app paint and handle input.
-      await new Promise((resolve) => setTimeout(resolve));
-      sliceStart = performance.now();
-    }
+    await yieldIfDue();
   }
   return { events, problems };
 }

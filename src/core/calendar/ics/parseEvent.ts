@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 
 import type { EventDetails } from '@/core/calendar/calendarSource';
-import { UTC_DAY_MS } from '@/core/calendar/eventTime';
 import { UserError } from '@/core/errors/userError';
+import { DAY_MS } from '@/core/time/clock';
 import { DAYS_PER_WEEK } from '@/core/time/days';
 
 import {
@@ -45,7 +45,7 @@ export type ParsedEvent = {
 type ReadTimes = (propertyName: string) => TimeOrPeriod[];
 
 /** Longer occurrences would overlap each other in unbounded numbers. */
-const MAX_RECURRING_DURATION_MS = 366 * UTC_DAY_MS;
+const MAX_RECURRING_DURATION_MS = 366 * DAY_MS;
 
 /**
  * Returns `event`, followed by an exception for each RDATE that has its own duration. The message
@@ -132,7 +132,7 @@ function readDuration(event: ICAL.Component): ICAL.Duration | undefined {
 function getDuration(start: ParsedTime, end?: ParsedTime | ICAL.Duration): EventDuration {
   if (!end) return { wallMs: 0, exactMs: 0 };
   if (end instanceof ICAL.Duration) {
-    const wallMs = (end.weeks * DAYS_PER_WEEK + end.days) * UTC_DAY_MS;
+    const wallMs = (end.weeks * DAYS_PER_WEEK + end.days) * DAY_MS;
     return { wallMs, exactMs: end.toSeconds() * 1000 - wallMs };
   }
   const isFloating = start.timeZone.type === 'floating' || end.timeZone.type === 'floating';

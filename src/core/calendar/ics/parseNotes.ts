@@ -1,4 +1,5 @@
 import { extractTextLines } from '@/core/text/htmlText';
+import { truncateText } from '@/core/text/truncateText';
 
 const MAX_NOTES_LENGTH = 4000;
 
@@ -9,5 +10,5 @@ export function parseNotes(description: string): string {
   const text = HTML_PATTERN.test(description)
     ? extractTextLines(description).join('\n')
     : description;
-  return text.length > MAX_NOTES_LENGTH ? `${text.slice(0, MAX_NOTES_LENGTH)}…` : text;
+  return truncateText(text, MAX_NOTES_LENGTH);
 }

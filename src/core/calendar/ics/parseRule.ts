@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
-import { UTC_DAY_MS } from '@/core/calendar/eventTime';
 import { UserError } from '@/core/errors/userError';
+import { DAY_MS } from '@/core/time/clock';
 
 import { expandRule } from './expandRule';
 import { parseTime, type ParsedTime } from './parseTime';
@@ -62,7 +62,7 @@ function convertRecur(recur: ICAL.Recur, start: ParsedTime): RecurrenceRule {
 
 function parseUntil(value: ICAL.Time, start: ParsedTime): WallTime {
   const until = parseTime(value.toString());
-  if (until.isDate || start.isDate) return getStartOfDay(until.wallTime) + UTC_DAY_MS - 1;
+  if (until.isDate || start.isDate) return getStartOfDay(until.wallTime) + DAY_MS - 1;
   return convertWallTime(until, start.timeZone);
 }
 
@@ -99,7 +99,7 @@ function findLastStart(rule: RecurrenceRule, occurrenceCount: number): WallTime 
   let remainingCount = occurrenceCount - 1;
   if (remainingCount <= 0) return rule.firstStart;
 
-  const searchMs = COUNT_SEARCH_DAYS[isSubDaily(rule) ? 'subDaily' : 'other'] * UTC_DAY_MS;
+  const searchMs = COUNT_SEARCH_DAYS[isSubDaily(rule) ? 'subDaily' : 'other'] * DAY_MS;
   const searchRange = { startAt: rule.firstStart + 1, endAt: rule.firstStart + searchMs };
   for (const start of expandRule(rule, searchRange)) {
     remainingCount -= 1;

@@ -1,5 +1,4 @@
-import { UTC_DAY_MS } from '@/core/calendar/eventTime';
-import { HOUR_MS, MINUTE_MS, type TimeRange } from '@/core/time/clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type TimeRange } from '@/core/time/clock';
 
 /** A wall-clock date and time, encoded as the epoch milliseconds of the same reading in UTC. */
 export type WallTime = number;
@@ -25,11 +24,11 @@ const offsetFormats = new Map<string, Intl.DateTimeFormat>();
  * offset from before the transition.
  */
 export function resolveInstant({ wallTime, timeZone }: ZonedTime): number {
-  const offsetBefore = getOffsetMs(timeZone, wallTime - UTC_DAY_MS);
+  const offsetBefore = getOffsetMs(timeZone, wallTime - DAY_MS);
   const isValidOffset = (offset: number) => getOffsetMs(timeZone, wallTime - offset) === offset;
   if (isValidOffset(offsetBefore)) return wallTime - offsetBefore;
 
-  const offsetAfter = getOffsetMs(timeZone, wallTime + UTC_DAY_MS);
+  const offsetAfter = getOffsetMs(timeZone, wallTime + DAY_MS);
   return wallTime - (isValidOffset(offsetAfter) ? offsetAfter : offsetBefore);
 }
 
@@ -41,7 +40,7 @@ export function convertWallTime(time: ZonedTime, targetZone: TimeZone): WallTime
 }
 
 export function getStartOfDay(wallTime: WallTime): WallTime {
-  return Math.floor(wallTime / UTC_DAY_MS) * UTC_DAY_MS;
+  return Math.floor(wallTime / DAY_MS) * DAY_MS;
 }
 
 /** Drops the transitions outside `range`, which keeps a stored event small. */
@@ -77,10 +76,10 @@ function getOffsetMs(timeZone: TimeZone, instant: number): number {
 }
 
 function getIanaOffsetMs(name: string, instant: number): number {
-  const match = /GMT([+-])(\d\d):(\d\d)/.exec(getOffsetFormat(name).format(instant));
+  const match = /GMT([+-])(\d\d?)(?::(\d\d))?/.exec(getOffsetFormat(name).format(instant));
   // An offset of zero is formatted as "GMT".
   if (!match) return 0;
-  const [, sign, hours, minutes] = match;
+  const [, sign, hours, minutes = '0'] = match;
   return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
 }
 

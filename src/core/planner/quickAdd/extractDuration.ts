@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@/core/time/clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/time/clock';
 
 type DurationRule = { pattern: RegExp; getDurationMs: (numbers: number[]) => number };
 
@@ -28,7 +28,7 @@ const DURATION_RULES: DurationRule[] = [
   { pattern: /\bhalf an hour\b/gi, getDurationMs: () => HOUR_MS / 2 },
   { pattern: /\b(?:an|one) hour and a half\b/gi, getDurationMs: () => 1.5 * HOUR_MS },
   { pattern: /\b(?:an|one) hour\b/gi, getDurationMs: () => HOUR_MS },
-  { pattern: /(?<=\bfor )(\d+)\s*days?\b/gi, getDurationMs: ([days = 0]) => days * 24 * HOUR_MS },
+  { pattern: /(?<=\bfor )(\d+)\s*days?\b/gi, getDurationMs: ([days = 0]) => days * DAY_MS },
 ];
 
 function listDurations(text: string) {

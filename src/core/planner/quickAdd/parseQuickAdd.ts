@@ -3,7 +3,7 @@ import type { ParsedComponents, ParsedResult } from 'chrono-node';
 import { DEFAULT_BLOCK_DURATION_MS, getDefaultBlockStart } from '@/core/entries/entry';
 import { END_BEFORE_START_MESSAGE, MAX_TITLE_LENGTH } from '@/core/entries/validateEntry';
 import { formatCount } from '@/core/text/formatCount';
-import { HOUR_MS, type TimeRange } from '@/core/time/clock';
+import { DAY_MS, type TimeRange } from '@/core/time/clock';
 import { getDayRange, toDay, toInstant, type Day } from '@/core/time/days';
 import {
   fromWallMinutes,
@@ -15,6 +15,7 @@ import {
 import type { NewBlock } from '../blocks';
 import { extractDuration } from './extractDuration';
 import { extractSchedule, hasDay, type ScheduleOptions } from './extractSchedule';
+import { normalizePhrase } from './normalizePhrase';
 
 export type QuickAddOptions = ScheduleOptions & {
   /** The day of a phrase that names only a time. */
@@ -28,8 +29,7 @@ const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 /** Without "am" or a leading zero, the hours from 1 up to this one mean the afternoon. */
 const FIRST_MORNING_HOUR = 7;
 
-const FULL_DAY_MS = 24 * HOUR_MS;
-const MAX_DURATION_MS = 366 * FULL_DAY_MS;
+const MAX_DURATION_MS = 366 * DAY_MS;
 
 const DAY_PARTS = [
   { pattern: /morning/i, time: '09:00' },
@@ -38,7 +38,11 @@ const DAY_PARTS = [
 ];
 
 const TIME_PATTERN = /\b\d{1,2}:\d\d\b|\b\d{1,2}\s?[ap]m\b/i;
-const DATE_PATTERN = /\b\d{1,2}\/\d{1,2}\b|\b\d{4}-\d\d-\d\d\b/;
+const DATE_PATTERN =
+  /\b\d{1,2}\/\d{1,2}\b|\b\d{4}-\d\d-\d\d\b|\b\d{1,2}\.\d{1,2}\.(?!\d)|\bthe \d{1,2}(?:st|nd|rd|th)$/i;
+
+/** "6am", "06:15" and "6:15-14:30" all leave no doubt about the half of the day. */
+const EXPLICIT_TIME_PATTERN = /\d\s?a\.?m\b|morning|(^|\s)0\d[:.]\d\d|\b(1[3-9]|2[0-3])[:.]\d\d$/i;
 
 function getDayOf(components: ParsedComponents): Day {
   return toDay(components.date());
@@ -47,16 +51,15 @@ function getDayOf(components: ParsedComponents): Day {
 function getStartMinute({ start, text }: ParsedResult): number {
   const minute = getMinuteOfDay(start.date().getTime());
   const hour = Math.floor(minute / MINUTES_PER_HOUR);
-  const isExplicit =
-    start.isCertain('meridiem') || /\d\s?a\.?m\b|morning|(^|\s)0\d[:.]\d\d/i.test(text);
+  const isExplicit = start.isCertain('meridiem') || EXPLICIT_TIME_PATTERN.test(text);
   return !isExplicit && hour >= 1 && hour < FIRST_MORNING_HOUR ? minute + HALF_DAY_MINUTES : minute;
 }
 
 /** "9 to 5" ends in the afternoon, and "23:00-03:00" on the next day. */
 function getEndAt(time: ParsedResult, end: ParsedComponents, day: Day): number {
   const endMinute = getMinuteOfDay(end.date().getTime());
-  const spansSeveralDays = end.date().getTime() - time.start.date().getTime() >= FULL_DAY_MS;
-  if (hasDay(end) && spansSeveralDays) return fromWallMinutes(getDayOf(end), endMinute);
+  const isMultiDay = end.date().getTime() - time.start.date().getTime() >= DAY_MS;
+  if (hasDay(end) && isMultiDay) return fromWallMinutes(getDayOf(end), endMinute);
 
   const startMinute = getStartMinute(time);
   const canBeAfternoon =
@@ -94,7 +97,9 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   if (text.length > MAX_TITLE_LENGTH) {
     return { error: `Quick add takes up to ${formatCount(MAX_TITLE_LENGTH, 'character')}.` };
   }
-  const { durationMs, remainder: scheduleText } = extractDuration(text.replace(/\s+/g, ' '));
+  const { durationMs, remainder: scheduleText } = extractDuration(
+    normalizePhrase(text, toDay(options.now)),
+  );
   const { remainder, ...phrases } = extractSchedule(scheduleText, options);
   const title = remainder.replace(/\s+/g, ' ').replace(/^[\s,;:–-]+|[\s,;:@–-]+$/g, '');
 

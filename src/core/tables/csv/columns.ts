@@ -1,7 +1,7 @@
 import type { FieldType } from '@/core/database/schema/customTables';
+import { DATE_ORDERS, parseDateTime, parseTime } from '@/core/time/parseDate';
 
 import { MAX_UNIT_LENGTH } from '../normalizeTable';
-import { DATE_ORDERS, parseDateTime, parseTime } from '../parseDate';
 import { findField, normalizeName, type Field, type Table } from '../tables';
 import type { Sheet } from './readSheet';
 import { DECIMAL_SEPARATORS, parseSheetNumber, type ValueFormat } from './valueFormats';

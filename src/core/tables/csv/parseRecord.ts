@@ -1,8 +1,9 @@
 import type { EntryRow } from '@/core/database/schema/entries';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/core/entries/validateEntry';
+import { truncateText } from '@/core/text/truncateText';
+import { DATE_ORDERS, parseDateTime, parseTime } from '@/core/time/parseDate';
 
 import { parseCell } from '../parseCell';
-import { DATE_ORDERS, parseDateTime, parseTime } from '../parseDate';
 import type { RowValues } from '../rowValues';
 import type { Field } from '../tables';
 import {
@@ -76,7 +77,7 @@ export function parseRecord(
     if (!part)
       return {
         rowNumber,
-        message: `“${truncateText(text)}” in ${column.header} ${PROBLEMS[type]}.`,
+        message: `“${truncateText(text, MAX_QUOTED_LENGTH)}” in ${column.header} ${PROBLEMS[type]}.`,
       };
     // A time column takes precedence over the time in a date column.
     row.entry = type === 'day' ? { ...part.entry, ...row.entry } : { ...row.entry, ...part.entry };
@@ -126,8 +127,4 @@ function parseSheetDate(text: string, format: ImportColumn['format']) {
   return parseWithFormat(DATE_ORDERS, format, (order) =>
     parseDateTime(expandSerialDate(text), order),
   );
-}
-
-function truncateText(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }

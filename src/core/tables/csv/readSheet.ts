@@ -4,8 +4,8 @@ import { groupByKey } from '@/core/collections/arrays';
 import { UserError } from '@/core/errors/userError';
 import { readText, type ReadableFile } from '@/core/files/file';
 import { formatCount } from '@/core/text/formatCount';
+import { parseDateTime } from '@/core/time/parseDate';
 
-import { parseDateTime } from '../parseDate';
 import { unescapeFormula } from './formulaEscape';
 
 /** `rowNumber` is the one that a spreadsheet shows. */

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@/core/time/clock';
+import { DATE_ORDERS, parseDateTime, type DateOrder } from '@/core/time/parseDate';
 import { MINUTES_PER_DAY } from '@/core/time/wallClock';
 
 import { removeUnit } from '../parseCell';
-import { DATE_ORDERS, parseDateTime, type DateOrder } from '../parseDate';
 
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 

@@ -1,16 +1,16 @@
-import type { DaySpan } from '@/core/calendar/eventTime';
 import {
   addDays,
   addMonths,
   DAYS_PER_WEEK,
+  getMonthStart,
   getWeekStart,
+  MONTHS_PER_YEAR,
   type Day,
+  type DaySpan,
   type Weekday,
-} from '@/core/time/days';
+} from './days';
 
 export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
-
-const MONTHS_PER_YEAR = 12;
 
 export function addPeriods(day: Day, unit: PeriodUnit, periodCount: number): Day {
   if (unit === 'day') return addDays(day, periodCount);
@@ -21,8 +21,7 @@ export function addPeriods(day: Day, unit: PeriodUnit, periodCount: number): Day
 function getPeriodStart(day: Day, unit: PeriodUnit, firstWeekday: Weekday): Day {
   if (unit === 'day') return day;
   if (unit === 'week') return getWeekStart(day, firstWeekday);
-  const [year, month] = day.split('-');
-  return `${year}-${unit === 'month' ? month : '01'}-01`;
+  return unit === 'month' ? getMonthStart(day) : `${day.slice(0, 'YYYY'.length)}-01-01`;
 }
 
 /** The day, week, month or year that contains `day`. */

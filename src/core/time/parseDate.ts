@@ -1,4 +1,4 @@
-import { isValidDay, toDay, toLocalTime, type Day, type LocalTime } from '@/core/time/days';
+import { isValidDay, toDay, toLocalTime, type Day, type LocalTime } from './days';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 

@@ -1,0 +1,65 @@
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+
+import { defineDashboardRead } from '@/app/dashboard/queries';
+import { usePrefetcher, type ReadDefinition } from '@/app/data/usePrefetch';
+import { ChecklistDetail } from '@/app/detail/EntryDetail';
+import { MealDetailContent, MealDraftFields } from '@/app/meals/entrySlots';
+import { defineMealPlanRead } from '@/app/meals/queries';
+import { definePeriodPlanRead } from '@/app/planner/queries';
+import { useDefaultPeriod } from '@/app/planner/usePeriodNavigation';
+import { preloadScreen } from '@/app/routing/lazyScreen';
+import { MarkdownInput } from '@/app/writing/MarkdownInput';
+import { listWeekDays } from '@/core/time/days';
+import { useLocale } from '@/stores/locale';
+
+import { SECTIONS, type SectionName } from './routes';
+
+const PRELOAD_DELAY_MS = 1_000;
+
+const PRELOADED_SCREENS = [
+  ...Object.values(SECTIONS).map(({ component }) => component),
+  MarkdownInput,
+  ChecklistDetail,
+  MealDraftFields,
+  MealDetailContent,
+];
+
+async function preloadScreens(): Promise<void> {
+  for (const screen of PRELOADED_SCREENS) {
+    await new Promise((resolve) => requestIdleCallback(resolve));
+    await preloadScreen(screen);
+  }
+}
+
+/**
+ * Loads the main screens' code and data while the app is idle. Returns the sections that are then
+ * ready to render out of sight, which makes their first opening as fast as a return to them.
+ */
+export function usePreloadedSections(): readonly string[] {
+  const { today, firstWeekday } = useLocale();
+  const period = useDefaultPeriod();
+  const prefetchRead = usePrefetcher();
+  const [sectionNames, setSectionNames] = useState<SectionName[]>([]);
+
+  const preloadSections = useEffectEvent(async () => {
+    const firstReads: [SectionName, ReadDefinition<unknown>][] = [
+      ['Planner', definePeriodPlanRead(period, firstWeekday)],
+      ['Meals', defineMealPlanRead(listWeekDays(today, firstWeekday))],
+      ['Track', defineDashboardRead({ today, firstWeekday })],
+    ];
+    await preloadScreens();
+    for (const [name, firstRead] of firstReads) {
+      await prefetchRead(firstRead);
+      // A transition renders in slices, between which input is handled.
+      startTransition(() => setSectionNames((names) => [...names, name]));
+    }
+  });
+
+  useEffect(() => {
+    // A screen that fails to load here reports it when it is opened.
+    const timer = setTimeout(() => void preloadSections().catch(() => undefined), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return sectionNames;
+}
