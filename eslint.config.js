@@ -86,5 +86,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+        ].map((restriction) => ({ ...restriction, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
   ...Object.entries(FORBIDDEN_LAYERS).map(createLayerConfig),
 ]);

@@ -35,3 +35,10 @@ export function getEntryName(
     : ENTRY_KINDS[getEntryKind(entry)].label;
   return entry.title.trim() || defaultName;
 }
+
+/** The choices of a filter by kind. */
+export const ENTRY_KIND_OPTIONS = ENTRY_KIND_NAMES.map((kind) => ({
+  value: kind,
+  label: ENTRY_KINDS[kind].pluralLabel,
+  icon: ENTRY_KINDS[kind].icon,
+}));

@@ -15,5 +15,8 @@ export const NARROW_WIDTH = 380;
 /** Below this window height, divided by the font scale, screens leave out secondary bars. */
 export const SHORT_HEIGHT = 700;
 
+/** The shorter side of the smallest tablet's screen. */
+export const MIN_TABLET_SIZE = 600;
+
 /** The window widths from which each part of the wide layout appears. */
 export const BREAKPOINTS = { sidebar: 700, listPane: 1000, todayPane: 1200 } as const;

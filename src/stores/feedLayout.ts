@@ -2,7 +2,7 @@ import { createPersistedStore } from './persistedStore';
 
 export type FeedLayout = 'list' | 'waterfall';
 
-const useFeedLayoutStore = createPersistedStore<{ layout: FeedLayout }>('feedLayout', {
+export const useFeedLayoutStore = createPersistedStore<{ layout: FeedLayout }>('feedLayout', {
   layout: 'list',
 });
 

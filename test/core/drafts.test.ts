@@ -95,3 +95,23 @@ test('a blurred draft is listed without its text', async () => {
 
   expect(await listDraftBodies()).toEqual(['']);
 });
+
+test('the hidden draft of a visible entry is reported as such', async () => {
+  const session = await openSession();
+  editEntry(session, { isHidden: 1 });
+  await session.flushDraft();
+
+  expect(await database.read((reader) => getEditorSource(reader, entry.id))).toEqual({
+    status: 'hiddenDraft',
+  });
+});
+
+test('a draft stays concealed after its hidden entry is deleted elsewhere', async () => {
+  const session = await openSession();
+  editEntry(session, { body: 'Secret' });
+  await session.flushDraft();
+  await database.write((writer) => writer.updateRows('entries', [entry.id], { isHidden: 1 }));
+  await database.write((writer) => writer.deleteRows('entries', [entry.id]));
+
+  expect(await listDraftBodies()).toEqual([]);
+});

@@ -1,13 +1,21 @@
 import { openBackup } from '@/core/backup/openBackup';
 import { restoreBackup } from '@/core/backup/restoreBackup';
 import { verifyPasscode } from '@/core/lock/passcode';
+import { syncJournal } from '@/core/sync/syncJournal';
 
 import { PASSCODE } from '../e2e/support/lock';
 import { createNodeSqlDriver } from '../fakes/nodeSqlDriver';
 import { createTestServices } from '../fakes/testServices';
-import { listReleases, readBackupFile, readDatabaseBytes } from '../releases/fixtures';
+import {
+  hasSyncFixture,
+  listReleases,
+  readBackupFile,
+  readDatabaseBytes,
+  readSyncTarget,
+} from '../releases/fixtures';
 import { getTitles, searchByKeyword } from '../support/search';
 import { MARKER } from '../support/sensitiveEntries';
+import { createDevice } from '../support/sync';
 import { dumpTables } from '../support/transfer';
 
 function openReleasedDatabase(version) {
@@ -18,6 +26,12 @@ async function restoreReleasedBackup(version) {
   const services = await createTestServices();
   await restoreBackup(services, await openBackup(services, readBackupFile(version)));
   return services;
+}
+
+async function joinReleasedSync(version) {
+  const device = await createDevice(readSyncTarget(version));
+  await syncJournal(device);
+  return device;
 }
 
 /** The rows as the release stored them, read without any migration. */
@@ -42,6 +56,7 @@ describe.each(listReleases())('release %s', (version) => {
   describe.each([
     ['database', openReleasedDatabase],
     ['backup', restoreReleasedBackup],
+    ...(hasSyncFixture(version) ? [['sync directory', joinReleasedSync]] : []),
   ])('its %s', (_, openFixture) => {
     let services;
     beforeAll(async () => {

@@ -108,3 +108,12 @@ test.each([{ isHidden: 1 }, { isBlurred: 1 }])(
     expect(await read(countRepliesByEntry, [entryId])).toEqual(new Map());
   },
 );
+
+test('an edit keeps both texts if the reply changed since the edit began', async () => {
+  const id = await writeReply('Windy');
+  await write(storeReplyDraft, { id, entryId, body: 'Windy', baseBody: 'Windy' });
+  await services.database.write((writer) => writer.updateRows('replies', [id], { body: 'Calm' }));
+  await write(editReply, { id, body: 'Stormy' });
+
+  expect(await readThread()).toEqual([expect.stringMatching(/^Stormy\n[^]*\nCalm$/)]);
+});

@@ -4,27 +4,8 @@ import { getButton, getCard, getTextbox } from './support/actions';
 import { getItemCheckbox, getItemList } from './support/checklists';
 import { expect, test } from './support/fixtures';
 import { activateByKeyboard, expectFocusInScreen, tabTo } from './support/keyboard';
-import { fillPathPattern, listRoutes, navigateInPage } from './support/routes';
-import { RIDGE_ENTRY_ID } from '../../dev/samples/writing';
-import { TEST_DAY } from '../fakes/fakeClock';
+import { fillPathPattern, getPathParameters, listRoutes, navigateInPage } from './support/routes';
 import { addChecklist } from '../support/checklists';
-
-function getPathParameters({ connection }) {
-  const selectFirstId = (tableName) =>
-    connection.prepare(`select id from ${tableName}`).pluck().get();
-  return {
-    day: TEST_DAY,
-    entryId: RIDGE_ENTRY_ID,
-    foodId: selectFirstId('foods'),
-    kind: 'meal',
-    recipeId: selectFirstId('recipes'),
-    routineId: selectFirstId('routines'),
-    tab: 'dashboard',
-    tableId: connection.prepare('select max(tableId) from entries').pluck().get(),
-    templateId: selectFirstId('templates'),
-    view: 'week',
-  };
-}
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })

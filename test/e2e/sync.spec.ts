@@ -59,6 +59,7 @@ test('two profiles sync entries and photos through a WebDAV server @desktop', as
   await saveEntry(page);
   await openSyncScreen(page);
   await startSetup(page, webDav.login);
+  await choosePasscode(page);
   const recoveryKey = await getRecoveryKeyText(page).textContent();
   await pressButton(page, 'I have saved it');
   await waitUntilSynced(page);
@@ -131,6 +132,7 @@ test('a second profile joins by scanning the QR code', async ({
   await installCredentials(page, webDav.login);
   await openApp({ path: '/settings/sync', seed: (services) => joinServer(services, webDav.login) });
   await pressButton(page, 'Add a device');
+  await choosePasscode(page);
   const qrCode = await page.getByRole('img', { name: 'QR code' }).screenshot();
 
   await secondPage.goto('/settings/sync');

@@ -6,7 +6,7 @@ export const FAKE_LOGIN = { url: 'https://dav.test/', userName: 'me', password: 
 
 const NONCE_BYTE_COUNT = 12;
 
-/** A folder in memory. A directory is a path whose value is `null`. */
+/** A directory in memory. A directory is a path whose value is `null`. */
 export function createFakeSyncTarget() {
   const objects = new Map<string, Bytes | null>();
 

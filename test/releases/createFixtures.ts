@@ -1,5 +1,5 @@
 /**
- * Writes the database and the backup of the current release to a directory named after its version:
+ * Writes the database, backup and sync directory of the current release to a directory named after its version:
  * `npx tsx --tsconfig tsconfig.node.json test/releases/createFixtures.ts`. Every later release must
  * open them, so it refuses to replace an existing directory.
  */
@@ -8,11 +8,14 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { readBytes } from '@/core/files/file';
+import { syncJournal } from '@/core/sync/syncJournal';
 
-import { BACKUP_FILE_NAME, DATABASE_FILE_NAME } from './fixtures';
+import { BACKUP_FILE_NAME, DATABASE_FILE_NAME, SYNC_FILE_NAME } from './fixtures';
 import { seedEveryTable } from './seedEveryTable';
 import { version } from '../../package.json';
+import { createFakeSyncTarget } from '../fakes/fakeSyncPlatform';
 import { createTestServices } from '../fakes/testServices';
+import { joinDirectory } from '../support/sync';
 import { dumpTables, saveBackupFile } from '../support/transfer';
 
 async function createFixtures() {
@@ -33,6 +36,14 @@ async function createFixtures() {
     path.join(directory, DATABASE_FILE_NAME),
     gzipSync(services.connection.serialize()),
   );
+
+  const target = createFakeSyncTarget();
+  await syncJournal(await joinDirectory(services, target));
+  const objects = [...target.objects].map(([objectPath, bytes]) => [
+    objectPath,
+    bytes && Buffer.from(bytes).toString('base64'),
+  ]);
+  writeFileSync(path.join(directory, SYNC_FILE_NAME), gzipSync(JSON.stringify(objects)));
 }
 
 void createFixtures();

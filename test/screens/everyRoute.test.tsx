@@ -8,9 +8,17 @@ import { seedSampleJournal } from '../../dev/samples/sampleJournal';
 import { TEST_DAY } from '../fakes/fakeClock';
 import { createTestServices } from '../fakes/testServices';
 import { addSensitiveEntries, MARKER } from '../support/sensitiveEntries';
-import { PHONE_WINDOW, renderApp } from './support/renderApp';
+import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from './support/renderApp';
 
-const PATH_PATTERNS = Object.values({ ...SECTIONS, ...ROUTES }).map((route) => route.path);
+const PATH_PATTERNS = [
+  ...Object.values({ ...SECTIONS, ...ROUTES }).map((route) => route.path),
+  'more',
+];
+
+/** The screens that have another layout on a tablet. */
+const WIDE_PATH_PATTERNS = ['Feed', 'Planner', 'Meals', 'Track', 'Tags', 'Table'].map(
+  (name) => ({ ...SECTIONS, ...ROUTES })[name].path,
+);
 
 let services, parameterValues;
 beforeAll(async () => {
@@ -52,14 +60,14 @@ function listHostElements() {
 }
 
 /** Returns every text and string prop of the screen at `path`, covered screens included. */
-async function renderToText(path) {
-  renderApp(services, { path });
+async function renderToText(path, window = PHONE_WINDOW) {
+  renderApp(services, { path, window });
   await screen.findAllByRole('button');
   await waitFor(() => expect(screen.UNSAFE_queryAllByProps({ 'aria-busy': true })).toHaveLength(0));
   // Grids and charts draw nothing until they are measured.
   for (const element of listHostElements().filter(({ props }) => props.onLayout)) {
     fireEvent(element, 'layout', {
-      nativeEvent: { layout: { x: 0, y: 0, ...PHONE_WINDOW } },
+      nativeEvent: { layout: { x: 0, y: 0, ...window } },
       persist: jest.fn(),
     });
   }
@@ -73,9 +81,12 @@ async function renderToText(path) {
   return values.filter((value) => typeof value === 'string').join('\n');
 }
 
-test.each(PATH_PATTERNS)('/%s renders without any hidden or blurred text', async (pattern) => {
+test.each([
+  ...PATH_PATTERNS.map((pattern) => [pattern, 'phone', PHONE_WINDOW]),
+  ...WIDE_PATH_PATTERNS.map((pattern) => [pattern, 'tablet', TABLET_WINDOW]),
+])('/%s renders on a %s without any hidden or blurred text', async (pattern, _, window) => {
   for (const path of expandPath(pattern)) {
-    const text = await renderToText(path);
+    const text = await renderToText(path, window);
 
     expect(text).not.toContain('This could not be shown');
     expect(text.toLowerCase()).not.toContain(MARKER);

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { updateLockSettings } from '@/core/lock/lockSettings';
 import { syncJournal } from '@/core/sync/syncJournal';
 
-import { pressButton, renderApp } from './support/renderApp';
+import { PHONE_WINDOW, pressButton, renderApp } from './support/renderApp';
 import {
   createFakeSyncPlatform,
   createFakeSyncTarget,
@@ -30,6 +31,7 @@ async function submitLogin() {
 
 test('setting up stores the key that was shown among the device’s secrets', async () => {
   await submitLogin();
+  await pressButton('Continue');
   await pressButton('Copy the recovery key');
   await pressButton('I have saved it');
   await screen.findByText('Up to date');
@@ -39,6 +41,23 @@ test('setting up stores the key that was shown among the device’s secrets', as
     ...FAKE_LOGIN,
     recoveryKey,
   });
+});
+
+test('setting up asks for a way to unlock before it shows the key', async () => {
+  await submitLogin();
+  await screen.findByText('Set up unlocking');
+
+  expect(screen.queryByRole('button', { name: 'Copy the recovery key' })).toBeNull();
+});
+
+test('turning a phone sideways keeps what was typed', async () => {
+  renderApp(services, { path: 'settings/sync' });
+  await pressButton('Set up sync');
+  fireEvent.changeText(screen.getByLabelText('Address'), FAKE_LOGIN.url);
+  const window = { ...PHONE_WINDOW, width: PHONE_WINDOW.height, height: PHONE_WINDOW.width };
+  act(() => Dimensions.set({ window, screen: window }));
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue(FAKE_LOGIN.url);
 });
 
 test('joining sets up the way to unlock before any entry arrives', async () => {

@@ -2,6 +2,7 @@ import { syncJournal } from '@/core/sync/syncJournal';
 
 import { captureScreen } from './capture';
 import { getButton, getTextbox, pressButton } from '../e2e/support/actions';
+import { choosePasscode, enterPasscode } from '../e2e/support/lock';
 import {
   installCredentials,
   startSetup,
@@ -21,12 +22,14 @@ test('sync set-up', async ({ page, openApp, webDav }) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sync-server');
   await submitLogin(page, webDav.login);
-  await getButton(page, 'I have saved it').waitFor();
+  await choosePasscode(page);
+  await getButton(page, 'Copy the recovery key').waitFor();
   await captureScreen(page, 'sync-key');
   await pressButton(page, 'I have saved it');
   await waitUntilSynced(page);
   await captureScreen(page, 'sync-on');
   await pressButton(page, 'Add a device');
+  await enterPasscode(page);
   await captureScreen(page, 'sync-add-device');
 });
 

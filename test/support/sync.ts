@@ -10,8 +10,8 @@ import { createTestServices } from '../fakes/testServices';
 
 export const RECOVERY_KEY = 'K7QM-2XWD-9HFT-B4RN-ZC8E-PJ3V-6YLA-GS5U-M2DK-W9TH-4NBQ-X7FC-R3EZ';
 
-/** Turns sync on for `services`, with `target` as its folder. */
-export async function joinFolder(services, target) {
+/** Turns sync on for `services`, with `target` as its directory. */
+export async function joinDirectory(services, target) {
   const device = { ...services, syncPlatform: createFakeSyncPlatform(target) };
   await enableSync(device, { ...FAKE_LOGIN, recoveryKey: RECOVERY_KEY });
   return device;
@@ -27,7 +27,7 @@ export async function joinServer(services, login) {
 }
 
 export async function createDevice(target) {
-  return joinFolder(await createTestServices(), target);
+  return joinDirectory(await createTestServices(), target);
 }
 
 /** Syncs each device twice in turn, so that each has seen the changes of all. */

@@ -15,9 +15,10 @@ import { Column } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { BackButton } from '@/components/ui/BackButton';
 import type { BackupStateRow } from '@/core/database/schema/backup';
+import { formatCount } from '@/core/text/formatCount';
 import { useLocale } from '@/stores/locale';
 
-import { formatLastBackup, useBackupState } from './queries';
+import { formatLastBackup, useBackupState, useDraftCount } from './queries';
 import { BACKUP_FLOW, EXPORT_FLOW } from './saveFlows';
 import { TransferDialog } from './TransferDialog';
 import { useDataActions } from './useDataActions';
@@ -73,6 +74,7 @@ export function DataScreen() {
 
 function BackupStatus({ state }: { state: BackupStateRow }) {
   const locale = useLocale();
+  const { data: draftCount = 0 } = useDraftCount();
   return (
     <>
       <StrandDrawing icon={Archive} />
@@ -81,6 +83,7 @@ function BackupStatus({ state }: { state: BackupStateRow }) {
       </Text>
       <Caption isCentered style={styles.hint}>
         {getStatusHint(state)}
+        {draftCount > 0 && ` Backups leave out your ${formatCount(draftCount, 'unsaved draft')}.`}
       </Caption>
     </>
   );
@@ -90,7 +93,7 @@ function getStatusHint({ lastBackupAt, firstPendingEditAt }: BackupStateRow): st
   if (lastBackupAt === null)
     return 'A backup is one file that holds your whole journal, photos and files included.';
   return firstPendingEditAt === null
-    ? 'It holds everything you have written on this device.'
+    ? 'It holds everything you have saved on this device.'
     : 'Your journal has changed since then.';
 }
 

@@ -1,6 +1,7 @@
 import type { ReadableFile } from '@/core/files/file';
 import { importFiles, type ImportAnswers, type ImportResult } from '@/core/importers/importFiles';
 import type { Services } from '@/core/services/services';
+import { formatCount } from '@/core/text/formatCount';
 
 import { formatEntryCount } from './saveFlows';
 import type { StartTransfer, TransferLabels, TransferReport } from './useTransferDialog';
@@ -30,7 +31,8 @@ function describeResult(
   result: ImportResult,
   onAnswer: (answer: ImportAnswers) => void,
 ): TransferReport {
-  const { importedCount, duplicateCount, deletedCount, needsDateOrder, problems } = result;
+  const { importedCount, duplicateCount, addedFileCount, deletedCount, needsDateOrder, problems } =
+    result;
   const hasFoundEntries = importedCount + duplicateCount + deletedCount > 0 || needsDateOrder;
   return {
     title: `Imported ${formatEntryCount(importedCount)}`,
@@ -38,6 +40,7 @@ function describeResult(
       importedCount > 0 && 'Each entry is in your feed under its own date.',
       duplicateCount > 0 &&
         `Skipped ${formatEntryCount(duplicateCount)} that your journal already has.`,
+      addedFileCount > 0 && `Added ${formatCount(addedFileCount, 'file')} that they lacked.`,
       deletedCount > 0 &&
         `Skipped ${formatEntryCount(deletedCount)} that you deleted from your journal.`,
       !hasFoundEntries &&

@@ -62,6 +62,7 @@ function describeBackup(
 function describeResult({
   entryCounts,
   hasChanges,
+  conflictCount,
   damagedFileCount,
 }: RestoreResult): TransferReport {
   return {
@@ -70,6 +71,8 @@ function describeResult({
       hasChanges
         ? 'The backup is merged into your journal.'
         : 'Your journal was already up to date.',
+      conflictCount > 0 &&
+        `Both versions of ${formatCount(conflictCount, 'text')} were kept. To review them, search for “the other version”.`,
       entryCounts.delete > 0 &&
         `Removed: ${formatEntryCount(entryCounts.delete)} that you deleted before making the backup.`,
     ],

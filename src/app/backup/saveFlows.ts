@@ -7,12 +7,16 @@ import type { StartTransfer, TransferReport } from './useTransferDialog';
 
 export type SaveFlow = typeof BACKUP_FLOW;
 
-const stoppedMessage = 'No file was saved, and your journal is unchanged.';
+const STOPPED_MESSAGE = 'No file was saved, and your journal is unchanged.';
 
 export const BACKUP_FLOW = {
   saveJournal: createBackup,
   ownerCheckTitle: 'Unlock to back up',
-  labels: { runningTitle: 'Backing up', stoppedTitle: 'Backup not made', stoppedMessage },
+  labels: {
+    runningTitle: 'Backing up',
+    stoppedTitle: 'Backup not made',
+    stoppedMessage: STOPPED_MESSAGE,
+  },
   resultVerb: 'Backed up',
   advice: 'Keep a copy somewhere private, away from this device.',
 };
@@ -20,7 +24,11 @@ export const BACKUP_FLOW = {
 export const EXPORT_FLOW: SaveFlow = {
   saveJournal: exportMarkdown,
   ownerCheckTitle: 'Unlock to export',
-  labels: { runningTitle: 'Exporting', stoppedTitle: 'Export not made', stoppedMessage },
+  labels: {
+    runningTitle: 'Exporting',
+    stoppedTitle: 'Export not made',
+    stoppedMessage: STOPPED_MESSAGE,
+  },
   resultVerb: 'Exported',
   advice: 'Unzip it to read your entries in any Markdown app.',
 };

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isStorageFullError, UserError } from '@/core/errors/userError';
+import { describeCause } from '@/core/errors/userError';
 import type { ProblemGroup } from '@/core/transfer/problemLog';
 import type { TransferOptions, TransferProgress } from '@/core/transfer/progress';
 
@@ -54,19 +54,13 @@ export function useTransferDialog() {
     runStep({ signal, onProgress }).then(setView, (error: unknown) =>
       setView({
         title: labels.stoppedTitle,
-        errorMessage: signal.aborted ? undefined : describeFailure(error),
+        errorMessage: signal.aborted
+          ? undefined
+          : describeCause(error, 'A file could not be read or written.'),
         paragraphs: [hasPassedCheck ? labels.stoppedMessage : 'Your journal is unchanged.'],
       }),
     );
   };
 
   return { view, startTransfer, closeDialog: () => setView(null) };
-}
-
-// `describeError` says that nothing was changed, which is not true of a partial import.
-function describeFailure(error: unknown): string {
-  if (error instanceof UserError) return error.message;
-  return isStorageFullError(error)
-    ? 'This device is out of storage. Free some space and try again.'
-    : 'A file could not be read or written.';
 }

@@ -1,6 +1,7 @@
 import { hashKey, QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 import type { Database } from '@/core/database/database';
+import type { RowChange } from '@/core/database/rowChange';
 import type { Reader } from '@/core/database/transaction';
 import type { Services } from '@/core/services/services';
 import { dismissToast } from '@/stores/toast';
@@ -76,22 +77,38 @@ function filterByTables(tableNames: readonly string[]): QueryFilters {
   };
 }
 
+type CommitMessage = { tableNames: string[]; isConcealing: boolean };
+
+function isConcealingChange(change: RowChange): boolean {
+  return (
+    change.type === 'update' && (change.values.isHidden === 1 || change.values.isBlurred === 1)
+  );
+}
+
 /** Reruns queries after a commit in any window, and after a change of viewer. */
 export function connectQueryClient(
   client: QueryClient,
   { database, device }: Services,
 ): () => void {
-  const commitChannel = device.openWindowChannel<string[]>('commits');
+  const commitChannel = device.openWindowChannel<CommitMessage>('commits');
 
   function invalidateTables(tableNames: string[]): void {
     void client.invalidateQueries(filterByTables(tableNames));
   }
 
+  function handleCommit({ tableNames, isConcealing }: CommitMessage): void {
+    // A covered screen would otherwise show the concealed text once more before it catches up.
+    if (isConcealing)
+      void client.resetQueries({ ...filterByTables(['entries']), type: 'inactive' });
+    invalidateTables(tableNames);
+  }
+
   const subscriptions = [
-    commitChannel.subscribe(invalidateTables),
-    database.subscribe(({ tableNames }) => {
-      invalidateTables(tableNames);
-      commitChannel.postMessage(tableNames);
+    commitChannel.subscribe(handleCommit),
+    database.subscribe(({ tableNames, changes }) => {
+      const message = { tableNames, isConcealing: changes.some(isConcealingChange) };
+      handleCommit(message);
+      commitChannel.postMessage(message);
     }),
     useViewerStore.subscribe((viewer, previousViewer) => {
       if (viewer.generation === previousViewer.generation)

@@ -8,6 +8,7 @@ import { useViewerStore } from '@/stores/viewer';
 
 import { EditorFromTemplate } from './EditorFromTemplate';
 import { EntryEditor } from './EntryEditor';
+import { HiddenDraft } from './HiddenDraft';
 import { createNewDocument } from './newDocument';
 
 export type EditorParams = NewEntryParams & { entryId: string; fromTemplateId?: string };
@@ -26,6 +27,7 @@ function EditorLoader({ params }: { params: EditorParams }) {
       {(source) => {
         if (source.status === 'open') return <EntryEditor source={source} />;
         if (source.status === 'blurred') return <BlurredEntry entryId={entryId} />;
+        if (source.status === 'hiddenDraft') return <HiddenDraft />;
         if (source.status === 'missing' && params.fromTemplateId) {
           return (
             <EditorFromTemplate

@@ -1,24 +1,23 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
 
 import type { EntryDraft } from '@/app/entries/useEntryDraft';
-import { OwnerCheckDialog } from '@/app/lock/OwnerCheckDialog';
 import { useLockSettings } from '@/app/lock/queries';
+import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 import { IconButton } from '@/components/common/Button';
 import { toFlag } from '@/core/database/schema/columns';
 import { hasUnlockMethod } from '@/core/lock/lockSettings';
 
 export function PrivacyButtons({ draft }: { draft: EntryDraft }) {
   const canUnlock = hasUnlockMethod(useLockSettings());
-  const [isSettingUp, setIsSettingUp] = useState(false);
+  const { requireOwner, ownerCheckDialog } = useOwnerCheck();
   const isBlurred = draft.document.entry.isBlurred === 1;
   const isHidden = draft.document.entry.isHidden === 1;
 
   // The owner chooses the way to unlock now, so that whoever comes next cannot.
   function toggleHidden() {
     if (isHidden || canUnlock) draft.updateEntry({ isHidden: toFlag(!isHidden) });
-    else setIsSettingUp(true);
+    else requireOwner('Hide this entry', () => draft.updateEntry({ isHidden: 1 }));
   }
 
   return (
@@ -41,13 +40,7 @@ export function PrivacyButtons({ draft }: { draft: EntryDraft }) {
         isActive={isHidden}
         onPress={toggleHidden}
       />
-      {isSettingUp && (
-        <OwnerCheckDialog
-          title="Hide this entry"
-          onVerified={() => draft.updateEntry({ isHidden: 1 })}
-          onClose={() => setIsSettingUp(false)}
-        />
-      )}
+      {ownerCheckDialog}
     </>
   );
 }

@@ -2,7 +2,7 @@ import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 
 import type { Option } from '@/components/common/Select';
-import { ENTRY_KIND_NAMES, ENTRY_KINDS } from '@/constants/entryKinds';
+import { ENTRY_KIND_OPTIONS } from '@/constants/entryKinds';
 import type { FeedFilter, KindFilter } from '@/core/feed/feedFilter';
 import { isValidDay, type Day } from '@/core/time/days';
 
@@ -11,11 +11,7 @@ export type FeedParams = { kind?: string; day?: string; tag?: string };
 export type FeedView = { filter: FeedFilter; startDay: Day | undefined };
 
 export const KIND_OPTIONS: Option<KindFilter>[] = [
-  ...ENTRY_KIND_NAMES.map((kind) => ({
-    value: kind,
-    label: ENTRY_KINDS[kind].pluralLabel,
-    icon: ENTRY_KINDS[kind].icon,
-  })),
+  ...ENTRY_KIND_OPTIONS,
   { value: 'openChecklist', label: 'Open checklists', icon: ListTodo },
   { value: 'onThisDay', label: 'On this day', icon: CalendarHeart },
 ];

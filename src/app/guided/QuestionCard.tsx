@@ -33,8 +33,8 @@ export function QuestionCard({ draft, session, onSave }: QuestionCardProps) {
   const isRequestingSteps = lastRequest.type === 'steps';
 
   function finishQuestions() {
-    const needsSteps = FLOWS[flowName].hasNextSteps && getWrittenText(draft.document) !== '';
-    if (!needsSteps) return onSave();
+    const isStepListNeeded = FLOWS[flowName].hasNextSteps && getWrittenText(draft.document) !== '';
+    if (!isStepListNeeded) return onSave();
     if (!isRequestingSteps) return sendRequest({ type: 'steps' });
     // The request for steps has failed, so the user writes their own.
     draft.updateDocument((current) => setSteps(current, ['']));

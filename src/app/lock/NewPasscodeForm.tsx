@@ -11,12 +11,8 @@ import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { CodePanel } from '@/components/ui/CodePanel';
 import { describeError, getFieldError } from '@/core/errors/userError';
-import {
-  generateRecoveryCode,
-  MIN_PASSCODE_LENGTH,
-  savePasscode,
-  validateNewPasscode,
-} from '@/core/lock/passcode';
+import { MIN_PASSCODE_LENGTH, savePasscode, validateNewPasscode } from '@/core/lock/passcode';
+import { generateRecoveryCode } from '@/core/lock/recoveryCode';
 
 const MASKED_INPUT = {
   isFlexible: true,

@@ -16,7 +16,6 @@ import { MINUTE_MS } from '@/core/time/clock';
 import { formatDuration } from '@/core/time/formatter';
 
 import { NewPasscodeForm } from './NewPasscodeForm';
-import { OwnerCheckDialog } from './OwnerCheckDialog';
 import {
   useAuthenticatorSupport,
   useEnrollOwner,
@@ -24,6 +23,7 @@ import {
   useUpdateLockSettings,
 } from './queries';
 import { ShowHiddenSwitch } from './ShowHiddenSwitch';
+import { useOwnerCheck } from './useOwnerCheck';
 
 const DELAY_OPTIONS: Option<number>[] = [0, 1, 5, 15, 60].map((minutes) => ({
   value: minutes * MINUTE_MS,
@@ -36,15 +36,8 @@ export function PrivacySettings() {
   const { data: support } = useAuthenticatorSupport();
   const { mutate: updateSettings } = useUpdateLockSettings();
   const { mutate: enrollOwner } = useEnrollOwner();
-  const [guardedAction, setGuardedAction] = useState<{
-    title: string;
-    onVerified: () => void;
-  } | null>(null);
+  const { requireOwner, ownerCheckDialog } = useOwnerCheck();
   const [isChangingPasscode, setIsChangingPasscode] = useState(false);
-
-  function runGuarded(title: string, onVerified: () => void) {
-    setGuardedAction({ title, onVerified });
-  }
 
   return (
     <Section title="Privacy">
@@ -53,7 +46,7 @@ export function PrivacySettings() {
         icon={Lock}
         isOn={isLockOn === 1}
         onChange={(isOn) =>
-          runGuarded(`Turn the lock ${isOn ? 'on' : 'off'}`, () =>
+          requireOwner(`Turn the lock ${isOn ? 'on' : 'off'}`, () =>
             updateSettings({ isLockOn: toFlag(isOn) }),
           )
         }
@@ -65,7 +58,7 @@ export function PrivacySettings() {
             options={DELAY_OPTIONS}
             value={lockDelayMs}
             onChange={(delayMs) =>
-              runGuarded('Change when it locks', () => updateSettings({ lockDelayMs: delayMs }))
+              requireOwner('Change when it locks', () => updateSettings({ lockDelayMs: delayMs }))
             }
           />
         </FormRow>
@@ -76,7 +69,7 @@ export function PrivacySettings() {
           icon={ScanFace}
           isOn={credentialId !== null}
           onChange={(isOn) =>
-            runGuarded('Change how you unlock', () =>
+            requireOwner('Change how you unlock', () =>
               isOn ? enrollOwner() : updateSettings({ credentialId: null }),
             )
           }
@@ -87,7 +80,7 @@ export function PrivacySettings() {
           label="Change the passcode"
           icon={KeyRound}
           onPress={() =>
-            runGuarded('Enter the current passcode', () => setIsChangingPasscode(true))
+            requireOwner('Enter the current passcode', () => setIsChangingPasscode(true))
           }
         />
       )}
@@ -103,9 +96,7 @@ export function PrivacySettings() {
         The lock and hiding keep out people who pick up this device. They do not encrypt the
         journal’s files: the device’s own screen lock and disk encryption protect those.
       </Caption>
-      {guardedAction && (
-        <OwnerCheckDialog {...guardedAction} onClose={() => setGuardedAction(null)} />
-      )}
+      {ownerCheckDialog}
       {isChangingPasscode && (
         <Dialog title="New passcode" onClose={() => setIsChangingPasscode(false)}>
           <NewPasscodeForm onSaved={() => setIsChangingPasscode(false)} />

@@ -1,16 +1,15 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { useState } from 'react';
 
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { resetViewer, unlockViewer, useViewerStore } from '@/stores/viewer';
 
-import { OwnerCheckDialog } from './OwnerCheckDialog';
 import { useUpdateLockSettings } from './queries';
+import { useOwnerCheck } from './useOwnerCheck';
 
 export function ShowHiddenSwitch() {
   const canSeeHidden = useViewerStore((viewer) => viewer.canSeeHidden);
   const updateSettings = useUpdateLockSettings();
-  const [isVerifying, setIsVerifying] = useState(false);
+  const { requireOwner, ownerCheckDialog } = useOwnerCheck();
 
   function showHiddenEntries() {
     unlockViewer({ canSeeHidden: true });
@@ -29,15 +28,11 @@ export function ShowHiddenSwitch() {
         description="Until you leave Daystrand, and again once you unlock it"
         icon={Eye}
         isOn={canSeeHidden}
-        onChange={(isOn) => (isOn ? setIsVerifying(true) : concealHiddenEntries())}
+        onChange={(isOn) =>
+          isOn ? requireOwner('Show hidden entries', showHiddenEntries) : concealHiddenEntries()
+        }
       />
-      {isVerifying && (
-        <OwnerCheckDialog
-          title="Show hidden entries"
-          onVerified={showHiddenEntries}
-          onClose={() => setIsVerifying(false)}
-        />
-      )}
+      {ownerCheckDialog}
     </>
   );
 }

@@ -5,7 +5,6 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Platform } from 'react-native';
 
 import { CaptureHost } from '@/app/capture/CaptureHost';
 import { listScreenConfigs } from '@/app/routing/routeTypes';
@@ -32,8 +31,7 @@ function formatWindowTitle(options?: { title?: string }): string {
 }
 
 export function RootNavigator() {
-  // In a browser, the native stack collapses covered screens, which resets their lists.
-  const usesPanes = useWindowLayout().isWide || Platform.OS === 'web';
+  const { usesPanes } = useWindowLayout();
   const isMotionReduced = useReducedMotionStore((state) => state.isEnabled);
 
   return (

@@ -79,7 +79,11 @@ function ReplyActions({ reply: { id, entryId, body } }: { reply: ThreadReply }) 
   const deleteReply = useDeleteReply();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const items: MenuItem[] = [
-    { label: 'Edit reply', icon: Pencil, onPress: () => storeDraft.mutate({ id, entryId, body }) },
+    {
+      label: 'Edit reply',
+      icon: Pencil,
+      onPress: () => storeDraft.mutate({ id, entryId, body, baseBody: body }),
+    },
     {
       label: 'Delete reply',
       icon: Trash,

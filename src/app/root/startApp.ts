@@ -5,7 +5,7 @@ import { getLockSettingsQuery } from '@/app/lock/queries';
 import { recoverChecklistEdits } from '@/core/checklists/editRecovery';
 import { recoverDrafts } from '@/core/drafts/draftRecovery';
 import type { Services } from '@/core/services/services';
-import { waitForPersistedStores } from '@/stores/persistedStore';
+import { loadSettings } from '@/stores/loadSettings';
 import { showErrorToast } from '@/stores/toast';
 import { lockViewer } from '@/stores/viewer';
 
@@ -17,7 +17,7 @@ export type StartupResult =
 
 export async function startApp(loadServices: () => Promise<Services>): Promise<StartupResult> {
   try {
-    const [services] = await Promise.all([loadServices(), loadFonts(), waitForPersistedStores()]);
+    const [services] = await Promise.all([loadServices(), loadFonts(), loadSettings()]);
     // The journal must open on a full disk too. The recovery copies then wait for the next start.
     await recoverDrafts(services.database, services.recoveryStorage).catch(showErrorToast);
     await recoverChecklistEdits(services.database, services.recoveryStorage).catch(showErrorToast);

@@ -6,7 +6,7 @@ import { DateField } from '@/components/common/DateTimeField';
 import { Dialog } from '@/components/common/Dialog';
 import { FormRow } from '@/components/common/FormRow';
 import { Select } from '@/components/common/Select';
-import { ENTRY_KIND_NAMES, ENTRY_KINDS } from '@/constants/entryKinds';
+import { ENTRY_KIND_OPTIONS } from '@/constants/entryKinds';
 import { isFilterActive, type SearchFilter } from '@/core/search/searchFilter';
 
 import type { FilterProps } from './FilterChips';
@@ -14,10 +14,7 @@ import { TagFilterField } from './TagFilterField';
 
 const KIND_OPTIONS = [
   { value: undefined, label: 'Everything', icon: Rows3 },
-  ...ENTRY_KIND_NAMES.map((value) => {
-    const { pluralLabel, icon } = ENTRY_KINDS[value];
-    return { value, label: pluralLabel, icon };
-  }),
+  ...ENTRY_KIND_OPTIONS,
 ];
 
 export function SearchFilterDialog({

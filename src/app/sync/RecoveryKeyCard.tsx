@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Column } from '@/components/common/Stack';
 import { CodePanel } from '@/components/ui/CodePanel';
 import { streamText } from '@/core/files/file';
-import type { SyncCredentials } from '@/core/sync/syncFolder';
+import type { SyncCredentials } from '@/core/sync/syncDirectory';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 export function RecoveryKeyCard({ credentials }: { credentials: SyncCredentials }) {

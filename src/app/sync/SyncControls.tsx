@@ -20,7 +20,7 @@ import { ServerDialog } from './ServerDialog';
 
 export function SyncControls() {
   const services = useServices();
-  const { ownerCheckDialog, runAsOwner } = useOwnerCheck();
+  const { ownerCheckDialog, requireOwner } = useOwnerCheck();
   const [openDialog, setOpenDialog] = useState<'key' | 'server' | 'turnOff' | null>(null);
   const closeDialog = () => setOpenDialog(null);
   const { data: credentials, refetch } = useQuery({
@@ -37,13 +37,13 @@ export function SyncControls() {
             icon={QrCode}
             label="Add a device"
             description="Show the recovery key"
-            onPress={() => runAsOwner('Show the recovery key', () => setOpenDialog('key'))}
+            onPress={() => requireOwner('Show the recovery key', () => setOpenDialog('key'))}
           />
           <ListRow
             icon={Server}
             label="Server"
             description={joinLabels(new URL(credentials.url).host, credentials.userName)}
-            onPress={() => runAsOwner('Change the server', () => setOpenDialog('server'))}
+            onPress={() => requireOwner('Change the server', () => setOpenDialog('server'))}
           />
         </>
       )}

@@ -3,8 +3,10 @@ import { useState } from 'react';
 
 import { useServices } from '@/app/data/services';
 import { useRead } from '@/app/data/useRead';
+import { useWrite } from '@/app/data/useWrite';
 import { isStorageFullError, UserError } from '@/core/errors/userError';
 import { deleteTag, renameTag } from '@/core/tags/rewriteTags';
+import { createTag } from '@/core/tags/savedTags';
 import { listTagUsage } from '@/core/tagTree/tagUsage';
 import { sortTagsByLabel } from '@/core/tagTree/treeRows';
 import { showErrorToast, showToast } from '@/stores/toast';
@@ -20,6 +22,10 @@ export function useTagUsage() {
   return useRead(['tagUsage'], async (reader) => sortTagsByLabel(await listTagUsage(reader)), {
     enabled: ({ state }) => !isRewriting || state.data === undefined,
   });
+}
+
+export function useCreateTag() {
+  return useWrite(createTag);
 }
 
 /** Renames or deletes tags in the background, one at a time. */

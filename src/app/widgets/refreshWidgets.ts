@@ -1,7 +1,7 @@
 import { PALETTES, type ColorScheme } from '@/constants/palettes';
 import type { Services } from '@/core/services/services';
 import type { WidgetColors } from '@/core/widgets/homeWidgets';
-import { waitForPersistedStores } from '@/stores/persistedStore';
+import { loadSettings } from '@/stores/loadSettings';
 import { useThemeStore } from '@/stores/theme';
 
 function getWidgetColors(systemScheme: ColorScheme): WidgetColors {
@@ -19,7 +19,7 @@ export async function refreshWidgets(
 ): Promise<void> {
   if (!homeWidgets) return;
   const { getTodayTimeline } = await import('@/core/widgets/todayTimeline');
-  await waitForPersistedStores();
+  await loadSettings();
   const timeline = await database.read(
     (reader) => getTodayTimeline(reader, device.getLocaleSettings()),
     { tableNames },

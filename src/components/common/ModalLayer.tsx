@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { requestPresentation, type Presentation } from './modalPresentation';
@@ -13,7 +13,15 @@ export function ModalLayer(props: ModalLayerProps) {
 
 function IosLayer(props: ModalLayerProps) {
   const [presentation, setPresentation] = useState<Presentation | null>(null);
-  useEffect(() => requestPresentation(setPresentation), []);
+  useEffect(
+    () =>
+      requestPresentation((granted) => {
+        // An overlay leaves the keyboard of the layer beneath open, which would cover its content.
+        if (granted === 'overlay') Keyboard.dismiss();
+        setPresentation(granted);
+      }),
+    [],
+  );
 
   if (presentation === null) return null;
   if (presentation === 'modal') return <TransparentModal {...props} />;

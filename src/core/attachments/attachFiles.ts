@@ -1,4 +1,4 @@
-import { isStorageFullError, UserError } from '@/core/errors/userError';
+import { describeCause, UserError } from '@/core/errors/userError';
 import type { LocalFile, PickedFile } from '@/core/files/file';
 import { sanitizeFileName } from '@/core/files/fileNames';
 import { formatCount } from '@/core/text/formatCount';
@@ -89,12 +89,9 @@ function createFailureError({ fileName, error }: Failure, otherCount: number): U
     otherCount === 0
       ? `“${fileName}” was`
       : `“${fileName}” and ${formatCount(otherCount, 'other file')} were`;
-  return new UserError(`${subject} not added. ${describeCause(error)}`, { cause: error });
-}
-
-function describeCause(error: unknown): string {
-  if (error instanceof UserError) return error.message;
-  return isStorageFullError(error)
-    ? 'This device is out of storage. Free some space and try again.'
-    : 'Check that it is a file that opens on this device, and try again.';
+  const reason = describeCause(
+    error,
+    'Check that it is a file that opens on this device, and try again.',
+  );
+  return new UserError(`${subject} not added. ${reason}`, { cause: error });
 }

@@ -29,7 +29,7 @@ export async function recordBackup({ db }: Writer, snapshotAt: number): Promise<
     .execute();
 }
 
-/** When to remind the user to back up. `null` if a backup or the sync folder has every edit. */
+/** When to remind the user to back up. `null` if a backup or the sync directory has every edit. */
 export async function getReminderTime(reader: Reader): Promise<number | null> {
   const { firstPendingEditAt, lastEditAt, reminderDismissedAt } = await getBackupState(reader);
   const lastSyncedAt = (await getLastSyncedAt(reader)) ?? 0;

@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
+import { JOURNAL_SCHEMA_VERSION } from '@/core/database/schema/migrations';
 import type { Reader } from '@/core/database/transaction';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import { UserError } from '@/core/errors/userError';
@@ -79,7 +79,7 @@ async function addRows(reader: Reader, zip: ZipWriter, options: ExportOptions) {
 
   const manifest: BackupManifest = {
     formatVersion: BACKUP_FORMAT_VERSION,
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: JOURNAL_SCHEMA_VERSION,
     createdAt: reader.now,
     entryCount,
     pageCount,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { getOwnerKey } from '@/core/database/rowOwners';
-import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
+import { JOURNAL_SCHEMA_VERSION } from '@/core/database/schema/migrations';
 import { UserError } from '@/core/errors/userError';
 import type { ReadableFile } from '@/core/files/file';
 import { isValidFileId } from '@/core/files/fileStore';
@@ -71,7 +71,7 @@ async function readManifest(file: ReadableFile, entry: ZipEntry | undefined) {
   }
   const json = await readJsonContent(entry).catch(() => null);
   if (!v.is(VERSIONS_SCHEMA, json)) throw createCutOffError(file);
-  if (json.formatVersion > BACKUP_FORMAT_VERSION || json.schemaVersion > SCHEMA_VERSION) {
+  if (json.formatVersion > BACKUP_FORMAT_VERSION || json.schemaVersion > JOURNAL_SCHEMA_VERSION) {
     throw new UserError(
       `“${file.name}” is from a newer version of Daystrand. Update the app first.`,
     );

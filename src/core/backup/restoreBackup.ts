@@ -1,6 +1,9 @@
 import { createFileLease } from '@/core/attachments/fileCleanup';
 import type { RowChange } from '@/core/database/rowChange';
+import type { RowKey } from '@/core/database/rowOwners';
 import { mergeRows } from '@/core/merge/mergeRows';
+import { listRepairKeys, repairRowGroups } from '@/core/merge/repairs';
+import { countAddedVersions } from '@/core/merge/textColumns';
 import type { Services } from '@/core/services/services';
 import { createProblemLog } from '@/core/transfer/problemLog';
 import {
@@ -11,6 +14,7 @@ import {
 } from '@/core/transfer/progress';
 
 import { createDeletedEntryRestorer } from './deletedEntries';
+import { protectNewerImports } from './newerImports';
 import type { Backup } from './openBackup';
 
 export type RestoreOptions = TransferOptions & { restoresDeleted?: boolean };
@@ -19,6 +23,8 @@ export type RestoreResult = {
   /** How many entries were inserted, updated and deleted. */
   entryCounts: Record<RowChange['type'], number>;
   hasChanges: boolean;
+  /** The texts that now hold both the journal's and the backup's version. */
+  conflictCount: number;
   damagedFileCount: number;
 };
 
@@ -56,17 +62,23 @@ async function restoreRows({ database }: Services, backup: Backup, options: Rest
   const advanceProgress = startPhase(options, 'entries', pageCount);
   const restoreDeletedEntries = createDeletedEntryRestorer();
   const entryCounts = { insert: 0, update: 0, delete: 0 };
+  let repairKeys: RowKey[] = [];
   let hasChanges = false;
+  let conflictCount = 0;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const states = await backup.readPage(pageIndex);
     const changes = await database.write(async (writer) => {
+      await protectNewerImports(writer, states);
       const { deletedStates } = await mergeRows(writer, states);
       if (options.restoresDeleted) await restoreDeletedEntries(writer, deletedStates);
       return writer.changes;
     });
     hasChanges ||= changes.length > 0;
     for (const { tableName, type } of changes) if (tableName === 'entries') entryCounts[type]++;
+    conflictCount += changes.filter((change) => countAddedVersions(change) > 0).length;
+    repairKeys = repairKeys.concat(listRepairKeys(changes));
     advanceProgress(1);
   }
-  return { entryCounts, hasChanges };
+  await database.write((writer) => repairRowGroups(writer, repairKeys));
+  return { entryCounts, hasChanges, conflictCount };
 }

@@ -37,8 +37,8 @@ export async function listDueItems(
   { firstDay, lastDay }: DaySpan,
 ): Promise<DueItems> {
   const today = toDay(reader.now);
-  const includesToday = firstDay <= today && today <= lastDay;
-  const overdueRows = includesToday ? await listOverdueRows(reader, today) : [];
+  const hasToday = firstDay <= today && today <= lastDay;
+  const overdueRows = hasToday ? await listOverdueRows(reader, today) : [];
   const scheduledRows = await selectDueItems(reader)
     .where('item.dueDay', '>=', firstDay)
     .where('item.dueDay', '<=', lastDay)

@@ -34,8 +34,8 @@ export function createEditRecovery(storage: RecoveryStorage, entryId: string, qu
   function updateCopy(): void {
     const { pendingBatches, hasFailed } = queue.getState();
     const edits = pendingBatches.flatMap((batch) => batch.edits);
-    const needsCopy = edits.length > 0 && (hasFailed || isExiting);
-    if (!needsCopy && !hasCopy) return;
+    const isCopyNeeded = edits.length > 0 && (hasFailed || isExiting);
+    if (!isCopyNeeded && !hasCopy) return;
     writeRecoveryCopy(storage, entryId, edits);
     hasCopy = edits.length > 0;
   }

@@ -5,7 +5,7 @@ import { formatCount } from '@/core/text/formatCount';
 export const MAX_ITEM_COUNT = 10_000;
 export const MAX_LEVEL_COUNT = 16;
 export const MAX_ITEM_TEXT_LENGTH = 10_000;
-export const MAX_ITEM_NOTE_LENGTH = 100_000;
+const MAX_ITEM_NOTE_LENGTH = 100_000;
 
 export function validateItemCount(itemCount: number): void {
   if (itemCount <= MAX_ITEM_COUNT) return;

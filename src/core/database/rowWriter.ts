@@ -20,11 +20,17 @@ export type RowWriter = {
     rowIds: readonly string[],
     values: Partial<JournalTables[Name]>,
   ) => Promise<void>;
+  /** Records the present values of `columns` as new edits, so that they win a later merge. */
+  restampRows: (
+    tableName: JournalTableName,
+    rowIds: readonly string[],
+    columns: string[],
+  ) => Promise<void>;
   deleteRows: (tableName: JournalTableName, rowIds: readonly string[]) => Promise<void>;
 };
 
 // Keeps a statement well under SQLite's limit of 32,766 parameters.
-export const ROWS_PER_INSERT = 250;
+export const ROWS_PER_INSERT = 1_000;
 
 /** Creates a `RowWriter` that stamps rows with `getClock()` and appends to `changes`. */
 export function createRowWriter(
@@ -40,11 +46,12 @@ export function createRowWriter(
   }
 
   async function insertRows(tableName: JournalTableName, rows: readonly JournalRow[]) {
+    if (rows.length === 0) return;
     for (const chunk of chunkArray(rows, ROWS_PER_INSERT)) {
       await db.insertInto(tableName).values(chunk).execute();
-      await stampInsert(db, { tableName, rowIds: getIds(chunk), clock: await getClock() });
-      for (const row of chunk) changes.push({ type: 'insert', tableName, row });
     }
+    await stampInsert(db, { tableName, rowIds: getIds(rows), clock: await getClock() });
+    for (const row of rows) changes.push({ type: 'insert', tableName, row });
   }
 
   async function updateRows(
@@ -64,10 +71,17 @@ export function createRowWriter(
         .set(values)
         .where('id', 'in', toValueList(changedIds))
         .execute();
-      const stamp = { tableName, rowIds: changedIds, clock: await getClock() };
-      await stampUpdate(db, stamp, columns.split(','));
+      await restampRows(tableName, changedIds, columns.split(','));
     }
     for (const update of updates) changes.push({ type: 'update', tableName, ...update });
+  }
+
+  async function restampRows(
+    tableName: JournalTableName,
+    rowIds: readonly string[],
+    columns: string[],
+  ) {
+    await stampUpdate(db, { tableName, rowIds, clock: await getClock() }, columns);
   }
 
   async function deleteRows(tableName: JournalTableName, rowIds: readonly string[]) {
@@ -78,5 +92,5 @@ export function createRowWriter(
     for (const row of rows) changes.push({ type: 'delete', tableName, row });
   }
 
-  return { insertRows, updateRows, deleteRows };
+  return { insertRows, updateRows, restampRows, deleteRows };
 }

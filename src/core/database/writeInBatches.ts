@@ -5,7 +5,8 @@ import type { Writer } from './transaction';
 export type ProgressListener = (progress: number) => void;
 
 const TARGET_DURATION_MS = 100;
-const MIN_BATCH_SIZE = 4;
+/** From this many entries in a transaction, the search index takes its faster path for bulk work. */
+export const MIN_BATCH_SIZE = 32;
 const MAX_GROWTH_FACTOR = 2;
 
 /**

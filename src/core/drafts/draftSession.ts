@@ -12,7 +12,7 @@ import {
   type OpenEdit,
 } from './drafts';
 
-export const AUTOSAVE_INTERVAL_MS = 2_000;
+const AUTOSAVE_INTERVAL_MS = 2_000;
 
 export type AutosaveState =
   { status: 'unchanged' | 'pending' | 'saved' } | { status: 'failed'; error: unknown };

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { indexById } from '@/core/collections/arrays';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
@@ -17,7 +19,7 @@ export type Draft = { id: string; replacedIds: string[]; edit: EntryEdit };
 export type OpenEdit = { edit: EntryEdit; draftId: string | null; isNewEntry: boolean };
 
 export type EditorSource =
-  ({ status: 'open' } & OpenEdit) | { status: 'missing' | 'blurred' | 'private' };
+  ({ status: 'open' } & OpenEdit) | { status: 'missing' | 'blurred' | 'private' | 'hiddenDraft' };
 
 export type DraftSummary = { entry: Entry; isNewEntry: boolean; updatedAt: number };
 
@@ -58,11 +60,30 @@ export async function commitDraft(writer: Writer, draft: Omit<Draft, 'id'>): Pro
   await deleteDrafts(writer, draft.replacedIds);
 }
 
+/** A commit hook. A draft that outlives its hidden or blurred entry takes over that privacy. */
+export async function concealOrphanedDrafts({ db, changes }: Writer): Promise<void> {
+  for (const flag of ['isHidden', 'isBlurred'] as const) {
+    const entryIds = changes
+      .filter(
+        ({ tableName, type, row }) => tableName === 'entries' && type === 'delete' && row[flag],
+      )
+      .map(({ row }) => row.id);
+    if (entryIds.length === 0) continue;
+    await db
+      .updateTable('drafts')
+      .set(flag, 1)
+      .set('edit', sql`json_set(edit, ${`$.document.entry.${flag}`}, 1)`)
+      .where('entryId', 'in', toValueList(entryIds))
+      .execute();
+  }
+}
+
 /** The newest draft of `entryId` if it has one, and otherwise the stored entry. */
 export async function getEditorSource(reader: Reader, entryId: string): Promise<EditorSource> {
   const draft = await selectDrafts(reader).where('entryId', '=', entryId).executeTakeFirst();
   const stored = (await getStoredAccess(reader, [entryId])).get(entryId);
   const access = getStrictestAccess(draft?.access, stored?.access);
+  if (access === 'private' && stored?.access !== 'private') return { status: 'hiddenDraft' };
   if (access !== 'open') return { status: access };
   if (draft) {
     return { status: 'open', edit: parseEdit(draft.edit), draftId: draft.id, isNewEntry: !stored };
@@ -117,6 +138,6 @@ function getStrictestAccess(...accessLevels: (EntryAccess | undefined)[]): Entry
   return accessLevels.includes('blurred') ? 'blurred' : 'open';
 }
 
-function parseEdit(json: string): EntryEdit {
+export function parseEdit(json: string): EntryEdit {
   return JSON.parse(json) as EntryEdit;
 }

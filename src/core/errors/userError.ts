@@ -26,6 +26,14 @@ export function describeError(error: unknown): string {
   return 'That did not work, and nothing was changed. Please try again.';
 }
 
+/** `describeError` for work that may be partly done, so it does not say that nothing changed. */
+export function describeCause(error: unknown, fallbackMessage: string): string {
+  if (error instanceof UserError) return error.message;
+  return isStorageFullError(error)
+    ? 'This device is out of storage. Free some space and try again.'
+    : fallbackMessage;
+}
+
 /** Returns the message of `error` if it is a `UserError` about `field`. */
 export function getFieldError(error: unknown, field: string): string | undefined {
   return error instanceof UserError && error.field === field ? error.message : undefined;

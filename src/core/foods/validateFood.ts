@@ -6,7 +6,7 @@ import { normalizeFoodText } from './searchText';
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_PORTION_COUNT = 30;
-export const MAX_PORTION_GRAMS = 100_000;
+const MAX_PORTION_GRAMS = 100_000;
 
 // Pure fat has about 900 kcal. Rounding on a label can put it somewhat higher.
 const MAX_PER_100_G: Record<Nutrient, number> = { kcal: 1000, protein: 100, carbs: 100, fat: 100 };

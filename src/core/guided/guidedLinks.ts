@@ -28,7 +28,12 @@ async function propagatePrivacy(
   // An entry that was guided more than once has several checklists.
   const links = await listLinks(writer, [link.journalEntryId]);
   const linkedIds = [link.journalEntryId, ...links.map((other) => other.checklistEntryId)];
-  await writer.updateRows('entries', linkedIds, { isBlurred, isHidden });
+  // A checklist can conceal its journal entry, but only that entry can reveal itself.
+  const values =
+    entryId === link.journalEntryId
+      ? { isBlurred, isHidden }
+      : { ...(isBlurred === 1 && { isBlurred }), ...(isHidden === 1 && { isHidden }) };
+  await writer.updateRows('entries', linkedIds, values);
 }
 
 function listLinks({ db }: Writer, entryIds: readonly string[]) {

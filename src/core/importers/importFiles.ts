@@ -43,7 +43,7 @@ export async function importFiles(
     services,
     restoresDeleted,
     problemLog,
-    counts: { importedCount: 0, duplicateCount: 0, deletedCount: 0 },
+    counts: { importedCount: 0, duplicateCount: 0, addedFileCount: 0, deletedCount: 0 },
     advanceProgress: startPhase(options, 'entries', byteCount),
     fileIdsBySource: new Map(),
   };

@@ -8,6 +8,8 @@ export type ImportCounts = {
   importedCount: number;
   /** The entries that the journal has already. */
   duplicateCount: number;
+  /** The files that were added to such entries, which an earlier import did not include. */
+  addedFileCount: number;
   /** The entries that were left out because the user deleted them from the journal. */
   deletedCount: number;
 };

@@ -18,7 +18,11 @@ export function createRowImporter(writer: Writer) {
       tables.find(({ name }) => normalizeName(name) === normalizeName(row.name));
     const baseTable = storedTable ?? { id: row.id, name: row.name, fields: [] };
     const entry = { ...document.entry, tableId: baseTable.id };
-    if (row.values.length === 0) return { ...document, entry };
+    if (row.values.length === 0) {
+      // Without values there are no fields from which to make its table, so it becomes a note.
+      const note = { ...entry, contentKind: 'note', tableId: null, isPending: 0 } as const;
+      return { ...document, entry: storedTable ? entry : note };
+    }
 
     const table = row.values.reduce(extendTable, baseTable);
     const texts = row.values.map(

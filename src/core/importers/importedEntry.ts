@@ -1,9 +1,10 @@
-import { parse as parseUuid, v5 as deriveUuid, v7 as createTimeUuid } from 'uuid';
+import { parse as parseUuid, v7 as createTimeUuid } from 'uuid';
 
 import type { ChecklistItemRow } from '@/core/database/schema/checklists';
 import type { EntryRow } from '@/core/database/schema/entries';
 import type { ReplyRow } from '@/core/database/schema/replies';
 import { findLabelError, getTagPrefix, normalizeTagLabel } from '@/core/tags/tagLabel';
+import { deriveUuid } from '@/core/text/deriveUuid';
 import type { DateOrder } from '@/core/time/parseDate';
 import type { DishProperties, TableProperties } from '@/core/transfer/entryProperties';
 import type { ProblemLog } from '@/core/transfer/problemLog';
@@ -50,21 +51,22 @@ const DOCUMENT_MIME_TYPES: [pattern: RegExp, mimeType: string][] = [
   [/\.mp3$/i, 'audio/mpeg'],
 ];
 
-function hashText(text: string): string {
-  return deriveUuid(new TextEncoder().encode(text), IMPORT_NAMESPACE);
-}
-
 /**
  * `sourceKey` identifies the entry in the app that it came from. Like all ids, the result sorts by
  * time. Neither argument may depend on the device, its time zone or the time of the import.
  */
 export function deriveEntryId(sourceKey: string, sortTime: number): string {
-  return createTimeUuid({ msecs: Math.max(sortTime, 0), random: parseUuid(hashText(sourceKey)) });
+  return createTimeUuid({
+    msecs: Math.max(sortTime, 0),
+    random: parseUuid(deriveUuid(sourceKey, IMPORT_NAMESPACE)),
+  });
 }
 
 /** The id begins like `entryId`, so the rows of one entry are written to the same index pages. */
 export function derivePartId(entryId: string, partKey: string): string {
-  const uniqueSuffix = hashText(`${entryId}/${partKey}`).slice(SHARED_PREFIX_LENGTH);
+  const uniqueSuffix = deriveUuid(`${entryId}/${partKey}`, IMPORT_NAMESPACE).slice(
+    SHARED_PREFIX_LENGTH,
+  );
   return entryId.slice(0, SHARED_PREFIX_LENGTH) + uniqueSuffix;
 }
 
@@ -73,14 +75,23 @@ export function createItemIdGenerator(entryId: string): () => string {
   return () => derivePartId(entryId, `item/${itemCount++}`);
 }
 
-/** One attachment for each distinct file of `sources`. Photos and videos are typed on saving. */
-export function toImportedFiles(entryId: string, sources: readonly SourceFile[]): ImportedFile[] {
-  return [...new Set(sources)].map((source, index) => ({
-    attachmentId: derivePartId(entryId, `attachment/${index}`),
-    name: getBaseName(source.path),
-    mimeType: DOCUMENT_MIME_TYPES.find(([pattern]) => pattern.test(source.path))?.[1] ?? '',
-    source,
-  }));
+/**
+ * One attachment for each distinct file of `sources`. Photos and videos are typed on saving. A file
+ * that was not included is `undefined`, so that the others get the same ids with and without it.
+ */
+export function toImportedFiles(
+  entryId: string,
+  sources: readonly (SourceFile | undefined)[],
+): ImportedFile[] {
+  return sources
+    .filter((source, index) => !source || sources.indexOf(source) === index)
+    .flatMap((source, index) => {
+      if (!source) return [];
+      const mimeType =
+        DOCUMENT_MIME_TYPES.find(([pattern]) => pattern.test(source.path))?.[1] ?? '';
+      const attachmentId = derivePartId(entryId, `attachment/${index}`);
+      return { attachmentId, name: getBaseName(source.path), mimeType, source };
+    });
 }
 
 /**

@@ -117,10 +117,10 @@ function convertEntry(
   const fileStems = [...mediaLinks, ...listMedia(source)].map(
     (item) => item.md5 || item.identifier,
   );
-  const sources = [...new Set(fileStems)].flatMap((stem) => {
+  const sources = [...new Set(fileStems)].map((stem) => {
     const [file] = tree.listFilesByStem(stem);
     if (!file) problemLog.addProblem(`${source.sourceName}: ${stem}`, MISSING_FILE_REASON);
-    return file ?? [];
+    return file;
   });
 
   const { id } = source;

@@ -69,11 +69,11 @@ export function readKeepNote(
   const items = (note.listContent ?? [])
     .map(({ text, isChecked }) => ({ text: text.trim(), depth: 0, isCompleted: isChecked }))
     .filter(({ text }) => text !== '');
-  const sources = note.attachments.flatMap(({ filePath }) => {
+  const sources = note.attachments.map(({ filePath }) => {
     // `filePath` can end in `.jpeg` while the file ends in `.jpg`.
     const file = tree.findLinkedFile(path, filePath) ?? tree.listFilesByStem(filePath)[0];
     if (!file) problemLog.addProblem(filePath, MISSING_FILE_REASON);
-    return file ?? [];
+    return file;
   });
   const urls = note.annotations
     .map(({ url }) => url)

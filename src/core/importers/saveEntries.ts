@@ -1,8 +1,14 @@
 import { createAttachmentFile, MAX_FILE_BYTE_COUNT } from '@/core/attachments/attachFiles';
 import { appendAttachment, type AttachmentFile } from '@/core/attachments/attachments';
 import { createFileLease, type FileLease } from '@/core/attachments/fileCleanup';
-import type { Writer } from '@/core/database/transaction';
-import { createDocument, insertDocuments, type EntryDocument } from '@/core/entries/entryDocument';
+import { getIds } from '@/core/collections/arrays';
+import { UNRESTRICTED_VIEWER, type Writer } from '@/core/database/transaction';
+import {
+  createDocument,
+  getDocument,
+  insertDocuments,
+  type EntryDocument,
+} from '@/core/entries/entryDocument';
 import { validateEntry } from '@/core/entries/validateEntry';
 import { UserError } from '@/core/errors/userError';
 import { deduplicateLabels, findLabelError, normalizeTagLabel } from '@/core/tags/tagLabel';
@@ -13,20 +19,19 @@ import { derivePartId, type ImportedEntry, type ImportedFile } from './importedE
 import { createDishImporter } from './importMeal';
 import type { ImportRun } from './importRun';
 import { createRowImporter } from './importTableRow';
-import { selectNewEntries } from './selectNewEntries';
+import { selectIncompleteEntries, selectNewEntries } from './selectNewEntries';
 
 type StoredFiles = Map<ImportedFile, AttachmentFile | null>;
 
 /** Stores the files of those of `batch` that are new, then inserts them in one transaction. */
 export async function saveEntries(batch: readonly ImportedEntry[], run: ImportRun): Promise<void> {
   const { database } = run.services;
-  const candidates = await database.read((reader) => selectNewEntries(reader, batch, run));
-  if (candidates.length === 0) return;
+  const [candidates, incompleteEntries] = await selectCandidates(batch, run);
 
   const lease = createFileLease(run.services);
   try {
     const storedFiles: StoredFiles = new Map();
-    for (const file of candidates.flatMap(({ files }) => files)) {
+    for (const file of [...candidates, ...incompleteEntries].flatMap(({ files }) => files)) {
       const { path } = file.source;
       storedFiles.set(
         file,
@@ -39,10 +44,25 @@ export async function saveEntries(batch: readonly ImportedEntry[], run: ImportRu
       // Another device can import the same file, which must not override edits made on this one.
       const entryWriter = run.restoresDeleted ? writer : writer.withLowestClock();
       await insertEntries(entryWriter, newEntries, storedFiles, run);
+      for (const imported of await selectIncompleteEntries(writer, incompleteEntries)) {
+        run.counts.addedFileCount += await addMissingFiles(entryWriter, imported, storedFiles);
+      }
     });
   } finally {
     await lease.releaseFiles();
   }
+}
+
+/** The new and the incomplete entries, so that no other entry's files are stored. */
+async function selectCandidates(batch: readonly ImportedEntry[], run: ImportRun) {
+  if (batch.every(({ files }) => files.length === 0)) return [batch, []] as const;
+  return run.services.database.read(
+    async (reader) =>
+      [
+        await selectNewEntries(reader, batch, run),
+        await selectIncompleteEntries(reader, batch),
+      ] as const,
+  );
 }
 
 async function storeFile(
@@ -75,11 +95,11 @@ async function insertEntries(
     const { entry, checklistItems = [], dishes, table } = imported;
     validateEntry(entry);
     const entryTags = buildChips(imported, problemLog);
-    let document = createDocument(entry, { checklistItems, entryTags });
-    for (const file of imported.files) {
-      const storedFile = storedFiles.get(file);
-      if (storedFile) document = appendAttachment(document, file.attachmentId, storedFile);
-    }
+    let document = appendFiles(
+      createDocument(entry, { checklistItems, entryTags }),
+      imported.files,
+      storedFiles,
+    );
     if (dishes) document = await importDishes(document, dishes);
     return table ? importRow(document, table) : document;
   }
@@ -95,6 +115,32 @@ async function insertEntries(
   await insertDocuments(writer, documents);
   await writer.insertRows('replies', replyLists.flat());
   counts.importedCount += documents.length;
+}
+
+/** Returns how many files it attached to the stored entry. */
+async function addMissingFiles(
+  writer: Writer,
+  { entry, files }: ImportedEntry,
+  storedFiles: StoredFiles,
+): Promise<number> {
+  const stored = await getDocument({ ...writer, viewer: UNRESTRICTED_VIEWER }, entry.id);
+  if (!stored) return 0;
+  const storedIds = getIds(stored.attachments);
+  const missingFiles = files.filter(({ attachmentId }) => !storedIds.includes(attachmentId));
+  const rows = appendFiles(stored, missingFiles, storedFiles).attachments.slice(storedIds.length);
+  await writer.insertRows('attachments', rows);
+  return rows.length;
+}
+
+function appendFiles(
+  document: EntryDocument,
+  files: readonly ImportedFile[],
+  storedFiles: StoredFiles,
+): EntryDocument {
+  return files.reduce((result, file) => {
+    const storedFile = storedFiles.get(file);
+    return storedFile ? appendAttachment(result, file.attachmentId, storedFile) : result;
+  }, document);
 }
 
 function buildChips({ entry, labels }: ImportedEntry, problemLog: ProblemLog) {

@@ -11,8 +11,7 @@ export async function selectNewEntries(
   batch: readonly ImportedEntry[],
   { counts, problemLog, restoresDeleted }: ImportRun,
 ): Promise<ImportedEntry[]> {
-  const rowIds = batch.flatMap((imported) => [imported.entry.id, ...listPartIds(imported)]);
-  const statuses = await getRowStatuses(reader, rowIds);
+  const statuses = await getRowStatuses(reader, batch.flatMap(listRowIds));
   const newEntries: ImportedEntry[] = [];
   for (const imported of batch) {
     const status = statuses.get(imported.entry.id);
@@ -26,10 +25,27 @@ export async function selectNewEntries(
       problemLog.addProblem(imported.sourceName, 'An “id” in the front matter is used twice.');
     } else {
       newEntries.push(imported);
-      for (const id of [imported.entry.id, ...partIds]) statuses.set(id, 'live');
+      for (const id of listRowIds(imported)) statuses.set(id, 'live');
     }
   }
   return newEntries;
+}
+
+/** The entries of `batch` that the journal has, each with only the files that it never had. */
+export async function selectIncompleteEntries(
+  reader: Reader,
+  batch: readonly ImportedEntry[],
+): Promise<ImportedEntry[]> {
+  const candidates = batch.filter(({ files }) => files.length > 0);
+  if (candidates.length === 0) return [];
+  const statuses = await getRowStatuses(reader, candidates.flatMap(listRowIds));
+  return candidates
+    .filter(({ entry }) => statuses.get(entry.id) === 'live')
+    .map((imported) => ({
+      ...imported,
+      files: imported.files.filter(({ attachmentId }) => !statuses.has(attachmentId)),
+    }))
+    .filter(({ files }) => files.length > 0);
 }
 
 /** Maps those of `rowIds` that the journal has, or once had, to their status. */
@@ -42,6 +58,10 @@ async function getRowStatuses({ db }: Reader, rowIds: readonly string[]) {
   return new Map<string, 'live' | 'deleted'>(
     versions.map(({ rowId, deleteClock }) => [rowId, deleteClock === null ? 'live' : 'deleted']),
   );
+}
+
+function listRowIds(imported: ImportedEntry): string[] {
+  return [imported.entry.id, ...listPartIds(imported)];
 }
 
 function listPartIds({ files, checklistItems = [], replies = [], dishes = [] }: ImportedEntry) {

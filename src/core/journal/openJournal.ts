@@ -1,6 +1,7 @@
 import { recordEditTime } from '@/core/backup/backupState';
 import { openDatabase, type Database, type DatabaseOptions } from '@/core/database/database';
 import { skipMergedChanges } from '@/core/database/transaction';
+import { concealOrphanedDrafts } from '@/core/drafts/drafts';
 import { updateGuidedLinks } from '@/core/guided/guidedLinks';
 import { refreshUpcomingDishes } from '@/core/meals/refreshDishes';
 import { preserveDeletedFoods } from '@/core/recipes/ingredientRows';
@@ -13,6 +14,7 @@ const BEFORE_COMMIT_HOOKS = [
   skipMergedChanges(updateGuidedLinks),
   skipMergedChanges(refreshUpcomingDishes),
   skipMergedChanges(preserveDeletedFoods),
+  concealOrphanedDrafts,
   updateRowTotals,
   recordEditTime,
   updateTagIndex,

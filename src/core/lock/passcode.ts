@@ -9,6 +9,7 @@ import { HOUR_MS, MINUTE_MS } from '@/core/time/clock';
 import { formatDuration } from '@/core/time/formatter';
 
 import { getLockSettings, updateLockSettings, type LockSettings } from './lockSettings';
+import { normalizeRecoveryCode } from './recoveryCode';
 
 type Dependencies = { database: Database; device: Pick<Device, 'getRandomBytes'> };
 
@@ -18,20 +19,6 @@ const FREE_ATTEMPT_COUNT = 5;
 // Hermes has no JIT, which limits the work that a phone can do while someone waits.
 const HASH_ITERATIONS = 10_000;
 const SALT_BYTE_COUNT = 16;
-// 32 characters, without the look-alikes 0, O, 1 and I.
-const RECOVERY_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-const RECOVERY_CODE_LENGTH = 16;
-
-/** Each of the `length` characters carries five random bits. */
-export function generateRecoveryCode(
-  device: Dependencies['device'],
-  length = RECOVERY_CODE_LENGTH,
-): string {
-  const characters = Array.from(device.getRandomBytes(length), (byte) =>
-    RECOVERY_ALPHABET.charAt(byte % RECOVERY_ALPHABET.length),
-  );
-  return characters.join('').replace(/.{4}(?!$)/g, '$&-');
-}
 
 export function validateNewPasscode(passcode: string, repeatedPasscode: string): void {
   if (passcode.length < MIN_PASSCODE_LENGTH) {
@@ -91,10 +78,6 @@ function getRemainingDelayMs(
   if (failedAttemptCount < FREE_ATTEMPT_COUNT) return 0;
   const delayMs = Math.min(MINUTE_MS * 2 ** (failedAttemptCount - FREE_ATTEMPT_COUNT), HOUR_MS);
   return lastFailedAt + delayMs - now;
-}
-
-export function normalizeRecoveryCode(recoveryCode: string): string {
-  return recoveryCode.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
 async function hashSecret(secret: string, salt: string): Promise<string> {

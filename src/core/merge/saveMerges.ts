@@ -72,7 +72,7 @@ async function saveVersions({ db }: Writer, states: readonly RowState[]): Promis
 }
 
 /** Makes this device's next edit newer than all of `states`, even if its wall clock is behind. */
-async function advanceClockPast({ db }: Writer, states: readonly RowState[]): Promise<void> {
+export async function advanceClockPast({ db }: Writer, states: readonly RowState[]): Promise<void> {
   const lastClock = states
     .flatMap((state) => state.seenClocks)
     .reduce((latest, clock) => (clock > latest ? clock : latest), LOWEST_CLOCK);

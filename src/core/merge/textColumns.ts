@@ -1,3 +1,4 @@
+import type { RowChange } from '@/core/database/rowChange';
 import type { JournalTableName } from '@/core/database/schema/tables';
 import { CONFLICT_SEPARATOR } from '@/core/text/mergeTexts';
 
@@ -10,3 +11,12 @@ export const TEXT_COLUMNS: Partial<Record<JournalTableName, TextColumn>> = {
   checklistItems: { column: 'note', separator: '\n\nEdited in two places. The other version:\n' },
   recipes: { column: 'steps', separator: '\nThe other version of the steps:\n' },
 };
+
+/** How many versions of a text `change` added. It is negative if versions were removed. */
+export function countAddedVersions(change: RowChange): number {
+  const textColumn = TEXT_COLUMNS[change.tableName];
+  if (change.type !== 'update' || !textColumn || !(textColumn.column in change.values)) return 0;
+  const { column, separator } = textColumn;
+  const countVersions = (text: unknown) => String(text).split(separator).length;
+  return countVersions(change.values[column]) - countVersions(change.row[column]);
+}

@@ -5,15 +5,17 @@ import { getEntry, selectOpenEntries } from '@/core/entries/entryAccess';
 import { UserError } from '@/core/errors/userError';
 import { writeTask, type Task } from '@/core/markdown/tasks';
 import { formatCount } from '@/core/text/formatCount';
+import { mergeTexts } from '@/core/text/mergeTexts';
 
-import { deleteReplyDrafts } from './replyDrafts';
+import { deleteReplyDrafts, getDraftBaseBody } from './replyDrafts';
 import { buildThread, listSubthreadIds, type ThreadReply } from './thread';
 
 export const MAX_REPLY_LENGTH = 20_000;
 
 type ReplyKey = Pick<ReplyRow, 'id' | 'entryId'>;
 
-function selectReplies(reader: Reader) {
+/** Joins each open entry with its replies. */
+export function selectReplies(reader: Reader) {
   return selectOpenEntries(reader).innerJoin('replies', 'replies.entryId', 'entry.id');
 }
 
@@ -54,10 +56,14 @@ export async function addReply(
   return id;
 }
 
+/** If the reply changed elsewhere since its draft began, both texts are kept. */
 export async function editReply(writer: Writer, { id, body }: { id: string; body: string }) {
   validateBody(body);
-  if (body !== (await getReplyBody(writer, id))) {
-    await writer.updateRows('replies', [id], { body, editedAt: writer.now });
+  const storedBody = await getReplyBody(writer, id);
+  const baseBody = (await getDraftBaseBody(writer, id)) ?? storedBody;
+  if (body !== baseBody) {
+    const mergedBody = storedBody === baseBody ? body : mergeTexts(body, storedBody);
+    await writer.updateRows('replies', [id], { body: mergedBody, editedAt: writer.now });
   }
   await deleteReplyDrafts(writer, [id]);
 }

@@ -23,6 +23,11 @@ export async function storeReplyDraft(writer: Writer, update: ReplyDraftUpdate):
     .execute();
 }
 
+export async function getDraftBaseBody({ db }: Reader, replyId: string): Promise<string | null> {
+  const query = db.selectFrom('replyDrafts').select('baseBody').where('id', '=', replyId);
+  return (await query.executeTakeFirst())?.baseBody ?? null;
+}
+
 export async function deleteReplyDrafts(writer: Writer, ids: readonly string[]): Promise<void> {
   await writer.db.deleteFrom('replyDrafts').where('id', 'in', toValueList(ids)).execute();
 }

@@ -15,7 +15,7 @@ import { getTemplate } from '@/core/templates/templates';
 import { getRoutineRow, isRowLeftPending, listActiveRoutines } from './routines';
 import { filterPendingRuns, listLatestRuns, type Run } from './runs';
 
-export const MAX_MISSED_RUN_COUNT = 31;
+const MAX_MISSED_RUN_COUNT = 31;
 
 // Keeps each transaction short, so that saving never waits for a backlog.
 const ROWS_PER_SLICE = 1_000;

@@ -1,8 +1,5 @@
-import { sql } from 'kysely';
-
 import { chunkArray } from '@/core/collections/arrays';
 import type { RowChange } from '@/core/database/rowChange';
-import type { Flag } from '@/core/database/schema/columns';
 import type { SearchIndexRow } from '@/core/database/schema/search';
 import type { JournalTableName } from '@/core/database/schema/tables';
 import { UNRESTRICTED_VIEWER, type Writer } from '@/core/database/transaction';
@@ -12,6 +9,7 @@ import { listChangedRowIds } from '@/core/tables/changedRows';
 import { DOCUMENT_ID_COLUMNS, insertSearchDocuments } from './documentIds';
 import { getEntryTexts, type EntryText } from './entryTexts';
 import { foldText } from './foldText';
+import { deleteIndexRows, insertIndexRows } from './indexCompaction';
 import { deleteEmbeddings, queueEmbeddings } from './meaning/embeddingStore';
 import { PART_TEXT_COLUMNS } from './textSources';
 
@@ -21,9 +19,6 @@ const INDEXED_COLUMNS: Partial<Record<JournalTableName, string[]>> = {
 };
 
 const ENTRIES_PER_BATCH = 1_000;
-
-/** Erasing this many documents one by one costs as much as rewriting an index of 100,000. */
-const BULK_DELETE_COUNT = 300;
 
 /** A commit hook that reindexes each entry whose text changed, and queues it for embedding. */
 export async function updateSearchIndex(writer: Writer): Promise<void> {
@@ -53,26 +48,7 @@ async function removeFromIndex(writer: Writer, entryIds: readonly string[]): Pro
 
   const documentIds = documents.map((document) => document.id);
   await deleteEmbeddings(writer, documentIds);
-  if (documentIds.length < BULK_DELETE_COUNT) await deleteIndexRows(writer, documentIds);
-  else await deleteIndexRowsInBulk(writer, documentIds);
-}
-
-async function deleteIndexRows({ db }: Writer, documentIds: readonly number[]): Promise<void> {
-  await db.deleteFrom('searchIndex').where('rowid', 'in', toValueList(documentIds)).execute();
-}
-
-/** Marks the rows as deleted, and then rewrites the index without their words. */
-async function deleteIndexRowsInBulk(writer: Writer, documentIds: readonly number[]) {
-  await setSecureDelete(writer, 0);
   await deleteIndexRows(writer, documentIds);
-  await sql`insert into searchIndex (searchIndex) values ('optimize')`.execute(writer.db);
-  await setSecureDelete(writer, 1);
-}
-
-async function setSecureDelete({ db }: Writer, isOn: Flag): Promise<void> {
-  await sql`
-    insert into searchIndex (searchIndex, rank)
-    values ('secure-delete', ${sql.lit(isOn)})`.execute(db);
 }
 
 async function addToIndex(writer: Writer, entryIds: readonly string[]): Promise<void> {
@@ -84,7 +60,7 @@ async function addToIndex(writer: Writer, entryIds: readonly string[]): Promise<
     const text = texts.get(entryId);
     return text ? [createIndexRow(id, text)] : [];
   });
-  await writer.db.insertInto('searchIndex').values(rows).execute();
+  await insertIndexRows(writer, rows);
   await queueEmbeddings(
     writer,
     documents.map((document) => document.id),

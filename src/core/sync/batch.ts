@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
+import { JOURNAL_SCHEMA_VERSION } from '@/core/database/schema/migrations';
 import { isValidFileId } from '@/core/files/fileStore';
 import { parseRowState } from '@/core/merge/parseRowState';
 import type { RowState } from '@/core/merge/rowState';
 
-import { getLogDirectoryName } from './folderIndex';
+import { getLogDirectoryName } from './directoryIndex';
 import { SyncError } from './syncError';
 
 export type Batch = {
@@ -19,11 +19,11 @@ export type Batch = {
 };
 
 const NEWER_BATCH_SCHEMA = v.object({
-  schemaVersion: v.pipe(v.number(), v.gtValue(SCHEMA_VERSION)),
+  schemaVersion: v.pipe(v.number(), v.gtValue(JOURNAL_SCHEMA_VERSION)),
 });
 
 const BATCH_SCHEMA = v.object({
-  schemaVersion: v.literal(SCHEMA_VERSION),
+  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
   position: v.number(),
   states: v.array(v.pipe(v.unknown(), v.transform(parseRowState))),
   fileIds: v.array(v.pipe(v.string(), v.check(isValidFileId))),

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import type { Writer } from '@/core/database/transaction';
 
-import { getCheckpointName, hasAllBatches, type FolderIndex } from './folderIndex';
+import { getCheckpointName, hasAllBatches, type DirectoryIndex } from './directoryIndex';
 import { isSyncFailure } from './syncError';
 import { saveSyncedFiles } from './syncFiles';
 import { countQueuedRows } from './syncQueue';
@@ -24,7 +24,7 @@ const CHECKPOINT_SCHEMA = v.object({
 type Checkpoint = v.InferOutput<typeof CHECKPOINT_SCHEMA>;
 
 /** Queues the whole journal for a checkpoint, if one is due. Call it after a complete pull. */
-export async function prepareCheckpoint(run: SyncRun, index: FolderIndex): Promise<void> {
+export async function prepareCheckpoint(run: SyncRun, index: DirectoryIndex): Promise<void> {
   if (sumBatchCounts(index.batchCounts) - index.checkpointPosition < BATCHES_PER_CHECKPOINT) return;
   await writeInRun(run, async (writer) => {
     if ((await getSyncState(writer))?.pendingCheckpoint) return;
@@ -40,12 +40,15 @@ export async function publishCheckpoint(run: SyncRun): Promise<void> {
   const state = await run.database.read(getSyncState);
   if (!state?.pendingCheckpoint || (await run.database.read(countQueuedRows)) > 0) return;
   const checkpoint = JSON.parse(state.pendingCheckpoint) as Checkpoint;
-  await run.folder.pushJson(getCheckpointName(sumBatchCounts(checkpoint.batchCounts)), checkpoint);
+  await run.directory.pushJson(
+    getCheckpointName(sumBatchCounts(checkpoint.batchCounts)),
+    checkpoint,
+  );
   await writeInRun(run, (writer) => savePendingCheckpoint(writer, null));
 }
 
 /** For a device that has applied no batch. Without a usable checkpoint, it reads every log whole. */
-export async function skipToCheckpoint(run: SyncRun, index: FolderIndex): Promise<void> {
+export async function skipToCheckpoint(run: SyncRun, index: DirectoryIndex): Promise<void> {
   const checkpoint = index.checkpointPosition > 0 ? await pullCheckpoint(run, index) : null;
   if (!checkpoint || !hasAllBatches(index, checkpoint.batchCounts)) return;
   await writeInRun(run, async (writer) => {
@@ -56,9 +59,12 @@ export async function skipToCheckpoint(run: SyncRun, index: FolderIndex): Promis
   });
 }
 
-async function pullCheckpoint({ folder }: SyncRun, index: FolderIndex): Promise<Checkpoint | null> {
+async function pullCheckpoint(
+  { directory }: SyncRun,
+  index: DirectoryIndex,
+): Promise<Checkpoint | null> {
   try {
-    const content = await folder.pullJson(getCheckpointName(index.checkpointPosition));
+    const content = await directory.pullJson(getCheckpointName(index.checkpointPosition));
     return v.is(CHECKPOINT_SCHEMA, content) ? content : null;
   } catch (error) {
     if (isSyncFailure(error, 'damaged')) return null;

@@ -3,7 +3,7 @@ import { getOwnerId } from '@/core/database/rowOwners';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
 import { selectOpenEntries } from '@/core/entries/entryAccess';
-import { TEXT_COLUMNS } from '@/core/merge/textColumns';
+import { countAddedVersions } from '@/core/merge/textColumns';
 
 /** An entry or recipe that holds two versions of a text, for the user to review. */
 export type Conflict = { kind: 'entry' | 'recipe'; id: string; title: string };
@@ -46,12 +46,4 @@ export async function listConflicts(reader: Reader): Promise<Conflict[]> {
 
 export async function dismissConflicts({ db }: Writer, ids: readonly string[]): Promise<void> {
   await db.deleteFrom('syncConflicts').where('rowId', 'in', toValueList(ids)).execute();
-}
-
-function countAddedVersions(change: RowChange): number {
-  const textColumn = TEXT_COLUMNS[change.tableName];
-  if (change.type !== 'update' || !textColumn || !(textColumn.column in change.values)) return 0;
-  const { column, separator } = textColumn;
-  const countVersions = (text: unknown) => String(text).split(separator).length;
-  return countVersions(change.values[column]) - countVersions(change.row[column]);
 }

@@ -1,6 +1,6 @@
 import { getBatchPath, parseBatch, type Batch } from './batch';
+import type { SyncDirectory } from './syncDirectory';
 import { isSyncFailure } from './syncError';
-import type { SyncFolder } from './syncFolder';
 
 export type LogBatch = Batch & { logId: string; batchNumber: number };
 
@@ -12,12 +12,15 @@ const PREFETCH_COUNT = 4;
  * Returns a function that reads the batches after `appliedCount` in order. It resolves to `null` at
  * the end of the log and at a missing or altered batch, and must not be called after that.
  */
-export function createLogReader(folder: SyncFolder, { logId, appliedCount, batchCount }: LogRange) {
+export function createLogReader(
+  directory: SyncDirectory,
+  { logId, appliedCount, batchCount }: LogRange,
+) {
   const downloads: Promise<LogBatch>[] = [];
   let requestedCount = appliedCount;
 
   async function downloadBatch(batchNumber: number): Promise<LogBatch> {
-    const batch = parseBatch(await folder.pullJson(getBatchPath(logId, batchNumber)));
+    const batch = parseBatch(await directory.pullJson(getBatchPath(logId, batchNumber)));
     return { ...batch, logId, batchNumber };
   }
 

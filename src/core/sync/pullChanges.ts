@@ -2,9 +2,9 @@ import type { Writer } from '@/core/database/transaction';
 import { mergeRows } from '@/core/merge/mergeRows';
 
 import { recordConflicts } from './conflicts';
-import type { FolderIndex } from './folderIndex';
+import type { DirectoryIndex } from './directoryIndex';
 import { createLogReader, type LogBatch } from './logReader';
-import { queueRepairs, runRepairs } from './repairs';
+import { queueRepairs, runQueuedRepairs } from './repairs';
 import { saveSyncedFiles } from './syncFiles';
 import { dequeuePulledRows } from './syncQueue';
 import { writeInRun, type SyncRun } from './syncRun';
@@ -18,7 +18,7 @@ type BatchReader = ReturnType<typeof createLogReader>;
  */
 export async function pullChanges(
   run: SyncRun,
-  { batchCounts }: FolderIndex,
+  { batchCounts }: DirectoryIndex,
 ): Promise<{ isDamaged: boolean }> {
   const cursors = await run.database.read(getCursors);
   const totalCount = sumBatchCounts(batchCounts) - sumBatchCounts(cursors);
@@ -32,7 +32,7 @@ export async function pullChanges(
   }
   for (const [logId, batchCount] of Object.entries(batchCounts)) {
     const appliedCount = cursors[logId] ?? 0;
-    await advanceLog(createLogReader(run.folder, { logId, appliedCount, batchCount }));
+    await advanceLog(createLogReader(run.directory, { logId, appliedCount, batchCount }));
   }
 
   let doneCount = 0;
@@ -47,7 +47,7 @@ export async function pullChanges(
   const isDamaged = doneCount < totalCount;
   await writeInRun(run, async (writer) => {
     await writer.db.updateTable('syncState').set({ partialPullAt: null }).execute();
-    if (!isDamaged) await runRepairs(writer);
+    if (!isDamaged) await runQueuedRepairs(writer);
   });
   return { isDamaged };
 }

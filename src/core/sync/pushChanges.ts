@@ -1,14 +1,14 @@
-import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
+import { JOURNAL_SCHEMA_VERSION } from '@/core/database/schema/migrations';
 import { FIRST_PAGE, type PageCursor } from '@/core/merge/statePages';
 
 import { getBatchPath, type Batch } from './batch';
-import { getHeadMarkerName, getLogDirectoryName } from './folderIndex';
+import { getHeadMarkerName, getLogDirectoryName } from './directoryIndex';
 import { countQueuedRows, dequeuePushedRows, getQueuePage, type QueuedGroup } from './syncQueue';
 import { writeInRun, type SyncRun } from './syncRun';
 import { getCursors, saveCursor, sumBatchCounts } from './syncState';
 
-/** In characters of JSON. Only a single row group can make a batch larger. */
-const MAX_BATCH_LENGTH = 500_000;
+/** Under the 1 MiB that servers accept by default. Only a single row group can make a batch larger. */
+const MAX_BATCH_BYTE_COUNT = 900_000;
 
 /** Uploads the queued rows. A row leaves the queue only after its batch is published. */
 export async function pushChanges(run: SyncRun): Promise<void> {
@@ -38,36 +38,38 @@ export async function appendBatch(
   run: SyncRun,
   content: Pick<Batch, 'states' | 'fileIds'>,
 ): Promise<void> {
-  const { database, folder, logId } = run;
+  const { database, directory, logId } = run;
   const cursors = await database.read(getCursors);
   const previousCount = cursors[logId] ?? 0;
-  if (previousCount === 0) await folder.target.createDirectory(getLogDirectoryName(logId));
+  if (previousCount === 0) await directory.target.createDirectory(getLogDirectoryName(logId));
 
   const batch: Batch = {
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: JOURNAL_SCHEMA_VERSION,
     position: sumBatchCounts(cursors),
     ...content,
   };
   let batchNumber = previousCount + 1;
   // An interrupted push may have taken this number. Its batch stays, since merging twice is harmless.
-  while (!(await folder.pushJson(getBatchPath(logId, batchNumber), batch))) batchNumber++;
-  await folder.createMarker(getHeadMarkerName(logId, batchNumber));
+  while (!(await directory.pushJson(getBatchPath(logId, batchNumber), batch))) batchNumber++;
+  await directory.createMarker(getHeadMarkerName(logId, batchNumber));
 
   await writeInRun(run, (writer) => saveCursor(writer, logId, batchNumber));
-  if (previousCount > 0) await folder.target.removeObject(getHeadMarkerName(logId, previousCount));
+  if (previousCount > 0)
+    await directory.target.removeObject(getHeadMarkerName(logId, previousCount));
 }
 
 function splitIntoBatches(groups: readonly QueuedGroup[]): QueuedGroup[][] {
   const batches: QueuedGroup[][] = [];
-  let batchLength = Infinity;
+  const textEncoder = new TextEncoder();
+  let batchByteCount = Infinity;
   for (const group of groups) {
-    const groupLength = JSON.stringify(group.states).length;
-    if (batchLength + groupLength > MAX_BATCH_LENGTH) {
+    const groupByteCount = textEncoder.encode(JSON.stringify(group.states)).length;
+    if (batchByteCount + groupByteCount > MAX_BATCH_BYTE_COUNT) {
       batches.push([]);
-      batchLength = 0;
+      batchByteCount = 0;
     }
     batches.at(-1)?.push(group);
-    batchLength += groupLength;
+    batchByteCount += groupByteCount;
   }
   return batches;
 }

@@ -5,7 +5,11 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Device } from '@/core/device/device';
 import { UserError } from '@/core/errors/userError';
 import type { Bytes } from '@/core/files/file';
-import { generateRecoveryCode, normalizeRecoveryCode } from '@/core/lock/passcode';
+import {
+  formatRecoveryCode,
+  generateRecoveryCode,
+  normalizeRecoveryCode,
+} from '@/core/lock/recoveryCode';
 
 /** 260 random bits. */
 const KEY_LENGTH = 52;
@@ -26,7 +30,7 @@ export function parseRecoveryKey(text: string): string {
         : `A recovery key has ${KEY_LENGTH} letters and digits. This has ${characters.length}.`;
     throw new UserError(message, { field: 'recoveryKey' });
   }
-  return characters.replace(/.{4}(?!$)/g, '$&-');
+  return formatRecoveryCode(characters);
 }
 
 /** Derives an independent 256-bit key for each `purpose`. */

@@ -1,20 +1,13 @@
 import { sql } from 'kysely';
 
-import { buildItemTree } from '@/core/checklists/itemTree';
-import { getIds, groupByKey } from '@/core/collections/arrays';
 import type { RowChange } from '@/core/database/rowChange';
-import { getOwnerKey } from '@/core/database/rowOwners';
+import type { RowKey } from '@/core/database/rowOwners';
 import type { Writer } from '@/core/database/transaction';
-import { toValueList } from '@/core/database/valueList';
-import { updateUpcomingDishes } from '@/core/meals/refreshDishes';
+import { listRepairKeys, repairRowGroups } from '@/core/merge/repairs';
 
-const DISH_SOURCE_TABLE_NAMES = ['foods', 'foodPortions', 'recipes', 'recipeIngredients'];
-
-/** Notes the row groups in which two valid edits may have merged into an inconsistent result. */
+/** Stores the repairs that `changes` call for, since a pull can span several runs. */
 export async function queueRepairs({ db }: Writer, changes: readonly RowChange[]): Promise<void> {
-  const keys = changes
-    .filter(mayNeedRepair)
-    .map(({ tableName, row }) => getOwnerKey(tableName, row));
+  const keys = listRepairKeys(changes);
   if (keys.length === 0) return;
   await sql`
     insert or ignore into syncRepairs
@@ -23,36 +16,11 @@ export async function queueRepairs({ db }: Writer, changes: readonly RowChange[]
   );
 }
 
-/**
- * Repairs are ordinary edits, so they must wait until a pull is complete. Made halfway, they would
- * override the later batches.
- */
-export async function runRepairs(writer: Writer): Promise<void> {
-  const repairs = await writer.db.deleteFrom('syncRepairs').returningAll().execute();
-  if (repairs.length === 0) return;
-  const listIds = (tableName: string) =>
-    repairs.filter((repair) => repair.tableName === tableName).map((repair) => repair.rowId);
-  await breakItemCycles(writer, listIds('entries'));
-  await updateUpcomingDishes(writer, { foodIds: listIds('foods'), recipeIds: listIds('recipes') });
-}
-
-function mayNeedRepair(change: RowChange): boolean {
-  const isItemMove = change.type === 'update' && 'parentItemId' in change.values;
-  return isItemMove || DISH_SOURCE_TABLE_NAMES.includes(change.tableName);
-}
-
-/** Moves one item of each parent cycle to the top level, where `buildItemTree` already shows it. */
-async function breakItemCycles(writer: Writer, entryIds: readonly string[]): Promise<void> {
-  const items = await writer.db
-    .selectFrom('checklistItems')
-    .selectAll()
-    .where('entryId', 'in', toValueList(entryIds))
+export async function runQueuedRepairs(writer: Writer): Promise<void> {
+  const keys = await writer.db
+    .deleteFrom('syncRepairs')
+    .returning(['rowId as id', 'tableName'])
+    .$castTo<RowKey>()
     .execute();
-  for (const entryItems of groupByKey(items, (item) => item.entryId).values()) {
-    const { roots, nodesById } = buildItemTree(entryItems);
-    const cycleItems = roots
-      .map((root) => root.item)
-      .filter((item) => item.parentItemId !== null && nodesById.has(item.parentItemId));
-    await writer.updateRows('checklistItems', getIds(cycleItems), { parentItemId: null });
-  }
+  await repairRowGroups(writer, keys);
 }

@@ -6,14 +6,14 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
 
 /** Validates what the user typed. In the result, `url` is absolute and ends in a slash. */
 export function parseServerLogin(input: ServerLogin): ServerLogin {
-  const url = parseFolderUrl(input.url.trim());
+  const url = parseDirectoryUrl(input.url.trim());
   const userName = input.userName.trim();
   if (userName === '') throw new UserError('Enter the user name.', { field: 'userName' });
   if (input.password === '') throw new UserError('Enter the password.', { field: 'password' });
   return { url, userName, password: input.password };
 }
 
-function parseFolderUrl(text: string): string {
+function parseDirectoryUrl(text: string): string {
   const hasScheme = text.includes('://');
   const url = parseUrl(hasScheme ? text : `https://${text}`);
   const isLoopback = LOOPBACK_HOSTS.includes(url.hostname);

@@ -15,7 +15,7 @@ type FileSyncResult = { hasMore: boolean; isDamaged: boolean };
 /** After this long, transfers pause for a round, so that new writing does not wait for every file. */
 export const TRANSFER_ROUND_MS = 30_000;
 
-/** Transfers the files that only the folder or only this device has, newest first. */
+/** Transfers the files that only the directory or only this device has, newest first. */
 export async function syncFiles(run: SyncRun): Promise<FileSyncResult> {
   const files = await run.database.read(listUnsyncedFiles);
   if (files.length === 0) return { hasMore: false, isDamaged: false };
@@ -32,7 +32,7 @@ export async function syncFiles(run: SyncRun): Promise<FileSyncResult> {
   const downloads = await transferFiles(run, 'pullFiles', downloadIds);
   await writeInRun(run, (writer) => saveSyncedFiles(writer, downloads.fileIds, { isLocal: 1 }));
 
-  // An announced file is included, in case the folder has lost it. Otherwise it costs one request.
+  // An announced file is included, in case the directory has lost it. Otherwise it costs one request.
   const uploads = await transferFiles(
     run,
     'pushFiles',
@@ -45,7 +45,7 @@ export async function syncFiles(run: SyncRun): Promise<FileSyncResult> {
   return { hasMore: downloads.hasMore || uploads.hasMore, isDamaged: downloads.hasFailure };
 }
 
-/** Records that the folder holds `fileIds`. */
+/** Records that the directory holds `fileIds`. */
 export async function saveSyncedFiles(
   { db }: Writer,
   fileIds: readonly string[],
@@ -57,7 +57,7 @@ export async function saveSyncedFiles(
   );
 }
 
-/** `isLocal` is `null` for a file that the folder does not hold. */
+/** `isLocal` is `null` for a file that the directory does not hold. */
 function listUnsyncedFiles(reader: Reader) {
   return reader.db
     .selectFrom(selectJournalFiles(reader).as('file'))

@@ -1,16 +1,16 @@
 import { prepareCheckpoint, publishCheckpoint, skipToCheckpoint } from './checkpoints';
-import { hasAllBatches, listStaleHeadMarkers, type FolderIndex } from './folderIndex';
+import { hasAllBatches, listStaleHeadMarkers, type DirectoryIndex } from './directoryIndex';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { openSyncDirectory } from './syncDirectory';
 import { SyncError } from './syncError';
 import { syncFiles } from './syncFiles';
-import { openSyncFolder } from './syncFolder';
 import { writeInRun, type SyncRun, type SyncServices } from './syncRun';
 import { getCredentials } from './syncSetup';
 import { getCursors, getSyncState, startNewLog, sumBatchCounts } from './syncState';
 
 /**
- * Exchanges all changes and files with the folder. It makes no request while sync is off, and can
+ * Exchanges all changes and files with the directory. It makes no request while sync is off, and can
  * be interrupted at any point.
  */
 export function syncJournal(
@@ -22,8 +22,11 @@ export function syncJournal(
     while (hasMore) {
       const state = await services.database.read(getSyncState);
       if (!state) return;
-      const folder = await openSyncFolder(services.syncPlatform, await getCredentials(services));
-      ({ hasMore } = await runRound({ ...services, folder, logId: state.logId, onProgress }));
+      const directory = await openSyncDirectory(
+        services.syncPlatform,
+        await getCredentials(services),
+      );
+      ({ hasMore } = await runRound({ ...services, directory, logId: state.logId, onProgress }));
     }
   });
 }
@@ -35,7 +38,7 @@ async function runRound(run: SyncRun): Promise<{ hasMore: boolean }> {
     await writeInRun(run, startNewLog);
     return { hasMore: true };
   }
-  await prepareFolder(run, index);
+  await prepareDirectory(run, index);
 
   const changes = await pullChanges(run, index);
   if (!changes.isDamaged) await prepareCheckpoint(run, index);
@@ -51,19 +54,19 @@ async function runRound(run: SyncRun): Promise<{ hasMore: boolean }> {
   return { hasMore: false };
 }
 
-/** Returns `null` if the folder has lost data: it was wiped, or restored from an older copy. */
-async function readIntactIndex({ database, folder }: SyncRun): Promise<FolderIndex | null> {
+/** Returns `null` if the directory has lost data: it was wiped, or restored from an older copy. */
+async function readIntactIndex({ database, directory }: SyncRun): Promise<DirectoryIndex | null> {
   const cursors = await database.read(getCursors);
-  const index = await folder.readIndex();
+  const index = await directory.readIndex();
   if (hasAllBatches(index, cursors)) return index;
   // One listing can miss a head marker while its device replaces it.
-  const secondIndex = await folder.readIndex();
+  const secondIndex = await directory.readIndex();
   return hasAllBatches(secondIndex, cursors) ? secondIndex : null;
 }
 
-async function prepareFolder(run: SyncRun, index: FolderIndex): Promise<void> {
-  const { database, folder, logId } = run;
-  await folder.createLayout(index);
-  for (const name of listStaleHeadMarkers(index, logId)) await folder.target.removeObject(name);
+async function prepareDirectory(run: SyncRun, index: DirectoryIndex): Promise<void> {
+  const { database, directory, logId } = run;
+  await directory.createLayout(index);
+  for (const name of listStaleHeadMarkers(index, logId)) await directory.target.removeObject(name);
   if (sumBatchCounts(await database.read(getCursors)) === 0) await skipToCheckpoint(run, index);
 }

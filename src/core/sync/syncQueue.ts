@@ -49,7 +49,7 @@ export async function dequeuePushedRows({ db }: Writer, rows: readonly QueuedRow
   );
 }
 
-/** Removes the rows whose current state came from the folder. */
+/** Removes the rows whose current state came from the directory. */
 export async function dequeuePulledRows({ db }: Writer, keys: readonly RowKey[]): Promise<void> {
   const tuples = keys.map(({ id, tableName }) => [id, tableName]);
   await sql`

@@ -4,8 +4,8 @@ import type { SecretStore } from '@/core/device/secretStore';
 import type { FileStore } from '@/core/files/fileStore';
 import type { Clock } from '@/core/time/clock';
 
+import type { SyncDirectory } from './syncDirectory';
 import { SyncError } from './syncError';
-import type { SyncFolder } from './syncFolder';
 import { getSyncState } from './syncState';
 import type { SyncPlatform } from './syncTarget';
 
@@ -26,7 +26,7 @@ export type SyncProgress = {
 
 /** What the steps of one sync share. */
 export type SyncRun = SyncServices & {
-  folder: SyncFolder;
+  directory: SyncDirectory;
   logId: string;
   onProgress: (progress: SyncProgress) => void;
 };

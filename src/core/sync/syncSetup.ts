@@ -1,6 +1,6 @@
-import { parseFolderIndex } from './folderIndex';
+import { parseDirectoryIndex } from './directoryIndex';
+import { openSyncDirectory, type SyncCredentials } from './syncDirectory';
 import { SyncError } from './syncError';
-import { openSyncFolder, type SyncCredentials } from './syncFolder';
 import type { SyncServices } from './syncRun';
 import { clearSyncTables, startNewLog } from './syncState';
 import type { ServerLogin } from './syncTarget';
@@ -14,7 +14,7 @@ export async function testConnection(
   login: ServerLogin,
 ): Promise<{ hasJournal: boolean }> {
   const target = await syncPlatform.openTarget(login);
-  const { names, keyIds } = parseFolderIndex(await target.listNames());
+  const { names, keyIds } = parseDirectoryIndex(await target.listNames());
   if (names.length === 0) await target.createDirectory('');
 
   const probePath = `probe.${generateId()}`;
@@ -25,27 +25,27 @@ export async function testConnection(
   return { hasJournal: keyIds.length > 0 };
 }
 
-/** Rejects if the folder was set up with another key. */
+/** Rejects if the directory was set up with another key. */
 export async function verifyRecoveryKey(
   { syncPlatform }: SyncServices,
   credentials: SyncCredentials,
 ): Promise<void> {
-  const folder = await openSyncFolder(syncPlatform, credentials);
-  await folder.readIndex();
+  const directory = await openSyncDirectory(syncPlatform, credentials);
+  await directory.readIndex();
 }
 
-/** Sets up or joins the folder. The next `syncJournal` merges this journal with what is there. */
+/** Sets up or joins the directory. The next `syncJournal` merges this journal with what is there. */
 export async function enableSync(
   services: SyncServices,
   credentials: SyncCredentials,
 ): Promise<void> {
-  const folder = await openSyncFolder(services.syncPlatform, credentials);
-  await folder.createLayout(await folder.readIndex());
+  const directory = await openSyncDirectory(services.syncPlatform, credentials);
+  await directory.createLayout(await directory.readIndex());
   await saveCredentials(services, credentials);
   await services.database.write(startNewLog);
 }
 
-/** Keeps the recovery key. An empty folder at a new address is filled like a wiped one. */
+/** Keeps the recovery key. An empty directory at a new address is filled like a wiped one. */
 export async function changeServerLogin(services: SyncServices, login: ServerLogin): Promise<void> {
   const credentials = { ...(await getCredentials(services)), ...login };
   await testConnection(services, login);
@@ -53,7 +53,7 @@ export async function changeServerLogin(services: SyncServices, login: ServerLog
   await saveCredentials(services, credentials);
 }
 
-/** Forgets the login and the key. The journal and the folder stay as they are. */
+/** Forgets the login and the key. The journal and the directory stay as they are. */
 export async function disableSync({ database, secrets }: SyncServices): Promise<void> {
   await database.write(clearSyncTables);
   await secrets.deleteSecret(SECRET_NAME);

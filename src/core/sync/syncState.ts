@@ -23,7 +23,7 @@ export async function getSyncState({ db }: Reader): Promise<SyncStateRow | null>
   return (await db.selectFrom('syncState').selectAll().executeTakeFirst()) ?? null;
 }
 
-/** When the sync folder last held this whole journal. `null` if it never has, or sync is off. */
+/** When the sync directory last held this whole journal. `null` if it never has, or sync is off. */
 export async function getLastSyncedAt(reader: Reader): Promise<number | null> {
   return (await getSyncState(reader))?.lastSyncedAt ?? null;
 }
@@ -34,7 +34,7 @@ export async function isPullIncomplete(reader: Reader): Promise<boolean> {
   return partialPullAt !== null && reader.now - partialPullAt < PARTIAL_PULL_TIMEOUT_MS;
 }
 
-/** Forgets what the folder holds, and queues the whole journal for a new log. Returns its id. */
+/** Forgets what the directory holds, and queues the whole journal for a new log. Returns its id. */
 export async function startNewLog(writer: Writer): Promise<string> {
   const logId = writer.generateId();
   for (const tableName of ['syncState', 'syncCursors', 'syncFiles'] as const) {

@@ -30,5 +30,5 @@ export type SyncPlatform = {
   runExclusively: <Result>(task: () => Promise<Result>) => Promise<Result>;
 };
 
-/** The name of the root directory inside the folder at `ServerLogin.url`. */
+/** The name of the root directory inside the directory at `ServerLogin.url`. */
 export const ROOT_DIRECTORY_NAME = 'daystrand-sync';

@@ -4,8 +4,8 @@ import { normalizeName, type Choice, type Field, type Table } from './tables';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_UNIT_LENGTH = 20;
-export const MAX_FIELD_COUNT = 50;
-export const MAX_CHOICE_COUNT = 100;
+const MAX_FIELD_COUNT = 50;
+const MAX_CHOICE_COUNT = 100;
 
 /** The `UserError.field` of one input of the schema builder. */
 export function getInputName(fieldId: string, input: 'label' | 'key' | 'unit' | 'choices'): string {

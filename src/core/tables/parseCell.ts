@@ -10,7 +10,7 @@ export type ParsedCell =
   | { status: 'empty' }
   | { status: 'invalid'; message: string };
 
-export const MAX_TEXT_VALUE_LENGTH = 10_000;
+const MAX_TEXT_VALUE_LENGTH = 10_000;
 
 const YES_PATTERN = /^(yes|y|true|t|1|on|x|✓|✔|done)$/i;
 const NO_PATTERN = /^(no|n|false|f|0|off)$/i;

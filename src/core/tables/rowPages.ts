@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 
-import { getIds } from '@/core/collections/arrays';
+import { getIds, indexById } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
 import type { CellValue } from '@/core/database/schema/customTables';
 import type { Reader, Viewer } from '@/core/database/transaction';
+import { toValueList } from '@/core/database/valueList';
 import type { Entry } from '@/core/entries/entry';
+import { selectEntries } from '@/core/entries/entryAccess';
 
 import { selectCellValue, selectRows, type RowFilter } from './rowFilter';
 import { getValuesByEntry, type RowValues } from './rowValues';
@@ -39,7 +41,10 @@ export async function getRowPage(
   const keys = sort.field ? [sql.ref('sortValue'), ...indexColumns] : indexColumns;
   const [operator, order] = sort.direction === 'asc' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
 
-  let query = selectRows(reader, filter).selectAll('entry').select(sortValue.as('sortValue'));
+  // Sorting by a field visits every row, so it reads only columns that the index has.
+  let query = selectRows(reader, filter)
+    .select(['entry.id', 'entry.day', 'entry.time'])
+    .select(sortValue.as('sortValue'));
   if (cursor)
     query = query.where(sql<boolean>`(${sql.join(keys)}) ${operator} (${sql.join(cursor)})`);
   const results = await query
@@ -47,13 +52,16 @@ export async function getRowPage(
     .limit(limit)
     .execute();
 
-  const valuesByEntry = await getValuesByEntry(reader, getIds(results));
+  const entryIds = getIds(results);
+  const entriesById = indexById(
+    await selectEntries(reader).selectAll('entry').where('entry.id', 'in', toValueList(entryIds)).execute(),
+  );
+  const valuesByEntry = await getValuesByEntry(reader, entryIds);
   const last = results[limit - 1];
   return {
-    rows: results.map(({ sortValue, ...entry }) => ({
-      entry,
-      values: valuesByEntry.get(entry.id) ?? {},
-    })),
+    rows: entryIds
+      .flatMap((entryId) => entriesById.get(entryId) ?? [])
+      .map((entry) => ({ entry, values: valuesByEntry.get(entry.id) ?? {} })),
     nextCursor: last ? [last.sortValue, last.day, last.time, last.id].slice(-keys.length) : null,
   };
 }

@@ -4,7 +4,7 @@ import type { TagRow } from '@/core/database/schema/tags';
 import type { Reader } from '@/core/database/transaction';
 import { selectEntriesIncludingPrivate } from '@/core/entries/entryAccess';
 import { getTagKey } from '@/core/tags/tagLabel';
-import { selectVisibleTags, type DatedTag } from '@/core/tags/tagQueries';
+import { buildVisibleDay, selectVisibleTags, type DatedTag } from '@/core/tags/tagQueries';
 import { formatCount } from '@/core/text/formatCount';
 
 /** `entryCount` is the number of open entries that have the tag or one of its descendants. */
@@ -23,7 +23,7 @@ export function findTagByLabel(tags: readonly TagUsage[], label: string): TagUsa
 export async function listTagUsage(reader: Reader): Promise<TagUsage[]> {
   const tags = await selectVisibleTags(reader)
     .selectAll('tags')
-    .select('savedTags.day')
+    .select(buildVisibleDay(reader).as('day'))
     .select(sql<number>`(select count(*) from tagLinks where tagId = tags.id)`.as('linkCount'))
     .execute();
   // Subtracting the few restricted entries avoids reading the row of every tagged entry.

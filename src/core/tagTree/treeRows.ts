@@ -1,6 +1,6 @@
 import { groupByKey, indexById } from '@/core/collections/arrays';
 import type { TagKind } from '@/core/database/schema/tags';
-import { getTagKind, getTagPath, normalizeTagLabel, getTagKey } from '@/core/tags/tagLabel';
+import { matchesTagQuery, normalizeTagLabel } from '@/core/tags/tagLabel';
 
 import type { TagUsage } from './tagUsage';
 
@@ -22,23 +22,9 @@ export function sortTagsByLabel(tags: readonly TagUsage[]): TagUsage[] {
   return [...tags].sort((left, right) => collator.compare(left.key, right.key));
 }
 
-/**
- * The tags whose path contains `query`, and that are of its kind if it has a prefix. Letter case,
- * accents and the separators between words are ignored.
- */
 export function searchTags(tags: readonly TagUsage[], query: string): readonly TagUsage[] {
   const queryLabel = normalizeTagLabel(query);
-  if (queryLabel === '') return tags;
-  const kind = getTagKind(queryLabel);
-  const text = toSearchText(queryLabel);
-  return tags.filter(
-    (tag) => (kind === 'plain' || tag.kind === kind) && toSearchText(tag.label).includes(text),
-  );
-}
-
-function toSearchText(label: string): string {
-  const decomposedPath = getTagKey(getTagPath(label)).normalize('NFD');
-  return decomposedPath.replace(/[\u0300-\u036f\s_-]/g, '');
+  return queryLabel === '' ? tags : tags.filter(({ label }) => matchesTagQuery(label, queryLabel));
 }
 
 /** One tree for each kind, flattened. A tag whose parent is not in `tags` is a root. */

@@ -2,17 +2,15 @@ import { compareStrings } from '@/core/collections/arrays';
 import type { Reader } from '@/core/database/transaction';
 import { getLocalDateTime } from '@/core/entries/entry';
 import { selectOpenEntries } from '@/core/entries/entryAccess';
-import { getDayRange, type Day } from '@/core/time/days';
+import { getDayRange, type Day, type DaySpan } from '@/core/time/days';
 
 import type { Tag } from './tagLabel';
-import { joinDirectTags, selectVisibleTags } from './tagQueries';
+import { buildVisibleDay, joinDirectTags, selectVisibleTags } from './tagQueries';
 
 export type EventTagDay = { day: Day; tag: Tag };
 
-type DayRange = { firstDay: Day; lastDay: Day };
-
 /** Each event tag on its own date or, if it has none, on the days of its open entries. */
-export async function listEventTagDays(reader: Reader, range: DayRange): Promise<EventTagDay[]> {
+export async function listEventTagDays(reader: Reader, range: DaySpan): Promise<EventTagDay[]> {
   const rows = [...(await listOwnDays(reader, range)), ...(await listEntryDays(reader, range))];
   const eventsByKey = new Map(
     rows.map(({ day, id, label }) => [`${day} ${label}`, { day, tag: { id, label } }]),
@@ -22,16 +20,17 @@ export async function listEventTagDays(reader: Reader, range: DayRange): Promise
     .map(([, event]) => event);
 }
 
-function listOwnDays(reader: Reader, { firstDay, lastDay }: DayRange) {
+function listOwnDays(reader: Reader, { firstDay, lastDay }: DaySpan) {
   return selectVisibleTags(reader)
-    .select(['tags.id', 'tags.label', 'savedTags.day'])
+    .select(['tags.id', 'tags.label', buildVisibleDay(reader).as('day')])
     .where('tags.kind', '=', 'event')
     .where((builder) => builder.between('savedTags.day', firstDay, lastDay))
+    .where(buildVisibleDay(reader), 'is not', null)
     .$narrowType<{ day: Day }>()
     .execute();
 }
 
-async function listEntryDays(reader: Reader, { firstDay, lastDay }: DayRange) {
+async function listEntryDays(reader: Reader, { firstDay, lastDay }: DaySpan) {
   const { startAt, endAt } = getDayRange(firstDay, lastDay);
   const undatedEvents = joinDirectTags(selectOpenEntries(reader))
     .leftJoin('savedTags', 'savedTags.id', 'tags.id')

@@ -1,6 +1,7 @@
 import { getIds, groupByKey } from '@/core/collections/arrays';
 import { UNRESTRICTED_VIEWER, type Writer } from '@/core/database/transaction';
 import { toValueList } from '@/core/database/valueList';
+import { parseEdit } from '@/core/drafts/drafts';
 import { getDocuments } from '@/core/entries/entryDocument';
 import type { EntryEdit } from '@/core/entries/saveEdit';
 
@@ -38,7 +39,7 @@ async function rewriteDrafts({ db }: Writer, entryIds: string[], mapLabel: Label
     .where('entryId', 'in', toValueList(entryIds))
     .execute();
   for (const draft of drafts) {
-    const { base, document } = JSON.parse(draft.edit) as EntryEdit;
+    const { base, document } = parseEdit(draft.edit);
     const edit = JSON.stringify({
       base: mapDocumentTags(base, mapLabel),
       document: mapDocumentTags(document, mapLabel),
@@ -48,22 +49,25 @@ async function rewriteDrafts({ db }: Writer, entryIds: string[], mapLabel: Label
 }
 
 async function rewriteReplies(writer: Writer, entryIds: string[], mapLabel: LabelMapper) {
-  async function listChangedBodies(tableName: 'replies' | 'replyDrafts') {
-    const rows = await writer.db
-      .selectFrom(tableName)
-      .select(['id', 'body'])
-      .where('entryId', 'in', toValueList(entryIds))
-      .execute();
-    return rows.flatMap(({ id, body: oldBody }) => {
-      const body = mapMarkdownTags(oldBody, mapLabel);
-      return body === oldBody ? [] : [{ id, body }];
-    });
-  }
+  const { db } = writer;
+  const idList = toValueList(entryIds);
+  const mapText = (text: string) => mapMarkdownTags(text, mapLabel);
 
-  for (const { id, body } of await listChangedBodies('replies')) {
-    await writer.updateRows('replies', [id], { body });
-  }
-  for (const { id, body } of await listChangedBodies('replyDrafts')) {
-    await writer.db.updateTable('replyDrafts').set({ body }).where('id', '=', id).execute();
+  const replies = await db
+    .selectFrom('replies')
+    .selectAll()
+    .where('entryId', 'in', idList)
+    .execute();
+  for (const { id, body } of replies)
+    await writer.updateRows('replies', [id], { body: mapText(body) });
+
+  const drafts = await db
+    .selectFrom('replyDrafts')
+    .selectAll()
+    .where('entryId', 'in', idList)
+    .execute();
+  for (const { id, body, baseBody } of drafts) {
+    const values = { body: mapText(body), baseBody: baseBody && mapText(baseBody) };
+    await db.updateTable('replyDrafts').set(values).where('id', '=', id).execute();
   }
 }

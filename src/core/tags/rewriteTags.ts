@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
+
 import { getIds } from '@/core/collections/arrays';
 import type { Database } from '@/core/database/database';
+import type { Flag } from '@/core/database/schema/columns';
 import type { Reader, Writer } from '@/core/database/transaction';
 import { writeInBatches, type ProgressListener } from '@/core/database/writeInBatches';
 import { parseDocument } from '@/core/entries/parseDocument';
@@ -7,8 +10,9 @@ import { UserError } from '@/core/errors/userError';
 
 import { mapDocumentTags, type LabelMapper } from './documentTags';
 import { rewriteEntryTags } from './rewriteEntryTags';
-import { saveTag } from './savedTags';
+import { pinTag, saveTag } from './savedTags';
 import { getTagId, getTagKind, isInTagTree, isSameTag, parseTagLabel } from './tagLabel';
+import { IS_TAG_UNLINKED } from './tagQueries';
 
 export type TagRename = { label: string; newLabel: string };
 
@@ -66,7 +70,7 @@ async function rewriteTagTree(
     isInTagTree(label, rootLabel) ? mapTreeLabel(label) : label;
 
   // Mapping every label first rejects a descendant that would be too long, before any write.
-  const tags = await database.read(({ db }) => db.selectFrom('tags').select('label').execute());
+  const tags = await database.read(listTagsWithPins);
   for (const { label } of tags) mapLabel(label);
 
   // Templates go first, so that a routine creates no further entry with the old tag.
@@ -78,7 +82,25 @@ async function rewriteTagTree(
     (writer, batch) => rewriteEntryTags(writer, batch, mapLabel),
     onProgress,
   );
-  await database.write((writer) => rewriteSavedTags(writer, mapLabel));
+  await database.write(async (writer) => {
+    await rewriteSavedTags(writer, mapLabel);
+    for (const tag of tags.filter(
+      ({ label, isPinned }) => isPinned && isInTagTree(label, rootLabel),
+    )) {
+      const label = mapLabel(tag.label);
+      if (label !== null) await pinTag(writer, { label, day: tag.day });
+    }
+  });
+}
+
+/** A tag without entries counts as pinned, so that it does not vanish under a private tag's name. */
+function listTagsWithPins({ db }: Reader) {
+  return db
+    .selectFrom('tags')
+    .leftJoin('pinnedTags', 'pinnedTags.id', 'tags.id')
+    .select(['tags.label', 'pinnedTags.day'])
+    .select(sql<Flag>`pinnedTags.id is not null or ${IS_TAG_UNLINKED}`.as('isPinned'))
+    .execute();
 }
 
 /** The entries that have the tag, and those with a draft, since drafts are not indexed. */

@@ -40,6 +40,23 @@ export async function updateTagIndex(writer: Writer): Promise<void> {
   }
   await insertLinks(writer, uses, tagsByLabel);
   if (savedTagChanges.length > 0) await applySavedSpellings(writer);
+  if (uses.length + deletedCount > 0) await unpinTags(writer, entryIds);
+}
+
+/** A tag that one of `entryIds` has is listed, or not, by the privacy of its entries from now on. */
+async function unpinTags({ db }: Writer, entryIds: readonly string[]): Promise<void> {
+  // Deleting from an empty table would still rerun every query of tags.
+  if (!(await db.selectFrom('pinnedTags').select('id').executeTakeFirst())) return;
+  const linkedIds = db
+    .selectFrom('tagLinks')
+    .select('tagId')
+    .where('entryId', 'in', toValueList(entryIds));
+  await db
+    .deleteFrom('pinnedTags')
+    .where((builder) =>
+      builder('id', 'in', linkedIds).or('id', 'not in', db.selectFrom('tags').select('id')),
+    )
+    .execute();
 }
 
 async function applySavedSpellings({ db }: Writer): Promise<void> {
@@ -131,17 +148,17 @@ async function insertLinks(
 ): Promise<void> {
   if (uses.length === 0) return;
   const links = uses.flatMap(({ entryId, label }) => {
-    const createLink = (linkedLabel: string, isDirect: Flag) => ({
-      tagId: tagsByLabel.get(linkedLabel)?.id,
+    const createLink = (linkedLabel: string, isDirect: Flag) => [
+      tagsByLabel.get(linkedLabel)?.id,
       entryId,
       isDirect,
-    });
+    ];
     const ancestorLinks = listAncestorLabels(label).map((ancestor) => createLink(ancestor, 0));
     return [createLink(label, 1), ...ancestorLinks];
   });
   await sql`
     insert into tagLinks (tagId, entryId, isDirect)
-    select value ->> 'tagId', value ->> 'entryId', max(value ->> 'isDirect')
+    select value ->> 0, value ->> 1, max(value ->> 2)
     from json_each(${JSON.stringify(links)})
     group by 1, 2`.execute(db);
 }

@@ -96,10 +96,22 @@ export function splitTagInput(input: string): string[] {
     .filter(Boolean);
 }
 
-/** Whether `label` contains `query`, and is of its kind if `query` has a prefix. */
-export function matchesTagQuery(label: string, query: string): boolean {
+/**
+ * The index of `query` in the path of `label`, or -1. A prefix in `query` asks for that kind. Letter
+ * case, accents and the separators between words are ignored.
+ */
+export function findTagMatch(label: string, query: string): number {
   const isOfKind = getTagKind(query) === 'plain' || getTagKind(query) === getTagKind(label);
-  return isOfKind && getTagKey(label).includes(getTagKey(getTagPath(query)));
+  return isOfKind ? toSearchText(label).indexOf(toSearchText(query)) : -1;
+}
+
+export function matchesTagQuery(label: string, query: string): boolean {
+  return findTagMatch(label, query) >= 0;
+}
+
+function toSearchText(label: string): string {
+  const decomposedPath = getTagKey(getTagPath(label)).normalize('NFD');
+  return decomposedPath.replace(/[\u0300-\u036f\s_-]/g, '');
 }
 
 /** Why a normalised `label` is not valid, or `null` if it is. */

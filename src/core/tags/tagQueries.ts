@@ -6,7 +6,7 @@ import { toValueList } from '@/core/database/valueList';
 import { selectOpenEntries, type EntryQuery } from '@/core/entries/entryAccess';
 import type { Day } from '@/core/time/days';
 
-import { getTagKey, getTagKind, getTagPath, type Tag } from './tagLabel';
+import { findTagMatch, getTagKey, type Tag } from './tagLabel';
 
 /** `day` is the date that an event tag was given. */
 export type DatedTag = Tag & { day: Day | null };
@@ -16,25 +16,39 @@ const MAX_SUGGESTION_COUNT = 6;
 /** A condition on a row of `tags`. */
 export const IS_TAG_UNLINKED = sql<boolean>`not exists (select 1 from tagLinks where tagId = tags.id)`;
 
-/**
- * The query that every list of tags starts from. It leaves out a tag whose entries are all hidden
- * or blurred. The search for an open entry stops at the first, so the cost follows the tag count.
- */
-export function selectVisibleTags(reader: Reader) {
+/** The search for an open entry stops at the first, so the cost follows the tag count. */
+function buildIsPublic(reader: Reader) {
   const openEntries = selectOpenEntries(reader)
     .innerJoin('tagLinks', 'tagLinks.entryId', 'entry.id')
     .select('entry.id')
     .where('tagLinks.tagId', '=', sql.ref<string>('tags.id'));
+  return sql<boolean>`(exists ${openEntries} or ${IS_TAG_UNLINKED})`;
+}
+
+/**
+ * The query that every list of tags starts from. It leaves out a tag whose entries are all hidden
+ * or blurred, unless it is pinned.
+ */
+export function selectVisibleTags(reader: Reader) {
   return reader.db
     .selectFrom('tags')
     .leftJoin('savedTags', 'savedTags.id', 'tags.id')
-    .where((builder) => builder.or([builder.exists(openEntries), IS_TAG_UNLINKED]));
+    .leftJoin('pinnedTags', 'pinnedTags.id', 'tags.id')
+    .where(sql<boolean>`(pinnedTags.id is not null or ${buildIsPublic(reader)})`);
+}
+
+/** The date of a row of `selectVisibleTags`. A pin does not reveal the date of a private tag. */
+export function buildVisibleDay(reader: Reader) {
+  return sql<Day | null>`case
+    when pinnedTags.id is null then savedTags.day
+    when ${buildIsPublic(reader)} then savedTags.day
+    else pinnedTags.day end`;
 }
 
 /** Returns `null` for an unknown and a private tag alike. */
 export async function getTag(reader: Reader, tagId: string): Promise<DatedTag | null> {
   const tag = await selectVisibleTags(reader)
-    .select(['tags.id', 'tags.label', 'savedTags.day'])
+    .select(['tags.id', 'tags.label', buildVisibleDay(reader).as('day')])
     .where('tags.id', '=', tagId)
     .executeTakeFirst();
   return tag ?? null;
@@ -78,19 +92,24 @@ export type SuggestionRequest = { query: string; excludedLabels?: readonly strin
  * The tags that contain `query`, of its kind if it has a prefix. Those that start with it come
  * first, then those of the newest entries.
  */
-export function listTagSuggestions(
+export async function listTagSuggestions(
   reader: Reader,
   { query, excludedLabels = [] }: SuggestionRequest,
 ): Promise<Tag[]> {
-  const kind = getTagKind(query);
-  const path = sql`iif(tags.kind = 'plain', tags.key, substr(tags.key, 2))`;
-  const matchPosition = sql<number>`instr(${path}, ${getTagKey(getTagPath(query))})`;
+  const tags = await reader.db.selectFrom('tags').select('label').execute();
+  const matches = tags.map(({ label }) => ({ label, index: findTagMatch(label, query) }));
+  const listLabels = (isIncluded: (index: number) => boolean) =>
+    toValueList(matches.filter(({ index }) => isIncluded(index)).map(({ label }) => label));
+
   return selectVisibleTags(reader)
     .select(['tags.id', 'tags.label'])
-    .$if(kind !== 'plain', (tags) => tags.where('tags.kind', '=', kind))
-    .where(matchPosition, '>', 0)
+    .where(
+      'tags.label',
+      'in',
+      listLabels((index) => index >= 0),
+    )
     .where('tags.key', 'not in', toValueList(excludedLabels.map(getTagKey)))
-    .orderBy(sql`${matchPosition} > 1`)
+    .orderBy(sql`tags.label not in ${listLabels((index) => index === 0)}`)
     .orderBy(sql`(select max(entryId) from tagLinks where tagId = tags.id)`, 'desc')
     .orderBy('tags.key')
     .limit(MAX_SUGGESTION_COUNT)

@@ -8,7 +8,7 @@ import { prepareRowDocument } from '@/core/tables/rowDocument';
 import { formatCount } from '@/core/text/formatCount';
 
 import { canInstantiate } from './resolveTemplate';
-import { clearTicks } from './templateDocument';
+import { clearCompletion } from './templateDocument';
 import { getTemplate } from './templates';
 
 export type TemplateInput = { id: string; name: string; document: EntryDocument };
@@ -25,7 +25,7 @@ export async function saveTemplate(writer: Writer, input: TemplateInput): Promis
   const name = input.name.trim();
   validateName(name);
   validateEntry(input.document.entry);
-  const document = clearTicks(
+  const document = clearCompletion(
     await prepareRowDocument(writer, await prepareMealDocument(writer, input.document)),
   );
   const { isBlurred, isHidden } = document.entry;

@@ -14,7 +14,10 @@ const PART_NAMESPACE = '5e8b2c70-1d4a-4f93-b6e5-a07c3d91f248';
 /** Clears the ticks, and keeps a block's start as a wall-clock time, which no time zone moves. */
 export function toTemplateDocument(document: EntryDocument): EntryDocument {
   const { entry } = document;
-  return clearTicks({ ...document, entry: { ...entry, ...getLocalDateTime(entry), isPending: 0 } });
+  return clearCompletion({
+    ...document,
+    entry: { ...entry, ...getLocalDateTime(entry), isPending: 0 },
+  });
 }
 
 /** Blocks and meals keep their time of day. Any other entry is dated when it is written. */
@@ -59,7 +62,7 @@ export function instantiateDocument(
 }
 
 /** Unticks the checklist items, and the tasks in the body. */
-export function clearTicks(document: EntryDocument): EntryDocument {
+export function clearCompletion(document: EntryDocument): EntryDocument {
   const { entry, checklistItems } = document;
   const changes: TextChange[] = [];
   markdownParser.parse(entry.body).iterate({

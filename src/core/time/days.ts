@@ -2,6 +2,7 @@ import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO9075 } from 'date-fns/formatISO9075';
+import { isExists } from 'date-fns/isExists';
 
 import type { TimeRange } from './clock';
 
@@ -21,8 +22,8 @@ export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 export function isValidDay(text: string): boolean {
-  // `Date` turns 30 February into a day in March, which then formats differently.
-  return /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && toDay(toDate(text)) === text;
+  const [, year, month, dayOfMonth] = /^([1-9]\d{3})-(\d{2})-(\d{2})$/.exec(text) ?? [];
+  return isExists(Number(year), Number(month) - 1, Number(dayOfMonth));
 }
 
 /** The day that contains `instant` in the device's time zone. */

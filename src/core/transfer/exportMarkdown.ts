@@ -8,6 +8,7 @@ import { getDocuments, type EntryDocument } from '@/core/entries/entryDocument';
 import { createFileNameAllocator } from '@/core/files/fileNames';
 import { getMealName } from '@/core/meals/mealParts';
 import { listPersons } from '@/core/persons/persons';
+import { selectReplies } from '@/core/replies/replies';
 import { buildThread } from '@/core/replies/thread';
 import type { Services } from '@/core/services/services';
 import { getRowSummaries } from '@/core/tables/rowValues';
@@ -85,8 +86,7 @@ async function listEntryIds(reader: Reader): Promise<string[]> {
 
 async function getExportedEntries(reader: Reader, entryIds: string[]): Promise<ExportedEntry[]> {
   const documents = await getDocuments(reader, entryIds);
-  const replies = await selectOpenEntries(reader)
-    .innerJoin('replies', 'replies.entryId', 'entry.id')
+  const replies = await selectReplies(reader)
     .selectAll('replies')
     .where('entry.id', 'in', toValueList(entryIds))
     .execute();

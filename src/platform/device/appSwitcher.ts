@@ -1,20 +1,17 @@
-import {
-  allowScreenCaptureAsync,
-  disableAppSwitcherProtectionAsync,
-  enableAppSwitcherProtectionAsync,
-  preventScreenCaptureAsync,
-} from 'expo-screen-capture';
+import { requireNativeModule, type NativeModule } from 'expo';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-const FULL_BLUR_INTENSITY = 1;
+/** Implemented in native/modules/AppSwitcherCover.swift. */
+declare class AppSwitcherCoverModule extends NativeModule {
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
 
 /** Android blanks its preview only for a secure window, which also blocks screenshots. */
 export async function setAppSwitcherCovered(isCovered: boolean): Promise<void> {
   if (Platform.OS === 'android') {
     await (isCovered ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
   } else if (Platform.OS === 'ios') {
-    await (isCovered
-      ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
-      : disableAppSwitcherProtectionAsync());
+    await requireNativeModule<AppSwitcherCoverModule>('AppSwitcherCover').setEnabled(isCovered);
   }
 }

@@ -2,7 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import { FoodSourceError } from '@/core/foods/foodSource';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export type HttpResponse = { status: number; data: unknown };
 

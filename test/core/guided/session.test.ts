@@ -152,6 +152,13 @@ describe('storage', () => {
       expect(listFlags()).toEqual([1, 1]);
     });
 
+    test('stays on the entry when it is cleared on the checklist', async () => {
+      await finishDecision(['Decide'], { [flag]: 1 });
+      await setFlag(getChecklistId(), 0);
+
+      expect(selectValues(`select ${flag} from entries where id = '${ENTRY_ID}'`)).toEqual([1]);
+    });
+
     test('passes from a checklist to the entry and its other checklists', async () => {
       await finishDecision(['Decide']);
       await finishDecision(['Reply']);

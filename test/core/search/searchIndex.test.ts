@@ -3,6 +3,7 @@ import { revertChanges } from '@/core/database/revertChanges';
 import { deleteEntries } from '@/core/entries/deleteEntries';
 import { insertDocuments } from '@/core/entries/entryDocument';
 import { addReply } from '@/core/replies/replies';
+import { compactSearchIndex } from '@/core/search/indexCompaction';
 import { parseRowDocument } from '@/core/tables/rowDocument';
 import { saveTable } from '@/core/tables/saveTable';
 import { createTable, STARTERS } from '@/core/tables/starters';
@@ -101,17 +102,53 @@ test('a deleted reply is found again only after Undo', async () => {
   expect(await searchByKeyword(services, 'otter')).toHaveLength(1);
 });
 
-test('the words of deleted entries leave the database file, in bulk and singly', async () => {
-  await addEntry(services, { body: 'An entry that stays' });
-
-  for (const entryCount of [400, 1]) {
+describe('the words of deleted entries', () => {
+  async function addAndDeleteEntries(entryCount) {
+    await addEntry(services, { body: 'An entry that stays' });
     const text = { title: 'Quokka', body: 'Xylophone' };
     const entries = await addEntries(services, Array(entryCount).fill(text));
     await services.database.write((writer) => deleteEntries(writer, getIds(entries)));
-
-    const fileText = services.connection.serialize().toString('latin1');
-    expect(fileText.match(/uokka|ylophone/g)).toBeNull();
   }
+
+  const findWordsInFile = () =>
+    services.connection
+      .serialize()
+      .toString('latin1')
+      .match(/uokka|ylophone/g);
+
+  test('leave the database file with the deletion of one entry', async () => {
+    await addAndDeleteEntries(1);
+
+    expect(findWordsInFile()).toBeNull();
+  });
+
+  test('leave the database file with the compaction after a deletion in bulk', async () => {
+    await addAndDeleteEntries(400);
+    await compactSearchIndex(services.database);
+
+    expect(findWordsInFile()).toBeNull();
+  });
+
+  test('leave the database file when a compaction takes several steps', async () => {
+    const createBody = (index) =>
+      Array.from({ length: 300 }, (_, word) => `w${index}x${word}`).join(' ');
+    await addEntries(
+      services,
+      Array.from({ length: 800 }, (_, index) => ({ body: createBody(index) })),
+    );
+    await addAndDeleteEntries(400);
+    const write = jest.spyOn(services.database, 'write');
+    await compactSearchIndex(services.database);
+
+    expect(write.mock.calls.length).toBeGreaterThan(2);
+    expect(findWordsInFile()).toBeNull();
+  });
+
+  test('are not found before the compaction', async () => {
+    await addAndDeleteEntries(400);
+
+    expect(await searchByKeyword(services, 'quokka')).toEqual([]);
+  });
 });
 
 describe('a table row', () => {

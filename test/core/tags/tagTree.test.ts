@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { saveTag } from '@/core/tags/savedTags';
+import { listEventTagDays } from '@/core/tags/eventTags';
+import { renameTag } from '@/core/tags/rewriteTags';
+import { createTag, saveTag } from '@/core/tags/savedTags';
 import { getTagId } from '@/core/tags/tagLabel';
 import { wrapBubbleLabel } from '@/core/tagTree/bubbleLabel';
 import { layOutBubbles, paginateBubbleTags } from '@/core/tagTree/bubbleLayout';
@@ -18,7 +20,7 @@ beforeEach(async () => {
 });
 
 const getLabels = (tags) => tags.map((tag) => tag.label);
-const createTag = (label) => services.database.write((writer) => saveTag(writer, { label }));
+const addTag = (label) => services.database.write((writer) => createTag(writer, label));
 
 async function listTags(viewer = undefined) {
   return sortTagsByLabel(await services.database.read(listTagUsage, { viewer }));
@@ -47,7 +49,7 @@ describe('counts', () => {
   });
 
   test('a created tag has no entries', async () => {
-    await createTag('to read');
+    await addTag('to read');
 
     expect(await getCounts()).toEqual({ 'to read': 0 });
   });
@@ -69,6 +71,50 @@ describe('counts', () => {
 
     expect(await getCounts(viewer)).toEqual({ '#health': 2 });
   });
+});
+
+describe('a name that only a hidden entry uses', () => {
+  beforeEach(() => addEntry(services, { body: '#health/therapy !scan', isHidden: 1 }));
+
+  test('is created like an unused one', async () => {
+    await addTag('#health/therapy');
+
+    expect(await getCounts()).toEqual({ '#health': 0, '#health/therapy': 0 });
+  });
+
+  test('can be given to a created tag, which stays listed', async () => {
+    await addTag('#misc');
+    await renameTag(services.database, { label: '#misc', newLabel: '#health' });
+
+    expect(await getCounts()).toEqual({ '#health': 0 });
+  });
+
+  test('stays listed when it is created and then renamed', async () => {
+    await addTag('#health');
+    await renameTag(services.database, { label: '#health', newLabel: '#misc' });
+
+    expect(await getCounts()).toEqual({ '#misc': 0 });
+  });
+
+  test('does not reveal its date when it is created', async () => {
+    const day = '2027-01-20';
+    await services.database.write((writer) => saveTag(writer, { label: '!scan', day }));
+    await addTag('!scan');
+
+    expect(await listTags()).toMatchObject([{ label: '!scan', day: null }]);
+    expect(
+      await services.database.read((reader) =>
+        listEventTagDays(reader, { firstDay: day, lastDay: day }),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test('a created tag is concealed once a hidden entry is given it', async () => {
+  await addTag('#health');
+  await addEntry(services, { body: '#health', isHidden: 1 });
+
+  expect(await getCounts()).toEqual({});
 });
 
 describe('tree', () => {
@@ -124,7 +170,7 @@ describe('targets', () => {
   });
 
   test('a topic cannot merge into its own branch or a plain tag', async () => {
-    await createTag('plain');
+    await addTag('plain');
     const tags = await listTagsOf('#life/home/roof');
 
     expect(getLabels(listMergeTargets(tags, findTagByLabel(tags, '#life/home')))).toEqual([

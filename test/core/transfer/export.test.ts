@@ -165,6 +165,29 @@ test('a backup restored over an imported export wins, and repeats no item', asyn
   expect(dumpTables(target)).toEqual(dumpTables(source));
 });
 
+describe('an older backup restored over an imported export', () => {
+  let result;
+  beforeEach(async () => {
+    const { id } = await addChecklist(source, { body: 'January' });
+    const backupFile = await saveBackupFile(source);
+    source.clock.advanceTime(60_000);
+    await source.database.write((writer) =>
+      writer.updateRows('entries', [id], { body: 'June', isHidden: 1, updatedAt: writer.now }),
+    );
+    await importFiles(target, [await saveExportFile(source)]);
+    result = await restoreBackup(target, await openBackup(target, backupFile));
+  });
+
+  test('keeps both texts and reports it', () => {
+    expect(dumpTables(target).entries[0].body).toMatch(/^June\n[^]*\nJanuary$/);
+    expect(result.conflictCount).toBe(1);
+  });
+
+  test('leaves the entry hidden', () => {
+    expect(dumpTables(target).entries[0].isHidden).toBe(1);
+  });
+});
+
 test('hidden entries are left out unless the owner is verified', async () => {
   await addSensitiveEntries(source, { isHidden: 1 });
 

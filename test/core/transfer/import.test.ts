@@ -206,6 +206,32 @@ describe('Day One', () => {
     });
   });
 
+  test('importing again adds the photos that the first import did not include', async () => {
+    const entries = [{ text: 'Beach', photos: [{ md5: 'first' }, { md5: 'second' }] }];
+    await importJournal(entries, { 'photos/second.jpeg': 'b' });
+
+    const result = await importJournal(entries, {
+      'photos/first.jpeg': 'a',
+      'photos/second.jpeg': 'b',
+    });
+
+    expect(result).toMatchObject({
+      importedCount: 0,
+      addedFileCount: 1,
+      entry: { fileNames: ['second.jpeg', 'first.jpeg'] },
+    });
+  });
+
+  test('importing again does not bring back a photo that was removed', async () => {
+    const importBeach = () =>
+      importJournal([{ text: 'Beach', photos: [{ md5: 'first' }] }], { 'photos/first.jpeg': 'a' });
+    await importBeach();
+    const [{ id }] = dumpTables(services).attachments;
+    await services.database.write((writer) => writer.deleteRows('attachments', [id]));
+
+    expect((await importBeach()).entry.fileNames).toEqual([]);
+  });
+
   test('the first line becomes the title, and the body keeps its backslashes', async () => {
     const { entry } = await importJournal([
       { text: '# Day 1\\. Arrived\\!\u200b\n`C:\\trip`\n- [ ] Unpack' },

@@ -1,6 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { RIDGE_ENTRY_ID } from '../../../dev/samples/writing';
+import { TEST_DAY } from '../../fakes/fakeClock';
+
 const APP_DIRECTORY = 'src/app';
 
 /** Reads the route tables as text, since Node cannot import their React Native components. */
@@ -10,6 +13,24 @@ export function listRoutes() {
     .map((filePath) => readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8'))
     .flatMap((source) => [...source.matchAll(/\bpath: '(.*?)'.*?\btitle: '(.*?)'/gs)])
     .map(([, pattern, title]) => ({ pattern, title }));
+}
+
+/** A value for each route parameter, from the sample journal. */
+export function getPathParameters({ connection }) {
+  const selectFirstId = (tableName) =>
+    connection.prepare(`select id from ${tableName}`).pluck().get();
+  return {
+    day: TEST_DAY,
+    entryId: RIDGE_ENTRY_ID,
+    foodId: selectFirstId('foods'),
+    kind: 'meal',
+    recipeId: selectFirstId('recipes'),
+    routineId: selectFirstId('routines'),
+    tab: 'dashboard',
+    tableId: connection.prepare('select max(tableId) from entries').pluck().get(),
+    templateId: selectFirstId('templates'),
+    view: 'week',
+  };
 }
 
 export function fillPathPattern(pattern, parameters) {

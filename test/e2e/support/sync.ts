@@ -4,7 +4,7 @@ import { RECOVERY_KEY } from '../../support/sync';
 import { startApacheServer, startNodeServer } from '../../support/webDavServers';
 
 export const test = baseTest.extend({
-  /** An empty WebDAV folder. Set WEBDAV_SERVER=apache to serve it with Apache. */
+  /** An empty WebDAV directory. Set WEBDAV_SERVER=apache to serve it with Apache. */
   webDav: async ({ baseURL, expectedProblems }, provide) => {
     const isApache = process.env.WEBDAV_SERVER === 'apache';
     const server = await (isApache ? startApacheServer(baseURL) : startNodeServer());

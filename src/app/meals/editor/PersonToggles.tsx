@@ -22,7 +22,7 @@ export function PersonToggles({ persons, selectedIds, onChange }: PersonTogglesP
   const closeDialog = () => setOpenDialog(null);
   const [owner] = persons;
   const isEveryoneSelected = persons.every(({ id }) => selectedIds.includes(id));
-  const needsTargets = persons.every(({ targets }) =>
+  const isMissingTargets = persons.every(({ targets }) =>
     Object.values(targets).every((target) => target === 0),
   );
 
@@ -51,7 +51,7 @@ export function PersonToggles({ persons, selectedIds, onChange }: PersonTogglesP
           />
         ))}
         <IconButton icon={UserPlus} label="Add person" onPress={() => setOpenDialog('newPerson')} />
-        {needsTargets && (
+        {isMissingTargets && (
           <Button
             label="Set targets"
             icon={Target}

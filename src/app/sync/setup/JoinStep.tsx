@@ -16,7 +16,7 @@ import { TextField } from '@/components/common/TextField';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 import { describeError } from '@/core/errors/userError';
 import { parseRecoveryKey } from '@/core/sync/recoveryKey';
-import type { SyncCredentials } from '@/core/sync/syncFolder';
+import type { SyncCredentials } from '@/core/sync/syncDirectory';
 import { enableSync, verifyRecoveryKey } from '@/core/sync/syncSetup';
 import type { ServerLogin } from '@/core/sync/syncTarget';
 import { showErrorToast } from '@/stores/toast';

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useServices } from '@/app/data/services';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import type { SyncCredentials } from '@/core/sync/syncFolder';
+import type { SyncCredentials } from '@/core/sync/syncDirectory';
 import { enableSync } from '@/core/sync/syncSetup';
 import { showErrorToast } from '@/stores/toast';
 

@@ -20,7 +20,7 @@ type ServerStepProps = {
 
 export function ServerStep({ login, onChange, onConnected, onBack }: ServerStepProps) {
   const services = useServices();
-  const { ownerCheckDialog, runAsOwner } = useOwnerCheck();
+  const { ownerCheckDialog, requireOwner } = useOwnerCheck();
   const { mutate, error, isPending } = useMutation({
     async mutationFn() {
       const testedLogin = parseServerLogin(login);
@@ -34,7 +34,7 @@ export function ServerStep({ login, onChange, onConnected, onBack }: ServerStepP
         onChange(testedLogin);
         // Joining checks the owner itself, after the key is entered.
         if (hasJournal) onConnected({ hasJournal });
-        else runAsOwner('Set up sync', () => onConnected({ hasJournal }));
+        else requireOwner('Set up sync', () => onConnected({ hasJournal }));
       },
     });
   }

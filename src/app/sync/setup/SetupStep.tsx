@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button, IconButton } from '@/components/common/Button';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { useHardwareBack } from '@/components/common/useHardwareBack';
 
 type SetupStepProps = {
   title: string;
@@ -24,6 +25,7 @@ export function SetupStep({
   onBack,
   children,
 }: SetupStepProps) {
+  useHardwareBack(onBack);
   return (
     <ScrollScreen
       header={<ScreenHeader title={title} subtitle={`Cloud sync | Step ${stepNumber} of 2`} />}

@@ -26,11 +26,11 @@ export function useExportCsv(table: Table) {
   const { database, fileDialogs } = useServices();
   const { decimalSeparator } = useLocale();
   return useMutation({
-    mutationFn({ includesBlurred }: { includesBlurred: boolean }) {
+    mutationFn({ isBlurredIncluded }: { isBlurredIncluded: boolean }) {
       const { canSeeHidden, revealedEntryIds } = useViewerStore.getState();
       const viewer = {
         canSeeHidden,
-        revealedEntryIds: includesBlurred ? ('all' as const) : revealedEntryIds,
+        revealedEntryIds: isBlurredIncluded ? ('all' as const) : revealedEntryIds,
       };
       return fileDialogs.saveFile(createCsvFile(database, { table, viewer, decimalSeparator }));
     },

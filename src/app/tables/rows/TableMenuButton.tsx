@@ -27,7 +27,7 @@ export function TableMenuButton({ table }: { table: Table }) {
   const exportWithBlurred = {
     label: `Export CSV with ${blurredRows}`,
     icon: FileDown,
-    onPress: () => exportCsv({ includesBlurred: true }),
+    onPress: () => exportCsv({ isBlurredIncluded: true }),
   };
   const items: MenuItem[] = [
     { label: 'Edit table', icon: Pencil, onPress: () => editTable(table.id) },
@@ -36,7 +36,7 @@ export function TableMenuButton({ table }: { table: Table }) {
       label: 'Export CSV',
       description: blurredCount > 0 ? `Leaves out ${blurredRows}` : undefined,
       icon: FileDown,
-      onPress: () => exportCsv({ includesBlurred: false }),
+      onPress: () => exportCsv({ isBlurredIncluded: false }),
     },
     ...(blurredCount > 0 ? [exportWithBlurred] : []),
     {

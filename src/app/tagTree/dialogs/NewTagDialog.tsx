@@ -1,13 +1,13 @@
-import { useSaveTag } from '@/app/tags/queries';
 import { findTagByLabel, type TagUsage } from '@/core/tagTree/tagUsage';
 import { showToast } from '@/stores/toast';
 
 import { TagNameDialog } from './TagNameDialog';
+import { useCreateTag } from '../queries';
 
 type NewTagDialogProps = { tags: readonly TagUsage[]; initialText: string; onClose: () => void };
 
 export function NewTagDialog({ tags, initialText, onClose }: NewTagDialogProps) {
-  const saveTag = useSaveTag();
+  const createTag = useCreateTag();
 
   function confirmCreation() {
     onClose();
@@ -20,7 +20,7 @@ export function NewTagDialog({ tags, initialText, onClose }: NewTagDialogProps) 
       initialText={initialText}
       submitLabel="Create"
       findError={(label) => (findTagByLabel(tags, label) ? 'You already have this tag.' : null)}
-      onSubmit={(label) => saveTag.mutate({ label }, { onSuccess: confirmCreation })}
+      onSubmit={(label) => createTag.mutate(label, { onSuccess: confirmCreation })}
       onClose={onClose}
     />
   );

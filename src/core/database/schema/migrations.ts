@@ -10,12 +10,12 @@ import { GUIDED_SCHEMA } from './guided';
 import { LOCK_SCHEMA } from './lock';
 import { MEALS_SCHEMA } from './meals';
 import { RECIPES_SCHEMA } from './recipes';
-import { REPLIES_SCHEMA } from './replies';
+import { REPLIES_SCHEMA, REPLY_DRAFT_BASE_SCHEMA } from './replies';
 import { ROUTINES_SCHEMA } from './routines';
-import { SEARCH_SCHEMA } from './search';
+import { SEARCH_COMPACTION_SCHEMA, SEARCH_SCHEMA } from './search';
 import { SYNC_SCHEMA } from './sync';
 import { SYSTEM_SCHEMA } from './system';
-import { TAGS_SCHEMA } from './tags';
+import { PINNED_TAGS_SCHEMA, TAGS_SCHEMA } from './tags';
 
 /** The SQL statements that raise `user_version` by one. */
 export type Migration = readonly string[];
@@ -42,9 +42,16 @@ export const MIGRATIONS: readonly Migration[] = [
     ...BACKUP_SCHEMA,
     ...SYNC_SCHEMA,
   ],
+  [...PINNED_TAGS_SCHEMA, ...REPLY_DRAFT_BASE_SCHEMA, ...SEARCH_COMPACTION_SCHEMA],
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/**
+ * The last migration that changed a journal table. Backups and sync batches carry this version, so
+ * a migration of device tables does not lock out a device that has not updated yet.
+ */
+export const JOURNAL_SCHEMA_VERSION = 1;
 
 export const NEWER_SCHEMA_MESSAGE =
   'A newer version of Daystrand has opened your journal. Update or reload the app to go on.';

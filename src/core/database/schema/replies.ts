@@ -17,6 +17,8 @@ export type ReplyDraftRow = {
   entryId: string;
   parentReplyId: string | null;
   body: string;
+  /** The reply's text when the edit began. */
+  baseBody: string | null;
 };
 
 export type ReplyDraftTables = { replyDrafts: ReplyDraftRow };
@@ -38,3 +40,5 @@ export const REPLIES_SCHEMA = [
     body text not null
   ) strict`,
 ];
+
+export const REPLY_DRAFT_BASE_SCHEMA = [`alter table replyDrafts add column baseBody text`];

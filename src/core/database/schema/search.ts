@@ -1,3 +1,5 @@
+import type { Flag } from './columns';
+
 /** An entry's key in the search tables. Ids are in order of the entry's day: see `documentIds.ts`. */
 export type SearchDocumentRow = { id: number; entryId: string };
 
@@ -21,6 +23,8 @@ export type SearchTables = {
   searchIndex: SearchIndexRow;
   embeddings: EmbeddingRow;
   signatureBlocks: SignatureBlockRow;
+  /** Has a row while `searchIndex` awaits a compaction. */
+  searchCompaction: { id: 1; isStarted: Flag };
 };
 
 export const SEARCH_SCHEMA = [
@@ -40,4 +44,10 @@ export const SEARCH_SCHEMA = [
     modelId text not null,
     records blob not null
   ) strict`,
+];
+
+export const SEARCH_COMPACTION_SCHEMA = [
+  `create table searchCompaction (id integer primary key, isStarted integer not null) strict`,
+  // By default, FTS5 merges 16 waiting segments at once, inside whichever write comes next.
+  `insert into searchIndex (searchIndex, rank) values ('crisismerge', 400)`,
 ];

@@ -4,7 +4,7 @@ import type { Flag } from './columns';
 export type SyncStateRow = {
   /** Names the log that this device appends its batches to. */
   logId: string;
-  /** When the folder last held everything on this device, files included. */
+  /** When the directory last held everything on this device, files included. */
   lastSyncedAt: number | null;
   /** When a batch was last applied by a pull that has not finished. */
   partialPullAt: number | null;
@@ -21,7 +21,7 @@ export type SyncTables = {
   syncQueue: RowKeyColumns & { changeCount: number };
   /** How many batches of each log this journal contains. */
   syncCursors: { logId: string; batchCount: number };
-  /** The files in the folder. `isLocal` is set while this device is known to have the file too. */
+  /** The files in the directory. `isLocal` is set while this device is known to have the file too. */
   syncFiles: { fileId: string; isLocal: Flag };
   /** The entries and recipes in which a merge kept two versions of a text. */
   syncConflicts: { rowId: string };

@@ -26,8 +26,14 @@ export type TagRow = {
 /** An entry is also linked to each ancestor of its tags, with `isDirect` unset. */
 export type TagLinkRow = { tagId: string; entryId: string; isDirect: Flag };
 
-/** Derived from the journal by `updateTagIndex`, and never synced. */
-export type TagIndexTables = { tags: TagRow; tagLinks: TagLinkRow };
+/**
+ * A tag that was created on this device and that no entry has been given since. It is listed even
+ * if hidden entries have it, since its absence would betray them. `day` is the date set since then.
+ */
+export type PinnedTagRow = { id: string; day: Day | null };
+
+/** Kept current by `updateTagIndex`, and never synced. */
+export type TagIndexTables = { tags: TagRow; tagLinks: TagLinkRow; pinnedTags: PinnedTagRow };
 
 export const TAGS_SCHEMA = [
   `create table entryTags (
@@ -54,4 +60,8 @@ export const TAGS_SCHEMA = [
   // Tag counts subtract these entries.
   `create index sensitiveEntries on entries (isHidden, isBlurred, id)
     where isHidden = 1 or isBlurred = 1`,
+];
+
+export const PINNED_TAGS_SCHEMA = [
+  `create table pinnedTags (id text primary key, day text) strict, without rowid`,
 ];

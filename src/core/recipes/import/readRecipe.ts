@@ -49,7 +49,7 @@ function toPageRecipe(recipe: DataNode, nodes: readonly DataNode[]): PageRecipe 
       .flatMap((value, _, values) =>
         values.length > 1 ? readLines(value).join(' ') : readLines(value),
       )
-      .map(tidyParentheses)
+      .map(normalizeParentheses)
       .filter(Boolean),
     steps: getValues(recipe, 'recipeInstructions', 'instructions', 'step')
       .flatMap((value) => readSteps(value, 0))
@@ -92,7 +92,7 @@ function readSteps(value: unknown, depth: number): string[] {
 }
 
 /** Recipe plugins wrap a note in parentheses whatever it starts with: "((soft))", "(, diced)". */
-function tidyParentheses(line: string): string {
+function normalizeParentheses(line: string): string {
   return line.replace(/\(\(([^()]*)\)\)/g, '($1)').replace(/\( ?, ?/g, '(');
 }
 

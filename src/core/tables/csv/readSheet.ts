@@ -21,7 +21,7 @@ export type Sheet = {
 };
 
 export const MAX_CSV_MEGABYTES = 20;
-export const MAX_CSV_ROW_COUNT = 100_000;
+const MAX_CSV_ROW_COUNT = 100_000;
 export const MAX_CSV_COLUMN_COUNT = 100;
 
 // The comma is last, so that decimal commas do not win a tie.

@@ -7,9 +7,9 @@ import type { Bytes } from '@/core/files/file';
 import {
   FILES_DIRECTORY_NAME,
   getKeyMarkerName,
-  parseFolderIndex,
-  type FolderIndex,
-} from './folderIndex';
+  parseDirectoryIndex,
+  type DirectoryIndex,
+} from './directoryIndex';
 import { deriveKey } from './recoveryKey';
 import { SyncError } from './syncError';
 import type { ServerLogin, SyncPlatform } from './syncTarget';
@@ -17,11 +17,11 @@ import type { ServerLogin, SyncPlatform } from './syncTarget';
 export type SyncCredentials = ServerLogin & { recoveryKey: string };
 
 /** A `SyncTarget` with the keys that encrypt its objects and their names. */
-export type SyncFolder = Awaited<ReturnType<typeof openSyncFolder>>;
+export type SyncDirectory = Awaited<ReturnType<typeof openSyncDirectory>>;
 
 const NAME_BYTE_COUNT = 16;
 
-export async function openSyncFolder(
+export async function openSyncDirectory(
   syncPlatform: SyncPlatform,
   { recoveryKey, ...login }: SyncCredentials,
 ) {
@@ -30,15 +30,15 @@ export async function openSyncFolder(
   const namesKey = deriveKey(recoveryKey, 'names');
   const keyId = formatName(deriveKey(recoveryKey, 'id'));
 
-  /** Rejects if the folder was set up with another key. */
-  async function readIndex(): Promise<FolderIndex> {
-    const index = parseFolderIndex(await target.listNames());
+  /** Rejects if the directory was set up with another key. */
+  async function readIndex(): Promise<DirectoryIndex> {
+    const index = parseDirectoryIndex(await target.listNames());
     if (index.keyIds.length > 0 && !index.keyIds.includes(keyId)) throw new SyncError('wrongKey');
     return index;
   }
 
-  /** Creates what an empty folder lacks. */
-  async function createLayout({ names, keyIds }: FolderIndex): Promise<void> {
+  /** Creates what an empty directory lacks. */
+  async function createLayout({ names, keyIds }: DirectoryIndex): Promise<void> {
     if (keyIds.length === 0) {
       await target.createDirectory('');
       await createMarker(getKeyMarkerName(keyId));

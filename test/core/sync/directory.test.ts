@@ -1,16 +1,16 @@
 import { randomBytes } from 'node:crypto';
 
 import { removeUnusedFiles } from '@/core/attachments/fileCleanup';
-import { SCHEMA_VERSION } from '@/core/database/schema/migrations';
+import { JOURNAL_SCHEMA_VERSION } from '@/core/database/schema/migrations';
 import { getEntry } from '@/core/entries/entryAccess';
 import { getBatchPath } from '@/core/sync/batch';
 import { BATCHES_PER_CHECKPOINT } from '@/core/sync/checkpoints';
+import { getHeadMarkerName } from '@/core/sync/directoryIndex';
 import { CHUNK_BYTE_COUNT } from '@/core/sync/fileChunks';
-import { getHeadMarkerName } from '@/core/sync/folderIndex';
 import { generateRecoveryKey } from '@/core/sync/recoveryKey';
+import { openSyncDirectory } from '@/core/sync/syncDirectory';
 import { SyncError } from '@/core/sync/syncError';
 import { TRANSFER_ROUND_MS } from '@/core/sync/syncFiles';
-import { openSyncFolder } from '@/core/sync/syncFolder';
 import { syncJournal } from '@/core/sync/syncJournal';
 import { disableSync, enableSync } from '@/core/sync/syncSetup';
 import { getLastSyncedAt, getSyncState, saveCursor } from '@/core/sync/syncState';
@@ -27,7 +27,7 @@ import {
   deleteEntry,
   dumpJournal,
   interceptRequests,
-  joinFolder,
+  joinDirectory,
   listValues,
   RECOVERY_KEY,
   syncDevices,
@@ -84,7 +84,7 @@ describe('joining and leaving', () => {
     await pushEntries(phone, 'From the phone');
     const services = await createTestServices();
     await addEntry(services, { title: 'From the tablet' });
-    const tablet = await joinFolder(services, target);
+    const tablet = await joinDirectory(services, target);
     await syncDevices(tablet, phone);
 
     expect(listTitles(phone)).toEqual(['From the phone', 'From the tablet']);
@@ -328,15 +328,15 @@ describe('outside data', () => {
   async function rewriteBatch(editBatch) {
     await addFile(phone, 'Terms');
     await syncJournal(phone);
-    const folder = await openSyncFolder(phone.syncPlatform, {
+    const directory = await openSyncDirectory(phone.syncPlatform, {
       ...FAKE_LOGIN,
       recoveryKey: RECOVERY_KEY,
     });
     const path = getBatchPath((await phone.database.read(getSyncState)).logId, 1);
-    const batch = await folder.pullJson(path);
+    const batch = await directory.pullJson(path);
     editBatch(batch);
     objects.delete(path);
-    await folder.pushJson(path, batch);
+    await directory.pushJson(path, batch);
   }
 
   test.each([
@@ -355,19 +355,19 @@ describe('outside data', () => {
   });
 
   test('a batch from a newer release asks for an update', async () => {
-    await rewriteBatch((batch) => (batch.schemaVersion = SCHEMA_VERSION + 1));
+    await rewriteBatch((batch) => (batch.schemaVersion = JOURNAL_SCHEMA_VERSION + 1));
 
     await expect(syncJournal(laptop)).rejects.toMatchObject({ failure: 'newerFormat' });
   });
 
-  test('a folder of a newer format asks for an update', async () => {
+  test('a directory of a newer format asks for an update', async () => {
     objects.set('v2.0123', new Uint8Array());
 
     await expect(syncJournal(laptop)).rejects.toMatchObject({ failure: 'newerFormat' });
   });
 });
 
-describe('a folder that loses data', () => {
+describe('a directory that loses data', () => {
   beforeEach(async () => {
     await addFile(phone, 'Terms', { title: 'From the phone' });
     await addEntry(laptop, { title: 'From the laptop' });
@@ -405,4 +405,12 @@ describe('a folder that loses data', () => {
 
     expect(listTitles(laptop)).toContain('Newer');
   });
+});
+
+test('a batch of Chinese text stays under 1 MiB', async () => {
+  for (let index = 0; index < 4; index++) await addEntry(phone, { body: '港'.repeat(100_000) });
+  await syncJournal(phone);
+
+  const byteCounts = listBatchPaths().map((path) => objects.get(path).length);
+  expect(Math.max(...byteCounts)).toBeLessThan(1024 * 1024);
 });

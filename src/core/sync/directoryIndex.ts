@@ -2,9 +2,9 @@ import { SyncError } from './syncError';
 import type { BatchCounts } from './syncState';
 
 /** What the names in the root directory say. See "Format" in docs/sync.md. */
-export type FolderIndex = {
+export type DirectoryIndex = {
   names: readonly string[];
-  /** Empty unless a device has set the folder up. */
+  /** Empty unless a device has set the directory up. */
   keyIds: string[];
   batchCounts: BatchCounts;
   /** The number of batches that the latest checkpoint replaces. 0 if there is none. */
@@ -26,7 +26,7 @@ export const getHeadMarkerName = (logId: string, batchCount: number) =>
 export const getCheckpointName = (position: number) => `checkpoint.${position}`;
 
 /** Ignores names that are not part of the format, such as a file manager's own files. */
-export function parseFolderIndex(names: readonly string[]): FolderIndex {
+export function parseDirectoryIndex(names: readonly string[]): DirectoryIndex {
   const listMatches = (pattern: RegExp) =>
     names.map((name) => pattern.exec(name)).filter((match) => match !== null);
 
@@ -53,15 +53,18 @@ export function parseFolderIndex(names: readonly string[]): FolderIndex {
 }
 
 /** The head markers of `logId` that an interrupted push did not remove. */
-export function listStaleHeadMarkers({ names, batchCounts }: FolderIndex, logId: string): string[] {
+export function listStaleHeadMarkers(
+  { names, batchCounts }: DirectoryIndex,
+  logId: string,
+): string[] {
   const currentName = getHeadMarkerName(logId, batchCounts[logId] ?? 0);
   return names.filter(
     (name) => HEAD_MARKER_PATTERN.exec(name)?.[1] === logId && name !== currentName,
   );
 }
 
-/** Whether the folder has every batch that `batchCounts` counts, and the directory of their files. */
-export function hasAllBatches(index: FolderIndex, batchCounts: BatchCounts): boolean {
+/** Whether the directory has every batch that `batchCounts` counts, and the directory of their files. */
+export function hasAllBatches(index: DirectoryIndex, batchCounts: BatchCounts): boolean {
   const hasFiles = index.names.includes(FILES_DIRECTORY_NAME);
   return Object.entries(batchCounts).every(
     ([logId, count]) => hasFiles && (index.batchCounts[logId] ?? 0) >= count,
