@@ -13,7 +13,6 @@ import { FIELD_PARAMETER_PREFIX, type CaptureRequest } from '@/core/capture/capt
 import { filterByName, type ChecklistTarget } from '@/core/capture/captureTargets';
 import type { EntryKind } from '@/core/entries/entry';
 import type { Table } from '@/core/tables/tables';
-import { formatCount } from '@/core/text/formatCount';
 import { joinLabels } from '@/core/text/joinLabels';
 import { useLocale } from '@/stores/locale';
 
@@ -43,8 +42,10 @@ export function EntryLinks({ linkKey }: LinkProps) {
 }
 
 export function TargetLinks({ linkKey, searchText }: LinkProps & { searchText: string }) {
+  // Only a search reads every checklist. One more than is listed shows that there are older ones.
+  const checklistLimit = searchText === '' ? MAX_LISTED_CHECKLIST_COUNT + 1 : undefined;
   return (
-    <QueryView query={useLinkTargets()}>
+    <QueryView query={useLinkTargets(checklistLimit)}>
       {({ tables, checklists }) => (
         <>
           <TableLinks linkKey={linkKey} tables={filterByName(tables, searchText)} />
@@ -83,7 +84,6 @@ function createBlankRowRequest({ id, fields }: Table): CaptureRequest {
 
 function ChecklistLinks({ linkKey, checklists }: LinkProps & { checklists: ChecklistTarget[] }) {
   const { formatInstant } = useLocale();
-  const omittedCount = checklists.length - MAX_LISTED_CHECKLIST_COUNT;
   const description =
     checklists.length > 0
       ? 'Put the items at the end of the link, one on each line.'
@@ -100,8 +100,8 @@ function ChecklistLinks({ linkKey, checklists }: LinkProps & { checklists: Check
           request={{ action: 'items', parameters: { checklist: id, text: '' } }}
         />
       ))}
-      {omittedCount > 0 && (
-        <Caption>Search to find {formatCount(omittedCount, 'older checklist')}.</Caption>
+      {checklists.length > MAX_LISTED_CHECKLIST_COUNT && (
+        <Caption>Search to find older checklists.</Caption>
       )}
     </Section>
   );

@@ -36,11 +36,15 @@ export function useCloseCapture() {
   return useWrite(closeCapture);
 }
 
-export function useLinkTargets() {
-  return useRead(['linkTargets'], async (reader) => ({
-    tables: await listTables(reader),
-    checklists: await listChecklistTargets(reader),
-  }));
+export function useLinkTargets(checklistLimit: number | undefined) {
+  return useRead(
+    ['linkTargets', checklistLimit],
+    async (reader) => ({
+      tables: await listTables(reader),
+      checklists: await listChecklistTargets(reader, checklistLimit),
+    }),
+    { keepsPreviousData: true },
+  );
 }
 
 export function useLinkKey() {

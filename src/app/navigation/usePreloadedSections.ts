@@ -8,6 +8,7 @@ import { defineMealPlanRead } from '@/app/meals/queries';
 import { definePeriodPlanRead } from '@/app/planner/queries';
 import { useDefaultPeriod } from '@/app/planner/usePeriodNavigation';
 import { preloadScreen } from '@/app/routing/lazyScreen';
+import { TAG_USAGE_READ } from '@/app/tagTree/tagUsageRead';
 import { MarkdownInput } from '@/app/writing/MarkdownInput';
 import { listWeekDays } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
@@ -53,6 +54,7 @@ export function usePreloadedSections(): readonly string[] {
       // A transition renders in slices, between which input is handled.
       startTransition(() => setSectionNames((names) => [...names, name]));
     }
+    await prefetchRead(TAG_USAGE_READ);
   });
 
   useEffect(() => {

@@ -7,9 +7,9 @@ import { useWrite } from '@/app/data/useWrite';
 import { isStorageFullError, UserError } from '@/core/errors/userError';
 import { deleteTag, renameTag } from '@/core/tags/rewriteTags';
 import { createTag } from '@/core/tags/savedTags';
-import { listTagUsage } from '@/core/tagTree/tagUsage';
-import { sortTagsByLabel } from '@/core/tagTree/treeRows';
 import { showErrorToast, showToast } from '@/stores/toast';
+
+import { TAG_USAGE_READ } from './tagUsageRead';
 
 /** A `newLabel` of `null` deletes the tag. `doneMessage` must name no tag, as the app may lock. */
 export type TagRewrite = { label: string; newLabel: string | null; doneMessage: string };
@@ -19,7 +19,7 @@ const REWRITE_KEY = 'rewriteTag';
 export function useTagUsage() {
   // Counting again after each batch of a rewrite would slow it down.
   const isRewriting = useIsMutating({ mutationKey: [REWRITE_KEY] }) > 0;
-  return useRead(['tagUsage'], async (reader) => sortTagsByLabel(await listTagUsage(reader)), {
+  return useRead(TAG_USAGE_READ.key, TAG_USAGE_READ.read, {
     enabled: ({ state }) => !isRewriting || state.data === undefined,
   });
 }

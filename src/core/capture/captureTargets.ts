@@ -20,17 +20,26 @@ export function filterByName<Target extends { name: string }>(targets: Target[],
   return targets.filter(({ name }) => foldName(name).includes(foldedText));
 }
 
-/** The checklists that are open to the viewer, newest first. */
-export async function listChecklistTargets(reader: Reader): Promise<ChecklistTarget[]> {
+/** The checklists that are open to the viewer, newest first. `limit` keeps the latest in the feed. */
+export async function listChecklistTargets(
+  reader: Reader,
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<ChecklistTarget[]> {
   const checklists = selectOpenEntries(reader)
     .select(['entry.id', 'entry.title as name', 'entry.createdAt'])
-    .where('entry.contentKind', '=', 'checklist');
+    .where('entry.contentKind', '=', 'checklist')
+    .limit(limit);
   // Each half has its own partial index.
-  const rows = await checklists
+  const dated = await checklists
     .where('entry.startAt', 'is', null)
-    .unionAll(checklists.where('entry.startAt', 'is not', null))
+    .orderBy('entry.day', 'desc')
+    .orderBy('entry.time', 'desc')
     .execute();
-  return rows.sort((left, right) => right.createdAt - left.createdAt);
+  const blocks = await checklists
+    .where('entry.startAt', 'is not', null)
+    .orderBy('entry.startAt', 'desc')
+    .execute();
+  return [...dated, ...blocks].sort((left, right) => right.createdAt - left.createdAt);
 }
 
 /** `reference` is the id of any checklist, or the name of one that is open to the viewer. */

@@ -61,14 +61,16 @@ export async function getSeries(
   scope: RowScope & DaySpan,
   { unit, firstWeekday }: { unit: PeriodUnit; firstWeekday: Weekday },
 ): Promise<Series> {
-  const days = await selectTotals(reader, scope)
-    .select(['day', ...AGGREGATES])
-    .groupBy('day')
+  // A month lies within one period of these units, so its days need not be read singly.
+  const isByMonth = unit === 'month' || unit === 'year';
+  const parts = await selectTotals(reader, scope)
+    .select([sql<Day>`min(day)`.as('firstDay'), ...AGGREGATES])
+    .groupBy(isByMonth ? sql`substr(day, 1, ${sql.lit('YYYY-MM'.length)})` : 'day')
     .execute();
   const figures = splitIntoPeriods(scope, unit, firstWeekday).map((period) =>
     combineFigures(
       { ...scope, ...period },
-      days.filter(({ day }) => day >= period.firstDay && day <= period.lastDay),
+      parts.filter(({ firstDay }) => firstDay >= period.firstDay && firstDay <= period.lastDay),
     ),
   );
   return { unit, figures };

@@ -9,7 +9,7 @@ import { MIN_BATCH_SIZE } from '@/core/database/writeInBatches';
 
 const USUAL_OPTIONS = { 'secure-delete': 1, automerge: 4 };
 const BULK_INSERT_COUNT = 200;
-const PAGES_PER_MERGE_STEP = 200;
+const PAGES_PER_MERGE_STEP = 100;
 
 /** Each write in bulk restarts this delay, so that one compaction follows a whole job. */
 const COMPACTION_DELAY_MS = 5_000;

@@ -31,6 +31,9 @@ const BLANK_SORT_VALUES = { asc: '\u{10FFFF}', desc: -Number.MAX_VALUE };
 
 const SCAN_PAGE_SIZE = 1_000;
 
+/** Leaves room for the rows that a filter removes, and for ties on earlier pages. */
+const LEADING_PAGE_COUNT = 20;
+
 export async function getRowPage(
   reader: Reader,
   { filter, sort, limit }: RowRequest,
@@ -47,14 +50,23 @@ export async function getRowPage(
     .select(sortValue.as('sortValue'));
   if (cursor)
     query = query.where(sql<boolean>`(${sql.join(keys)}) ${operator} (${sql.join(cursor)})`);
-  const results = await query
-    .orderBy(sql.join(keys.map((key) => sql`${key} ${order}`)))
-    .limit(limit)
-    .execute();
+  query = query.orderBy(sql.join(keys.map((key) => sql`${key} ${order}`))).limit(limit);
+
+  // The rows with the next values usually fill the page, which saves visiting all the others.
+  const leadingIds = selectLeadingEntryIds(reader, { sort, limit }, cursor);
+  const leadingResults = leadingIds
+    ? await query.where('entry.id', 'in', leadingIds).execute()
+    : [];
+  const lastValue = leadingResults[limit - 1]?.sortValue ?? BLANK_SORT_VALUES[sort.direction];
+  const results =
+    lastValue === BLANK_SORT_VALUES[sort.direction] ? await query.execute() : leadingResults;
 
   const entryIds = getIds(results);
   const entriesById = indexById(
-    await selectEntries(reader).selectAll('entry').where('entry.id', 'in', toValueList(entryIds)).execute(),
+    await selectEntries(reader)
+      .selectAll('entry')
+      .where('entry.id', 'in', toValueList(entryIds))
+      .execute(),
   );
   const valuesByEntry = await getValuesByEntry(reader, entryIds);
   const last = results[limit - 1];
@@ -64,6 +76,26 @@ export async function getRowPage(
       .map((entry) => ({ entry, values: valuesByEntry.get(entry.id) ?? {} })),
     nextCursor: last ? [last.sortValue, last.day, last.time, last.id].slice(-keys.length) : null,
   };
+}
+
+/** The entries with the next values after `cursor`, ties included. `null` if no index has that order. */
+function selectLeadingEntryIds(
+  { db }: Reader,
+  { sort: { field, direction }, limit }: Omit<RowRequest, 'filter'>,
+  cursor: RowCursor | null,
+) {
+  if (field?.type !== 'number' && field?.type !== 'date') return null;
+  const [fromOperator, toOperator] =
+    direction === 'asc' ? (['>=', '<='] as const) : (['<=', '>='] as const);
+  const fieldCells = db.selectFrom('cells').where('fieldId', '=', field.id);
+  const cells =
+    cursor?.[0] === undefined ? fieldCells : fieldCells.where('value', fromOperator, cursor[0]);
+  const lastValue = cells
+    .select('value')
+    .orderBy('value', direction)
+    .limit(1)
+    .offset(limit * LEADING_PAGE_COUNT);
+  return cells.select('entryId').where('value', toOperator, lastValue);
 }
 
 function buildSortValue({ field, direction }: RowSort) {

@@ -107,6 +107,31 @@ describe('sorting', () => {
     expect(rows.map(({ values }) => values[distance.id])).toEqual(expectedValues);
   });
 
+  test.each(['asc', 'desc'])(
+    '%s pages through many rows with ties, hidden rows and blanks',
+    async (direction) => {
+      const distances = Array.from({ length: 120 }, (_, index) => (index * 37) % 50);
+      for (const value of distances) await addRow(services, table, { distance: String(value) });
+      for (const text of ['0', '25', '49'])
+        await addRow(services, table, { distance: text }, { isHidden: 1 });
+      for (const text of ['0', '49'])
+        await addRow(services, table, { distance: text }, { isBlurred: 1 });
+      const rows = await listRows(
+        services,
+        { tableId: table.id },
+        { sort: { field: distance, direction }, limit: 2 },
+      );
+
+      const sign = direction === 'asc' ? 1 : -1;
+      const sortedDistances = distances.sort((left, right) => sign * (left - right));
+      expect(rows.map(({ values }) => values[distance.id])).toEqual([
+        ...sortedDistances,
+        undefined,
+        undefined,
+      ]);
+    },
+  );
+
   test('follows the order of the choices', async () => {
     for (const label of ['Road', 'Trail']) await addRow(services, table, { surface: label });
     const rows = await listRowTexts(services, table.id, {

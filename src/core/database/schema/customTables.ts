@@ -115,3 +115,8 @@ export const CUSTOM_TABLES_SCHEMA = [
   `create index sensitiveRowsByTable on entries (tableId, isPending, day, id, isBlurred, isHidden)
     where isBlurred | isHidden = 1`,
 ];
+
+export const CELL_ORDER_SCHEMA = [
+  `drop index cellsByField`,
+  `create index cellsByField on cells (fieldId, value, entryId)`,
+];

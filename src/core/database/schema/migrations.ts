@@ -3,7 +3,7 @@ import { BACKUP_SCHEMA } from './backup';
 import { CALENDAR_SCHEMA } from './calendar';
 import { CAPTURE_SCHEMA } from './capture';
 import { CHECKLISTS_SCHEMA } from './checklists';
-import { CUSTOM_TABLES_SCHEMA } from './customTables';
+import { CELL_ORDER_SCHEMA, CUSTOM_TABLES_SCHEMA } from './customTables';
 import { ENTRIES_SCHEMA } from './entries';
 import { FOODS_SCHEMA } from './foods';
 import { GUIDED_SCHEMA } from './guided';
@@ -42,7 +42,12 @@ export const MIGRATIONS: readonly Migration[] = [
     ...BACKUP_SCHEMA,
     ...SYNC_SCHEMA,
   ],
-  [...PINNED_TAGS_SCHEMA, ...REPLY_DRAFT_BASE_SCHEMA, ...SEARCH_COMPACTION_SCHEMA],
+  [
+    ...PINNED_TAGS_SCHEMA,
+    ...REPLY_DRAFT_BASE_SCHEMA,
+    ...SEARCH_COMPACTION_SCHEMA,
+    ...CELL_ORDER_SCHEMA,
+  ],
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
