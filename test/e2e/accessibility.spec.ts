@@ -31,8 +31,10 @@ async function saveEntryByKeyboard(page) {
   await expectFocusInScreen(page);
 }
 
-test('no route has a serious accessibility violation @desktop', async ({ page, openApp }) => {
+test('no route has a serious accessibility violation @both', async ({ page, openApp, hasTouch }) => {
   test.slow();
+  // The phone's run covers the dark theme too.
+  if (hasTouch) await page.emulateMedia({ colorScheme: 'dark' });
   const parameters = await openApp({ withSamples: true, seed: getPathParameters });
 
   for (const { pattern, title } of listRoutes()) {

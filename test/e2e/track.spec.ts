@@ -178,7 +178,7 @@ test('the dashboard and the grid have no accessibility violations @desktop', asy
 }) => {
   const listViolations = async () => (await new AxeBuilder({ page }).analyze()).violations;
   await openApp({ seed: ({ database }) => database.write(seedTables), path: '/track' });
-  const point = getGroup(page, 'Weight | Trend').getByRole('button', { name: /^4 Jan – 10 Jan:/ });
+  const point = getGroup(page, 'Weight | Trend').getByRole('button', { name: /^4 – 10 Jan:/ });
   await point.waitFor();
   expect(await listViolations()).toEqual([]);
 

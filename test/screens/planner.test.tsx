@@ -77,7 +77,7 @@ test('the week begins on the chosen weekday', async () => {
 
   await openLink('daystrand://planner/week/2027-01-07');
 
-  expect(await screen.findByText('3 – 9 Jan')).toBeOnTheScreen();
+  expect(await screen.findByText('3 – 9 Jan 2027')).toBeOnTheScreen();
 });
 
 test('a link opens its block while the app is running', async () => {

@@ -8,7 +8,7 @@ import type { Locale } from '@/stores/locale';
 export function formatPeriod({ view, day }: Period, locale: Locale): string {
   if (view === 'day') return locale.formatDayHeading(day);
   if (view === 'month') return locale.formatDay(day, 'monthAndYear');
-  return locale.formatDaySpan(getPeriod(day, 'week', locale.firstWeekday));
+  return locale.formatDaySpan(getPeriod(day, 'week', locale.firstWeekday), { hasYear: true });
 }
 
 export function formatPlannedTime(plannedMs: number): string {

@@ -5,6 +5,7 @@ import { SectionBackButton } from '@/app/routing/SectionBackButton';
 import { IconButton } from '@/components/common/Button';
 import { FieldError } from '@/components/common/FieldError';
 import { Screen } from '@/components/common/Screen';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { isFilterActive, type SearchFilter } from '@/core/search/searchFilter';
 import { MAX_QUERY_LENGTH } from '@/core/search/searchTerms';
 import { useViewerStore } from '@/stores/viewer';
@@ -26,6 +27,7 @@ function SearchSession() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SearchFilter>({});
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const { isNarrow } = useWindowLayout();
   const isTooLong = query.length > MAX_QUERY_LENGTH;
 
   return (
@@ -38,7 +40,7 @@ function SearchSession() {
       }
       actions={
         <>
-          <SectionBackButton />
+          {(!isNarrow || query === '') && <SectionBackButton />}
           <SearchField query={query} onChange={setQuery} />
           <IconButton
             icon={ListFilter}

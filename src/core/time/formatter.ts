@@ -81,18 +81,18 @@ export function createFormatter({ languageTag, uses24HourClock, today }: Formatt
     return getRelativeName(day)?.toLowerCase() ?? formatDay(day);
   }
 
-  /** "4 – 10 Jan" or "28 Dec 2026 – 3 Jan", naming years other than the current one. */
-  function formatDaySpan({ firstDay, lastDay }: DaySpan): string {
+  /** "4 – 10 Jan" or "28 Dec 2026 – 3 Jan", naming the current year only with `hasYear`. */
+  function formatDaySpan({ firstDay, lastDay }: DaySpan, { hasYear = !isInCurrentYear(lastDay) } = {}): string {
     if (firstDay === lastDay) return formatDay(firstDay);
     const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
     const start = formatDay(firstDay, isOneYear ? 'dayAndMonth' : 'dayMonthAndYear');
-    const end = formatDate(lastDay);
+    const end = formatDay(lastDay, hasYear ? 'dayMonthAndYear' : 'dayAndMonth');
     if (getMonthStart(firstDay) !== getMonthStart(lastDay)) return `${start} – ${end}`;
 
     // The month is named once, on the side where the locale puts it.
     const startNumber = formatDay(firstDay, 'dayOfMonth');
     if (start.startsWith(startNumber)) return `${startNumber} – ${end}`;
-    return `${start} – ${isInCurrentYear(lastDay) ? formatDay(lastDay, 'dayOfMonth') : end}`;
+    return `${start} – ${hasYear ? end : formatDay(lastDay, 'dayOfMonth')}`;
   }
 
   function formatTime(instant: number): string {

@@ -3,6 +3,7 @@ import type { ScreenProps } from '@/app/routing/routeTypes';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { useShortcut } from '@/components/common/useShortcut';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { PersonPlan } from '@/core/meals/mealPlan';
 import { addDays, DAYS_PER_WEEK } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
@@ -53,6 +54,7 @@ function WeekScreen({ view, plans }: PlanScreenProps) {
 
 function DayScreen({ view, plans }: PlanScreenProps) {
   const persons = plans.map((plan) => plan.person);
+  const { isShort } = useWindowLayout();
   const plan = plans.find(({ person }) => person.id === view.personId) ?? plans[0];
   if (!plan) return null;
   // While another week loads, this is still the same weekday of the previous plan.
@@ -60,7 +62,7 @@ function DayScreen({ view, plans }: PlanScreenProps) {
   return (
     <Screen
       header={<PlanHeader view={view} personCount={persons.length} person={plan.person} />}
-      footer={<PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />}
+      footer={!isShort && <PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />}
       actions={<PlanActions view={view} persons={persons} person={plan.person} />}
     >
       {personDay && <PersonDayView personDay={personDay} />}

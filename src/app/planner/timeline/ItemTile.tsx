@@ -30,7 +30,7 @@ export type ItemTileProps = {
 export function ItemTile({ ref, tile, item, overlaps, isLifted, onOpen, onAdjust }: ItemTileProps) {
   const tileStyles = useTileStyles();
   const locale = useLocale();
-  const { minuteHeight, fontScale } = useGridMetrics();
+  const { minuteHeight } = useGridMetrics();
   const [isHovered, setIsHovered] = useState(false);
 
   // Each layout makes a new `tile`. Depending on its numbers lets an unchanged tile skip rendering.
@@ -52,8 +52,8 @@ export function ItemTile({ ref, tile, item, overlaps, isLifted, onOpen, onAdjust
       title={name}
       detail={time}
       overlapText={overlapText}
-      width={pixelWidth / fontScale}
-      height={position.height / fontScale}
+      width={pixelWidth}
+      height={position.height}
       isMuted={!canMoveItem(item)}
       style={item.type === 'block' && !overlapText && tileStyles.tinted}
     />

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text, type TextProps } from '@/components/common/Text';
 
-import { MAX_GRID_FONT_SCALE } from './gridMetrics';
+import { MAX_GRID_FONT_SCALE, useGridMetrics } from './gridMetrics';
 
 const LINE_HEIGHT = 16;
 const TOP_PADDING = 4;
@@ -15,11 +15,13 @@ const MIN_DETAIL_WIDTH = 100;
 /** Below this width each word has a line of its own, since wrapping would break words apart. */
 const MIN_WRAP_WIDTH = 72;
 
+/** A narrower tile cannot hold most words, so its text runs down it if it is taller than wide. */
+const MIN_HORIZONTAL_WIDTH = 52;
+
 type TileContentProps = {
   title: string;
   detail: string;
   overlapText: string | undefined;
-  /** The tile's size, divided by the font scale. */
   width: number;
   height: number;
   isMuted?: boolean;
@@ -33,8 +35,22 @@ function splitTitle(title: string, lineCount: number): string[] {
   return [...words.slice(0, lineCount - 1), lastLine].filter(Boolean);
 }
 
+export function TileContent({ width, height, style, ...props }: TileContentProps) {
+  const { fontScale } = useGridMetrics();
+  const isVertical = width / fontScale < MIN_HORIZONTAL_WIDTH && height > width;
+  const size = isVertical ? { width: height, height: width } : { width, height };
+  return (
+    <TileLines
+      {...props}
+      width={size.width / fontScale}
+      height={size.height / fontScale}
+      style={isVertical ? [style, styles.vertical, size] : style}
+    />
+  );
+}
+
 /** Shows as much as fits, in order of importance: the title, the overlap, the detail. */
-export function TileContent({
+function TileLines({
   title,
   detail,
   overlapText,
@@ -99,6 +115,13 @@ export function TileText(props: TextProps) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingTop: TOP_PADDING, paddingHorizontal: 2 },
+  vertical: {
+    position: 'absolute',
+    left: '100%',
+    paddingHorizontal: 4,
+    transformOrigin: 'top left',
+    transform: [{ rotate: '90deg' }],
+  },
   detailed: { paddingLeft: 7 },
   singleLine: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingTop: 0 },
   title: { flexShrink: 1, lineHeight: LINE_HEIGHT },
