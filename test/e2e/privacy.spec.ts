@@ -1,4 +1,4 @@
-import { addEntry } from '../support/entries';
+import { addBlock, addEntry } from '../support/entries';
 import {
   getCard,
   getTextbox,
@@ -38,6 +38,38 @@ test('acceptance 4: a blurred entry is blurred until tapped @both', async ({ pag
   await openCard(page, 'Blurred entry');
 
   await expect(getCard(page, 'Confession')).toBeVisible();
+});
+
+test('blurring a block removes its title from the preloaded planner', async ({ page, openApp }) => {
+  await openApp({
+    seed: (services) => addBlock(services, { title: 'Therapy', start: '11:00', end: '12:00' }),
+  });
+  await page.getByTestId('timeGrid').getByText('Therapy').waitFor({ state: 'attached' });
+  await openCard(page, 'Therapy');
+  await pressButton(page, 'Edit');
+  await page.getByRole('switch', { name: 'Blur' }).click();
+  await pressButton(page, 'Save');
+  await page.getByText('This entry is blurred.').waitFor();
+
+  await expect.poll(() => page.content()).not.toContain('Therapy');
+});
+
+test('a hidden draft says so, and opens with "Show hidden"', async ({ page, openApp }) => {
+  await openApp({
+    async seed(services) {
+      await seedPasscode(services);
+      await addEntry(services, { title: 'Diary' });
+    },
+  });
+  await openCard(page, 'Diary');
+  await pressButton(page, 'Edit');
+  await page.getByRole('switch', { name: 'Hide' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit');
+  await page.getByRole('switch', { name: 'Show hidden' }).click();
+  await enterPasscode(page);
+
+  await expect(getTextbox(page, 'Title')).toHaveValue('Diary');
 });
 
 test('leaving the app blurs a revealed entry again, also on covered screens', async ({

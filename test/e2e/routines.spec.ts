@@ -178,3 +178,14 @@ test('an unsaved edit of a template survives the lock', async ({ page, openApp }
 
   await expect(page.getByRole('heading', { level: 1, name: 'Yoga' })).toBeVisible();
 });
+
+test('reloading asks before it drops an unsaved template', async ({ page, openApp }) => {
+  await openApp({ path: '/template/new/edit?kind=note' });
+  await getTextbox(page, 'Body').click();
+  await page.keyboard.type('Three good things');
+  const dialogEvent = page.waitForEvent('dialog');
+  void page.evaluate(() => location.reload());
+  await (await dialogEvent).dismiss();
+
+  await expect(getTextbox(page, 'Body')).toHaveText('Three good things');
+});

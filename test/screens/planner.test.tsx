@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -50,6 +50,20 @@ test('a screen reader action moves a block to the next day, and the view follows
   await screen.findByText('Tomorrow | Fri 8 Jan');
   expect(await screen.findByLabelText('Walk, 13:00 – 14:00')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Back returns from a day to the month that it was opened from', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderApp(services, { path: 'planner/month' });
+    await pressButton(/ 12 January 2027/);
+    await screen.findByText('Tue 12 Jan');
+
+    const [, handleBack] = addListener.mock.lastCall;
+    act(() => void handleBack());
+
+    expect(await screen.findByText('January 2027')).toBeOnTheScreen();
+  });
+}
 
 test('a hidden block holds its time without a name or a button', async () => {
   await addWalk({ isHidden: 1 });

@@ -1,4 +1,11 @@
-import { hashKey, QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  type Query,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { create } from 'zustand';
 
 import type { Database } from '@/core/database/database';
 import type { RowChange } from '@/core/database/rowChange';
@@ -12,6 +19,9 @@ const VIEWER_DEPENDENT_TABLES = ['entries', 'drafts', 'templates'];
 
 const tableNamesByQuery = new WeakMap<object, Set<string>>();
 const lastRefetchByClient = new WeakMap<QueryClient, Promise<void>>();
+
+/** Rises whenever cached data is dropped because the viewer may no longer see it. */
+export const useWithdrawalCount = create(() => 0);
 
 export function createQueryClient(): QueryClient {
   // The data is local: it is available offline, and stale only after a commit.
@@ -77,6 +87,10 @@ function filterByTables(tableNames: readonly string[]): QueryFilters {
   };
 }
 
+function isUnobservedEntryQuery(query: Query): boolean {
+  return query.getObserversCount() === 0 && tableNamesByQuery.get(query)?.has('entries') === true;
+}
+
 type CommitMessage = { tableNames: string[]; isConcealing: boolean };
 
 function isConcealingChange(change: RowChange): boolean {
@@ -96,10 +110,14 @@ export function connectQueryClient(
     void client.invalidateQueries(filterByTables(tableNames));
   }
 
+  function withdrawData(filters: QueryFilters): void {
+    void client.resetQueries(filters);
+    useWithdrawalCount.setState((count) => count + 1);
+  }
+
   function handleCommit({ tableNames, isConcealing }: CommitMessage): void {
     // A covered screen would otherwise show the concealed text once more before it catches up.
-    if (isConcealing)
-      void client.resetQueries({ ...filterByTables(['entries']), type: 'inactive' });
+    if (isConcealing) withdrawData({ predicate: isUnobservedEntryQuery });
     invalidateTables(tableNames);
   }
 
@@ -113,7 +131,7 @@ export function connectQueryClient(
     useViewerStore.subscribe((viewer, previousViewer) => {
       if (viewer.generation === previousViewer.generation)
         return invalidateTables(VIEWER_DEPENDENT_TABLES);
-      void client.resetQueries(filterByTables(VIEWER_DEPENDENT_TABLES));
+      withdrawData(filterByTables(VIEWER_DEPENDENT_TABLES));
       // A toast can quote an entry.
       dismissToast();
     }),

@@ -9,9 +9,8 @@ import { use } from 'react';
 
 import { ScreenFocusContext } from '@/components/common/screenFocus';
 import type { Reader } from '@/core/database/transaction';
-import { useViewerStore } from '@/stores/viewer';
 
-import { runTrackedRead } from './queryCache';
+import { runTrackedRead, useWithdrawalCount } from './queryCache';
 import { useServices } from './services';
 
 type SharedOptions = {
@@ -28,7 +27,7 @@ function useSharedOptions(
 ) {
   const isScreenFocused = use(ScreenFocusContext);
   // A covered screen ignores its queries, but must still render again to drop withdrawn data.
-  useViewerStore((viewer) => viewer.generation);
+  useWithdrawalCount();
   return {
     queryKey: key,
     gcTime,

@@ -21,7 +21,7 @@ export const SHORTCUTS = {
 
 export type ShortcutName = keyof typeof SHORTCUTS;
 
-export const SHORTCUT_NAMES = Object.keys(SHORTCUTS) as ShortcutName[];
+const SHORTCUT_NAMES = Object.keys(SHORTCUTS) as ShortcutName[];
 
 export type HardwareKeyboard = {
   /**

@@ -18,15 +18,14 @@ import { getItemName } from '../itemLabels';
 import { MAX_GRID_FONT_SCALE } from '../timeline/gridMetrics';
 import { useItemOpener } from '../useItemOpener';
 
-const MAX_ROW_COUNT = 2;
-
 type AgendaRow = { id: string; name: string; fullName?: string; onPress: () => void };
 
 /** A day's agenda in the width of a week column. Due items and the overflow open in a dialog. */
 export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
   const styles = useStyles();
   const { formatDayHeading } = useLocale();
-  const { hasListPane } = useWindowLayout();
+  const { hasListPane, isShort } = useWindowLayout();
+  const maxRowCount = isShort ? 1 : 2;
   const { openItem, itemDialog } = useItemOpener();
   const openTag = useOpenTag();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -46,7 +45,7 @@ export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
       onPress: openDialog,
     })),
   ];
-  const overflowText = `+${rows.length - MAX_ROW_COUNT + 1}`;
+  const overflowText = `+${rows.length - maxRowCount + 1}`;
   const overflowRow = {
     id: 'more',
     name: overflowText,
@@ -54,7 +53,7 @@ export function AgendaCell({ dayPlan }: { dayPlan: DayPlan }) {
     onPress: openDialog,
   };
   const shownRows: AgendaRow[] =
-    rows.length > MAX_ROW_COUNT ? [...rows.slice(0, MAX_ROW_COUNT - 1), overflowRow] : rows;
+    rows.length > maxRowCount ? [...rows.slice(0, maxRowCount - 1), overflowRow] : rows;
 
   return (
     <>

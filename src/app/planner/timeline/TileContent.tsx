@@ -15,7 +15,11 @@ const MIN_DETAIL_WIDTH = 100;
 /** Below this width each word has a line of its own, since wrapping would break words apart. */
 const MIN_WRAP_WIDTH = 72;
 
-/** A narrower tile cannot hold most words, so its text runs down it if it is taller than wide. */
+/** What a tile's gap, borders and padding take of its width. */
+const FRAME_WIDTH = 7;
+const AVERAGE_CHARACTER_WIDTH = 7.2;
+
+/** From this width, an ellipsis leaves enough of a long word. */
 const MIN_HORIZONTAL_WIDTH = 52;
 
 type TileContentProps = {
@@ -35,10 +39,16 @@ function splitTitle(title: string, lineCount: number): string[] {
   return [...words.slice(0, lineCount - 1), lastLine].filter(Boolean);
 }
 
+function hasRoomForWords(title: string, width: number): boolean {
+  const maxWordLength = (width - FRAME_WIDTH) / AVERAGE_CHARACTER_WIDTH;
+  return width >= MIN_HORIZONTAL_WIDTH || title.split(' ').every((word) => word.length <= maxWordLength);
+}
+
+/** The text runs down a tile that is too narrow for its words and taller than it is wide. */
 export function TileContent({ width, height, style, ...props }: TileContentProps) {
   const { fontScale } = useGridMetrics();
-  const isVertical = width / fontScale < MIN_HORIZONTAL_WIDTH && height > width;
-  const size = isVertical ? { width: height, height: width } : { width, height };
+  const isVertical = height > width && !hasRoomForWords(props.title, width / fontScale);
+  const size = isVertical ? { width: height, height: width - TOP_PADDING } : { width, height };
   return (
     <TileLines
       {...props}

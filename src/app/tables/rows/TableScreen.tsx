@@ -41,7 +41,7 @@ export function TableScreen({ route: { params } }: ScreenProps<TableParams>) {
 function TableRows({ table }: { table: Table }) {
   const { decimalSeparator } = useLocale();
   const { openReport, importCsv, logRow } = useTableNavigation();
-  const ActionButton = useWindowLayout().isWide ? Button : IconButton;
+  const ActionButton = useWindowLayout().hasListPane ? Button : IconButton;
   const [sort, setSort] = useState(NEWEST_FIRST);
   const [filterInput, setFilterInput] = useState(EMPTY_FILTER_INPUT);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
