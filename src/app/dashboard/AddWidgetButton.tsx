@@ -33,7 +33,7 @@ export function AddWidgetButton({ isLabelled }: { isLabelled?: boolean }) {
           title="New widget"
           initialWidget={widget}
           tables={tables}
-          onSaved={() => showToast({ message: 'Widget added at the end' })}
+          onSaved={() => showToast({ message: 'Widget added' })}
           onClose={() => setWidget(null)}
         />
       )}

@@ -7,6 +7,7 @@ import { useOwnerCheck } from '@/app/lock/useOwnerCheck';
 import { IconButton } from '@/components/common/Button';
 import { toFlag } from '@/core/database/schema/columns';
 import { hasUnlockMethod } from '@/core/lock/lockSettings';
+import { showToast } from '@/stores/toast';
 
 export function PrivacyButtons({ draft }: { draft: EntryDraft }) {
   const canUnlock = hasUnlockMethod(useLockSettings());
@@ -14,10 +15,16 @@ export function PrivacyButtons({ draft }: { draft: EntryDraft }) {
   const isBlurred = draft.document.entry.isBlurred === 1;
   const isHidden = draft.document.entry.isHidden === 1;
 
+  function hideEntry() {
+    draft.updateEntry({ isHidden: 1 });
+    showToast({ message: 'It will be hidden once you save.' });
+  }
+
   // The owner chooses the way to unlock now, so that whoever comes next cannot.
   function toggleHidden() {
-    if (isHidden || canUnlock) draft.updateEntry({ isHidden: toFlag(!isHidden) });
-    else requireOwner('Hide this entry', () => draft.updateEntry({ isHidden: 1 }));
+    if (isHidden) draft.updateEntry({ isHidden: 0 });
+    else if (canUnlock) hideEntry();
+    else requireOwner('Hide this entry', hideEntry);
   }
 
   return (

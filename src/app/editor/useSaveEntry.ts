@@ -38,7 +38,9 @@ export function useSaveEntry(draft: AutosavedDraft) {
   function leaveEditor() {
     if (isHidden && !canSeeHidden) {
       navigation.dispatch(StackActions.popToTop());
-      showToast({ message: 'Saved and hidden. “Show hidden” in Settings shows it again.' });
+      showToast({
+        message: 'Saved and hidden. “Show hidden” in the feed’s filter shows it again.',
+      });
     } else if (params.afterSave === 'back') {
       navigation.goBack();
     } else {

@@ -37,9 +37,9 @@ export function formatSchedule(range: TimeRange, formatter: Formatter): string {
 
 /** "Overlaps with Dentist and Swim" or, with `subjectName`, "Lunch overlaps with Dentist". */
 export function formatOverlaps(overlaps: readonly PlannerItem[], subjectName?: string): string {
-  const names = overlaps
+  const names = [...new Set(overlaps.map(getItemName))]
     .slice(0, MAX_NAMED_OVERLAPS)
-    .map((item) => truncateText(getItemName(item), MAX_NAME_LENGTH));
+    .map((name) => truncateText(name, MAX_NAME_LENGTH));
   const unnamedCount = overlaps.length - names.length;
   const nameList =
     unnamedCount > 0 ? `${names.join(', ')} and ${unnamedCount} more` : names.join(' and ');

@@ -38,6 +38,22 @@ test.each([
   ['Flight fri 7am for 14h30', 'Flight', '01-08 07:00', '01-08 21:30'],
   ['Flight 6:15-14:30', 'Flight', '01-07 06:15', '01-07 14:30'],
   ['Call tomorrow at 8 in the evening', 'Call', '01-08 20:00', '01-08 21:00'],
+  ['Movie night friday 8pm', 'Movie night', '01-08 20:00', '01-08 21:00'],
+  ['Movie night friday at 8', 'Movie night', '01-08 20:00', '01-08 21:00'],
+  ['Movie night at 8', 'Movie night', '01-07 20:00', '01-07 21:00'],
+  ['Parents evening 15 Jan 6pm', 'Parents evening', '01-15 18:00', '01-15 19:00'],
+  ['Coffee morning wed 10am', 'Coffee morning', '01-13 10:00', '01-13 11:00'],
+  ['Date night sat', 'Date night', '01-09 09:00', '01-09 10:00'],
+  ['Pub friday night 8pm', 'Pub', '01-08 20:00', '01-08 21:00'],
+  ['Dinner at 7:30', 'Dinner', '01-07 19:30', '01-07 20:30'],
+  ['Call thursday at 5', 'Call', '01-07 17:00', '01-07 18:00'],
+  ['Call thursday at 9am', 'Call', '01-14 09:00', '01-14 10:00'],
+  ['Call next thursday at 5', 'Call', '01-14 17:00', '01-14 18:00'],
+  ['Call at midnight', 'Call', '01-08 00:00', '01-08 01:00'],
+  ['Launch tomorrow at midnight', 'Launch', '01-09 00:00', '01-09 01:00'],
+  ['Buy sun cream 4pm', 'Buy sun cream', '01-07 16:00', '01-07 17:00'],
+  ['Brunch sun with Sam at 11', 'Brunch with Sam', '01-10 11:00', '01-10 12:00'],
+  ['Holiday all day friday', 'Holiday', '01-08 00:00', '01-09 00:00'],
   ['Standup 9.30', 'Standup', '01-07 09:30', '01-07 10:30'],
   ['Call at 3', 'Call', '01-07 15:00', '01-07 16:00'],
   ['Call 3-4', 'Call', '01-07 15:00', '01-07 16:00'],
@@ -117,4 +133,11 @@ test.each([
 
 test('a very long text is refused', () => {
   expect(parseText('may '.repeat(5_000)).error).toContain('up to 1,000 characters');
+});
+
+test.each([
+  ['Team sync every monday 10am', 'make a routine'],
+  ['Study until 5pm', 'Add the start'],
+])('"%s" is refused with a way forward', (text, message) => {
+  expect(parseText(text).error).toContain(message);
 });

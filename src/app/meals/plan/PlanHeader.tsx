@@ -15,8 +15,8 @@ import { WeekStepButton } from '../scheduling/WeekStepper';
 
 type PlanHeaderProps = { view: PlanView; personCount: number; person: Person | undefined };
 
-/** The window width from which "Meals | Thu 7 Jan" fits beside the buttons. */
-const FULL_TITLE_WIDTH = 390;
+/** The window width from which "Meals | Wed, Jan 20" fits beside the buttons. */
+const FULL_TITLE_WIDTH = 440;
 
 export function PlanHeader({ view, personCount, person }: PlanHeaderProps) {
   const locale = useLocale();

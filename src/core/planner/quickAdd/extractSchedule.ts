@@ -18,6 +18,9 @@ const DATE_BEFORE_HOURS_PATTERN = new RegExp(
   'i',
 );
 
+const LEADING_DAY_PART_PATTERN = /^(morning|afternoon|evening|night)\W+\w/i;
+const NOUN_PATTERN = /^ (?!(?:at|for|from|in|to|with)\b)[a-z]/i;
+
 export function hasDay(components: ParsedComponents): boolean {
   return components.isCertain('day') || components.isCertain('weekday');
 }
@@ -27,6 +30,16 @@ function isDayBeforeMonth(text: string, languageTag: string): boolean {
   if (!NUMERIC_DATE_PATTERN.test(text)) return DAY_THEN_MONTH_PATTERN.test(text);
   const sample = new Date(2000, 10, 22).toLocaleDateString(languageTag);
   return sample.indexOf('22') < sample.indexOf('11');
+}
+
+/** True for "Lunch with May", "Movie night friday" and "Buy sun cream". */
+function beginsWithTitleWord({ start, text, index }: ParsedResult, source: string): boolean {
+  if (start.isCertain('month') && !hasDay(start)) return true;
+  const isInsideTitle = index > 0 && LEADING_DAY_PART_PATTERN.test(text);
+  return (
+    isInsideTitle ||
+    (/^(sat|sun)$/i.test(text) && NOUN_PATTERN.test(source.slice(index + text.length)))
+  );
 }
 
 function removePhrase(text: string, phrase: ParsedResult | undefined): string {
@@ -46,10 +59,10 @@ export function extractSchedule(
 
   function listPhrases(source: string): ParsedResult[] {
     const phrases = parser.parse(source, new Date(now), { forwardDate: true });
-    // A month without a day is part of the title: "Lunch with May at 1pm".
-    const month = phrases.find(({ start }) => start.isCertain('month') && !hasDay(start));
-    if (!month) return phrases;
-    return listPhrases(`${source.slice(0, month.index)}_${source.slice(month.index + 1)}`);
+    const misread = phrases.find((phrase) => beginsWithTitleWord(phrase, source));
+    if (!misread) return phrases;
+    // Masking the word's first letter keeps every index valid for the unmasked text.
+    return listPhrases(`${source.slice(0, misread.index)}_${source.slice(misread.index + 1)}`);
   }
 
   const findTime = (source: string) =>

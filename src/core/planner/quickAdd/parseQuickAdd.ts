@@ -4,7 +4,7 @@ import { DEFAULT_BLOCK_DURATION_MS, getDefaultBlockStart } from '@/core/entries/
 import { END_BEFORE_START_MESSAGE, MAX_TITLE_LENGTH } from '@/core/entries/validateEntry';
 import { formatCount } from '@/core/text/formatCount';
 import { DAY_MS, type TimeRange } from '@/core/time/clock';
-import { getDayRange, toDay, toInstant, type Day } from '@/core/time/days';
+import { addDays, DAYS_PER_WEEK, getDayRange, toDay, toInstant, type Day } from '@/core/time/days';
 import {
   fromWallMinutes,
   getMinuteOfDay,
@@ -24,10 +24,19 @@ export type QuickAddOptions = ScheduleOptions & {
 
 export type QuickAddResult = { block: NewBlock; error?: never } | { block?: never; error: string };
 
+type RangeParts = {
+  time?: ParsedResult;
+  date?: ParsedResult;
+  durationMs?: number;
+  isAllDay: boolean;
+  title: string;
+};
+
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 
 /** Without "am" or a leading zero, the hours from 1 up to this one mean the afternoon. */
 const FIRST_MORNING_HOUR = 7;
+const NOON_HOUR = 12;
 
 const MAX_DURATION_MS = 366 * DAY_MS;
 
@@ -44,24 +53,36 @@ const DATE_PATTERN =
 /** "6am", "06:15" and "6:15-14:30" all leave no doubt about the half of the day. */
 const EXPLICIT_TIME_PATTERN = /\d\s?a\.?m\b|morning|(^|\s)0\d[:.]\d\d|\b(1[3-9]|2[0-3])[:.]\d\d$/i;
 
+const ALL_DAY_PATTERN = /\ball[ -]day\b/i;
+const REPEAT_PATTERN =
+  /\bevery (?:day|week|month|morning|evening|(?:mon|tue|wed|thu|fri|sat|sun))/i;
+const EVENING_TITLE_PATTERN = /\b(?:dinner|supper|evening|night)\b/i;
+
 function getDayOf(components: ParsedComponents): Day {
   return toDay(components.date());
 }
 
-function getStartMinute({ start, text }: ParsedResult): number {
+/** "Dinner at 7" is in the evening, as any hour from 1 to 6 is in the afternoon. */
+function getStartMinute({ start, text }: ParsedResult, title: string): number {
+  if (/^(at )?midnight|^\w+ (at )?midnight$/i.test(text)) return MINUTES_PER_DAY;
   const minute = getMinuteOfDay(start.date().getTime());
   const hour = Math.floor(minute / MINUTES_PER_HOUR);
   const isExplicit = start.isCertain('meridiem') || EXPLICIT_TIME_PATTERN.test(text);
-  return !isExplicit && hour >= 1 && hour < FIRST_MORNING_HOUR ? minute + HALF_DAY_MINUTES : minute;
+  const firstMorningHour = EVENING_TITLE_PATTERN.test(title) ? NOON_HOUR : FIRST_MORNING_HOUR;
+  return !isExplicit && hour >= 1 && hour < firstMorningHour ? minute + HALF_DAY_MINUTES : minute;
 }
 
 /** "9 to 5" ends in the afternoon, and "23:00-03:00" on the next day. */
-function getEndAt(time: ParsedResult, end: ParsedComponents, day: Day): number {
+function getEndAt(
+  time: ParsedResult,
+  end: ParsedComponents,
+  { day, title }: { day: Day; title: string },
+): number {
   const endMinute = getMinuteOfDay(end.date().getTime());
   const isMultiDay = end.date().getTime() - time.start.date().getTime() >= DAY_MS;
   if (hasDay(end) && isMultiDay) return fromWallMinutes(getDayOf(end), endMinute);
 
-  const startMinute = getStartMinute(time);
+  const startMinute = getStartMinute(time, title);
   const canBeAfternoon =
     endMinute < HALF_DAY_MINUTES && !end.isCertain('meridiem') && !/\b0\d[:.]\d\d$/.test(time.text);
   const offsets = canBeAfternoon ? [0, HALF_DAY_MINUTES] : [0];
@@ -69,25 +90,34 @@ function getEndAt(time: ParsedResult, end: ParsedComponents, day: Day): number {
   return fromWallMinutes(day, endMinute + offset);
 }
 
-function getStartAt(day: Day, phrase: ParsedResult | undefined, now: number): number {
-  if (phrase?.start.isCertain('hour')) return fromWallMinutes(day, getStartMinute(phrase));
+function getStartAt(day: Day, { time, date, title }: RangeParts, now: number): number {
+  const phrase = time ?? date;
+  if (phrase?.start.isCertain('hour')) return fromWallMinutes(day, getStartMinute(phrase, title));
   const dayPart = DAY_PARTS.find(({ pattern }) => pattern.test(phrase?.text ?? ''));
   return dayPart ? toInstant(day, dayPart.time) : getDefaultBlockStart(day, now);
 }
 
-type RangeParts = { time?: ParsedResult; date?: ParsedResult; durationMs?: number };
+function resolveDay(parts: RangeParts, { defaultDay, now }: QuickAddOptions): Day {
+  const { time, date } = parts;
+  if (!date) return defaultDay;
+  const day = getDayOf(date.start);
+  // chrono takes "monday at 5" on a Monday for 05:00, which is past, and so moves it a week on.
+  const today = toDay(now);
+  const isBareWeekday = !date.start.isCertain('day') && !/\bnext\b/i.test(date.text);
+  const isLaterToday =
+    time && day === addDays(today, DAYS_PER_WEEK) && getStartAt(today, parts, now) > now;
+  return isBareWeekday && isLaterToday ? today : day;
+}
 
-function resolveRange(
-  { time, date, durationMs }: RangeParts,
-  { defaultDay, now }: QuickAddOptions,
-): TimeRange | null {
-  const startPhrase = time ?? date;
-  if (!startPhrase && durationMs === undefined) return null;
+function resolveRange(parts: RangeParts, options: QuickAddOptions): TimeRange | null {
+  const { time, date, durationMs, isAllDay, title } = parts;
+  if (!time && !date && !isAllDay && durationMs === undefined) return null;
 
-  const day = date ? getDayOf(date.start) : defaultDay;
+  const day = resolveDay(parts, options);
   if (!time && date?.end) return getDayRange(day, getDayOf(date.end));
-  const startAt = getStartAt(day, startPhrase, now);
-  if (time?.end) return { startAt, endAt: getEndAt(time, time.end, day) };
+  if (!time && isAllDay) return getDayRange(day);
+  const startAt = getStartAt(day, parts, options.now);
+  if (time?.end) return { startAt, endAt: getEndAt(time, time.end, { day, title }) };
   return { startAt, endAt: startAt + (durationMs ?? DEFAULT_BLOCK_DURATION_MS) };
 }
 
@@ -97,8 +127,10 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   if (text.length > MAX_TITLE_LENGTH) {
     return { error: `Quick add takes up to ${formatCount(MAX_TITLE_LENGTH, 'character')}.` };
   }
+  if (REPEAT_PATTERN.test(text)) return { error: 'For a block that repeats, make a routine.' };
+  const isAllDay = ALL_DAY_PATTERN.test(text);
   const { durationMs, remainder: scheduleText } = extractDuration(
-    normalizePhrase(text, toDay(options.now)),
+    normalizePhrase(text.replace(ALL_DAY_PATTERN, ''), toDay(options.now)),
   );
   const { remainder, ...phrases } = extractSchedule(scheduleText, options);
   const title = remainder.replace(/\s+/g, ' ').replace(/^[\s,;:–-]+|[\s,;:@–-]+$/g, '');
@@ -108,7 +140,9 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   const unreadText = unreadDate ?? unreadTime;
   if (unreadText) return { error: `Check the date and time near “${unreadText}”.` };
 
-  const range = resolveRange({ ...phrases, durationMs }, options);
+  if (/\b(until|till)$/i.test(title)) return { error: 'Add the start too, such as “2-5pm”.' };
+
+  const range = resolveRange({ ...phrases, durationMs, isAllDay, title }, options);
   if (!range) return { error: 'Add a day or a time, such as “fri 9-10am”.' };
   if (range.endAt <= range.startAt) return { error: END_BEFORE_START_MESSAGE };
   if (range.endAt - range.startAt > MAX_DURATION_MS) {
