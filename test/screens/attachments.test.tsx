@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Linking } from 'react-native';
 
 import { PermissionError } from '@/core/attachments/mediaServices';
@@ -93,4 +94,14 @@ test('locking closes the gallery', async () => {
   await screen.findByRole('heading', { name: 'gate.jpg' });
   await act(async () => lockViewer());
   expect(screen.queryByText('gate.jpg', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the gallery gives the image library nothing that it would cache on disk', async () => {
+  renderEntry();
+  await pressButton('Photo gate.jpg');
+  const getPageImage = () =>
+    screen.UNSAFE_getAllByType(Image).find(({ props }) => props.accessibilityLabel === 'gate.jpg');
+  await waitFor(() => expect(getPageImage().props.source).toBeTruthy());
+  expect(getPageImage().props.cachePolicy).toBe('none');
+  expect(getPageImage().props.placeholder).toBeUndefined();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 
 import { defineDashboardRead } from '@/app/dashboard/queries';
@@ -38,30 +39,41 @@ async function preloadScreens(): Promise<void> {
  */
 export function usePreloadedSections(): readonly string[] {
   const { today, firstWeekday } = useLocale();
+  const isFocused = useIsFocused();
   const period = useDefaultPeriod();
   const prefetchRead = usePrefetcher();
   const [sectionNames, setSectionNames] = useState<SectionName[]>([]);
 
-  const preloadSections = useEffectEvent(async () => {
+  const preloadSections = useEffectEvent(async (signal: AbortSignal) => {
     const firstReads: [SectionName, ReadDefinition<unknown>][] = [
       ['Planner', definePeriodPlanRead(period, firstWeekday)],
       ['Meals', defineMealPlanRead(listWeekDays(today, firstWeekday))],
       ['Track', defineDashboardRead({ today, firstWeekday })],
     ];
+    if (sectionNames.length === firstReads.length) return;
     await preloadScreens();
     for (const [name, firstRead] of firstReads) {
+      if (sectionNames.includes(name)) continue;
       await prefetchRead(firstRead);
+      if (signal.aborted) return;
       // A transition renders in slices, between which input is handled.
       startTransition(() => setSectionNames((names) => [...names, name]));
     }
     await prefetchRead(TAG_USAGE_READ);
   });
 
+  // Waits while an editor or a detail is in front, where the work would delay keystrokes.
   useEffect(() => {
+    if (!isFocused) return;
+    const controller = new AbortController();
     // A screen that fails to load here reports it when it is opened.
-    const timer = setTimeout(() => void preloadSections().catch(() => undefined), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    const startPreload = () => void preloadSections(controller.signal).catch(() => undefined);
+    const timer = setTimeout(startPreload, PRELOAD_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [isFocused]);
 
   return sectionNames;
 }

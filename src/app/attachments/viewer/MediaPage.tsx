@@ -41,20 +41,20 @@ export function MediaPage({ attachment, isCurrent, zoom: { transform } }: MediaP
     return <VideoPlayer uri={original.uri} onError={() => setHasFailed(true)} />;
   }
 
+  const originalUri = isCurrent && !isVideo ? original.uri : null;
   return (
     <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
       <Image
-        source={isCurrent && !isVideo ? original.uri : null}
-        placeholder={thumbnail.uri ? { uri: thumbnail.uri } : null}
+        // iOS caches a `placeholder` on disk under any policy, where it would outlive the photo.
+        source={originalUri ?? thumbnail.uri}
         contentFit="contain"
-        placeholderContentFit="contain"
         // Zooming needs the full resolution, which only the current page loads.
         allowDownscaling={false}
         cachePolicy="none"
         loading="eager"
         draggable={false}
         accessibilityLabel={attachment.fileName}
-        onError={() => setHasFailed(true)}
+        onError={() => setHasFailed(Boolean(originalUri))}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>
