@@ -31,7 +31,11 @@ async function saveEntryByKeyboard(page) {
   await expectFocusInScreen(page);
 }
 
-test('no route has a serious accessibility violation @both', async ({ page, openApp, hasTouch }) => {
+test('no route has a serious accessibility violation @both', async ({
+  page,
+  openApp,
+  hasTouch,
+}) => {
   test.slow();
   // The phone's run covers the dark theme too.
   if (hasTouch) await page.emulateMedia({ colorScheme: 'dark' });

@@ -1,6 +1,11 @@
 import { captureScreen } from './capture';
 import { test } from '../e2e/support/fixtures';
-import { fillPathPattern, getPathParameters, listRoutes, navigateInPage } from '../e2e/support/routes';
+import {
+  fillPathPattern,
+  getPathParameters,
+  listRoutes,
+  navigateInPage,
+} from '../e2e/support/routes';
 
 const SUFFIX = ' at the Donaudampfschifffahrtsgesellschaft quay';
 

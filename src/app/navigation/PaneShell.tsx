@@ -65,7 +65,9 @@ export function PaneShell({ state, descriptors }: PaneShellProps) {
           {!topRoute && section && isSplit && (
             <Panel gap="medium" style={[styles.detailPane, styles.placeholder]}>
               <Icon icon={section.icon} size={32} color="secondaryText" />
-              <Text color="secondaryText" isCentered>{placeholder}</Text>
+              <Text color="secondaryText" isCentered>
+                {placeholder}
+              </Text>
             </Panel>
           )}
         </Row>

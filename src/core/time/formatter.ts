@@ -82,7 +82,10 @@ export function createFormatter({ languageTag, uses24HourClock, today }: Formatt
   }
 
   /** "4 – 10 Jan" or "28 Dec 2026 – 3 Jan", naming the current year only with `hasYear`. */
-  function formatDaySpan({ firstDay, lastDay }: DaySpan, { hasYear = !isInCurrentYear(lastDay) } = {}): string {
+  function formatDaySpan(
+    { firstDay, lastDay }: DaySpan,
+    { hasYear = !isInCurrentYear(lastDay) } = {},
+  ): string {
     if (firstDay === lastDay) return formatDay(firstDay);
     const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
     const start = formatDay(firstDay, isOneYear ? 'dayAndMonth' : 'dayMonthAndYear');

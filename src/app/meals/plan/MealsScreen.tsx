@@ -62,7 +62,9 @@ function DayScreen({ view, plans }: PlanScreenProps) {
   return (
     <Screen
       header={<PlanHeader view={view} personCount={persons.length} person={plan.person} />}
-      footer={!isShort && <PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />}
+      footer={
+        !isShort && <PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />
+      }
       actions={<PlanActions view={view} persons={persons} person={plan.person} />}
     >
       {personDay && <PersonDayView personDay={personDay} />}

@@ -41,7 +41,9 @@ function splitTitle(title: string, lineCount: number): string[] {
 
 function hasRoomForWords(title: string, width: number): boolean {
   const maxWordLength = (width - FRAME_WIDTH) / AVERAGE_CHARACTER_WIDTH;
-  return width >= MIN_HORIZONTAL_WIDTH || title.split(' ').every((word) => word.length <= maxWordLength);
+  return (
+    width >= MIN_HORIZONTAL_WIDTH || title.split(' ').every((word) => word.length <= maxWordLength)
+  );
 }
 
 /** The text runs down a tile that is too narrow for its words and taller than it is wide. */
