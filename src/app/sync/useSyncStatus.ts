@@ -49,8 +49,10 @@ function formatProgress({ step, doneCount, totalCount }: SyncProgress): string {
   const percentage = doneCount > 0 && `${Math.floor((100 * doneCount) / totalCount)}%`;
   const remainingFiles = formatCount(totalCount - doneCount, 'file');
   switch (step) {
-    case 'pullChanges':
+    case 'downloadChanges':
       return joinLabels('Receiving changes', percentage);
+    case 'applyChanges':
+      return joinLabels('Merging changes', percentage);
     case 'pushChanges':
       return joinLabels('Sending changes', percentage);
     case 'pullFiles':

@@ -24,7 +24,7 @@ const NEWER_BATCH_SCHEMA = v.object({
 
 const BATCH_SCHEMA = v.object({
   schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  position: v.number(),
+  position: v.pipe(v.number(), v.safeInteger()),
   states: v.array(v.pipe(v.unknown(), v.transform(parseRowState))),
   fileIds: v.array(v.pipe(v.string(), v.check(isValidFileId))),
 });

@@ -47,7 +47,7 @@ export async function publishCheckpoint(run: SyncRun): Promise<void> {
   await writeInRun(run, (writer) => savePendingCheckpoint(writer, null));
 }
 
-/** For a device that has applied no batch. Without a usable checkpoint, it reads every log whole. */
+/** For a device that has received no batch. Without a usable checkpoint, it reads every log whole. */
 export async function skipToCheckpoint(run: SyncRun, index: DirectoryIndex): Promise<void> {
   const checkpoint = index.checkpointPosition > 0 ? await pullCheckpoint(run, index) : null;
   if (!checkpoint || !hasAllBatches(index, checkpoint.batchCounts)) return;

@@ -4,20 +4,20 @@ import { isSyncFailure } from './syncError';
 
 export type LogBatch = Batch & { logId: string; batchNumber: number };
 
-type LogRange = { logId: string; appliedCount: number; batchCount: number };
+type LogRange = { logId: string; receivedCount: number; batchCount: number };
 
 const PREFETCH_COUNT = 4;
 
 /**
- * Returns a function that reads the batches after `appliedCount` in order. It resolves to `null` at
+ * Returns a function that reads the batches after `receivedCount` in order. It resolves to `null` at
  * the end of the log and at a missing or altered batch, and must not be called after that.
  */
 export function createLogReader(
   directory: SyncDirectory,
-  { logId, appliedCount, batchCount }: LogRange,
+  { logId, receivedCount, batchCount }: LogRange,
 ) {
   const downloads: Promise<LogBatch>[] = [];
-  let requestedCount = appliedCount;
+  let requestedCount = receivedCount;
 
   async function downloadBatch(batchNumber: number): Promise<LogBatch> {
     const batch = parseBatch(await directory.pullJson(getBatchPath(logId, batchNumber)));

@@ -3,56 +3,58 @@ import { mergeRows } from '@/core/merge/mergeRows';
 
 import { recordConflicts } from './conflicts';
 import type { DirectoryIndex } from './directoryIndex';
-import { createLogReader, type LogBatch } from './logReader';
+import { createLogReader } from './logReader';
 import { queueRepairs, runQueuedRepairs } from './repairs';
 import { saveSyncedFiles } from './syncFiles';
+import { addToInbox, countInboxBatches, getReceivedCounts, takeFromInbox } from './syncInbox';
 import { dequeuePulledRows } from './syncQueue';
 import { writeInRun, type SyncRun } from './syncRun';
-import { getCursors, saveCursor, sumBatchCounts } from './syncState';
-
-type BatchReader = ReturnType<typeof createLogReader>;
+import { saveCursor, sumBatchCounts } from './syncState';
 
 /**
- * Applies the new batches of all logs in the order of their `position`, each in one transaction. A
- * damaged batch stops only its own log.
+ * Downloads the new batches of all logs, then applies them in the order of their `position`, each in
+ * one transaction. A damaged batch stops only its own log.
  */
 export async function pullChanges(
   run: SyncRun,
-  { batchCounts }: DirectoryIndex,
+  index: DirectoryIndex,
 ): Promise<{ isDamaged: boolean }> {
-  const cursors = await run.database.read(getCursors);
-  const totalCount = sumBatchCounts(batchCounts) - sumBatchCounts(cursors);
-
-  // Holds the next batch of each log, lowest position first.
-  const nextBatches: { batch: LogBatch; readBatch: BatchReader }[] = [];
-  async function advanceLog(readBatch: BatchReader): Promise<void> {
-    const batch = await readBatch();
-    if (batch) nextBatches.push({ batch, readBatch });
-    nextBatches.sort((left, right) => left.batch.position - right.batch.position);
-  }
-  for (const [logId, batchCount] of Object.entries(batchCounts)) {
-    const appliedCount = cursors[logId] ?? 0;
-    await advanceLog(createLogReader(run.directory, { logId, appliedCount, batchCount }));
-  }
-
-  let doneCount = 0;
-  for (let next = nextBatches.shift(); next; next = nextBatches.shift()) {
-    const { batch, readBatch } = next;
-    run.onProgress({ step: 'pullChanges', doneCount, totalCount });
-    await writeInRun(run, (writer) => applyBatch(writer, batch));
-    doneCount++;
-    await advanceLog(readBatch);
-  }
-
-  const isDamaged = doneCount < totalCount;
+  const { isDamaged } = await downloadBatches(run, index);
+  await applyBatches(run);
   await writeInRun(run, async (writer) => {
     await writer.db.updateTable('syncState').set({ partialPullAt: null }).execute();
+    await writer.db.deleteFrom('syncConcealedStates').execute();
     if (!isDamaged) await runQueuedRepairs(writer);
   });
   return { isDamaged };
 }
 
-async function applyBatch(writer: Writer, batch: LogBatch): Promise<void> {
+async function downloadBatches(run: SyncRun, { batchCounts }: DirectoryIndex) {
+  const receivedCounts = await run.database.read(getReceivedCounts);
+  const totalCount = sumBatchCounts(batchCounts) - sumBatchCounts(receivedCounts);
+  let doneCount = 0;
+  for (const [logId, batchCount] of Object.entries(batchCounts)) {
+    const receivedCount = receivedCounts[logId] ?? 0;
+    const readBatch = createLogReader(run.directory, { logId, receivedCount, batchCount });
+    for (let next = await readBatch(); next; next = await readBatch()) {
+      const batch = next;
+      run.onProgress({ step: 'downloadChanges', doneCount: doneCount++, totalCount });
+      await writeInRun(run, (writer) => addToInbox(writer, batch));
+    }
+  }
+  return { isDamaged: doneCount < totalCount };
+}
+
+async function applyBatches(run: SyncRun): Promise<void> {
+  const totalCount = await run.database.read(countInboxBatches);
+  for (let doneCount = 0; doneCount < totalCount; doneCount++) {
+    run.onProgress({ step: 'applyChanges', doneCount, totalCount });
+    await writeInRun(run, applyNextBatch);
+  }
+}
+
+async function applyNextBatch(writer: Writer): Promise<void> {
+  const batch = await takeFromInbox(writer);
   const { changes, adoptedStates } = await mergeRows(writer, batch.states);
   await dequeuePulledRows(writer, adoptedStates);
   await recordConflicts(writer, changes);

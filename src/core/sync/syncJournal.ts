@@ -5,9 +5,10 @@ import { pushChanges } from './pushChanges';
 import { openSyncDirectory } from './syncDirectory';
 import { SyncError } from './syncError';
 import { syncFiles } from './syncFiles';
+import { getReceivedCounts } from './syncInbox';
 import { writeInRun, type SyncRun, type SyncServices } from './syncRun';
 import { getCredentials } from './syncSetup';
-import { getCursors, getSyncState, startNewLog, sumBatchCounts } from './syncState';
+import { getSyncState, startNewLog, sumBatchCounts } from './syncState';
 
 /**
  * Exchanges all changes and files with the directory. It makes no request while sync is off, and can
@@ -56,17 +57,18 @@ async function runRound(run: SyncRun): Promise<{ hasMore: boolean }> {
 
 /** Returns `null` if the directory has lost data: it was wiped, or restored from an older copy. */
 async function readIntactIndex({ database, directory }: SyncRun): Promise<DirectoryIndex | null> {
-  const cursors = await database.read(getCursors);
+  const receivedCounts = await database.read(getReceivedCounts);
   const index = await directory.readIndex();
-  if (hasAllBatches(index, cursors)) return index;
+  if (hasAllBatches(index, receivedCounts)) return index;
   // One listing can miss a head marker while its device replaces it.
   const secondIndex = await directory.readIndex();
-  return hasAllBatches(secondIndex, cursors) ? secondIndex : null;
+  return hasAllBatches(secondIndex, receivedCounts) ? secondIndex : null;
 }
 
 async function prepareDirectory(run: SyncRun, index: DirectoryIndex): Promise<void> {
   const { database, directory, logId } = run;
   await directory.createLayout(index);
   for (const name of listStaleHeadMarkers(index, logId)) await directory.target.removeObject(name);
-  if (sumBatchCounts(await database.read(getCursors)) === 0) await skipToCheckpoint(run, index);
+  const receivedCounts = await database.read(getReceivedCounts);
+  if (sumBatchCounts(receivedCounts) === 0) await skipToCheckpoint(run, index);
 }

@@ -19,7 +19,7 @@ export type SyncServices = {
 };
 
 export type SyncProgress = {
-  step: 'pullChanges' | 'pushChanges' | 'pullFiles' | 'pushFiles';
+  step: 'downloadChanges' | 'applyChanges' | 'pushChanges' | 'pullFiles' | 'pushFiles';
   doneCount: number;
   totalCount: number;
 };

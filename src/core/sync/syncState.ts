@@ -7,11 +7,17 @@ import { DAY_MS } from '@/core/time/clock';
 /** The number of batches of each log, by log id. */
 export type BatchCounts = Record<string, number>;
 
-const SYNC_TABLE_NAMES = [
+const DIRECTORY_TABLE_NAMES = [
   'syncState',
-  'syncQueue',
   'syncCursors',
+  'syncInbox',
+  'syncConcealedStates',
   'syncFiles',
+] as const;
+
+const SYNC_TABLE_NAMES = [
+  ...DIRECTORY_TABLE_NAMES,
+  'syncQueue',
   'syncConflicts',
   'syncRepairs',
 ] as const;
@@ -37,9 +43,7 @@ export async function isPullIncomplete(reader: Reader): Promise<boolean> {
 /** Forgets what the directory holds, and queues the whole journal for a new log. Returns its id. */
 export async function startNewLog(writer: Writer): Promise<string> {
   const logId = writer.generateId();
-  for (const tableName of ['syncState', 'syncCursors', 'syncFiles'] as const) {
-    await writer.db.deleteFrom(tableName).execute();
-  }
+  for (const tableName of DIRECTORY_TABLE_NAMES) await writer.db.deleteFrom(tableName).execute();
   await writer.db.insertInto('syncState').values({ logId }).execute();
   await queueAllRows(writer);
   return logId;

@@ -50,6 +50,10 @@ export const RANDOM_EDITS = {
     updateRow(device, 'entries', id, { title: `Title #tag${choice}` }),
   ),
 
+  toggleHidden: editRowOf('entries', (device, { id, isHidden }) =>
+    updateRow(device, 'entries', id, { isHidden: 1 - isHidden }),
+  ),
+
   deleteEntry: editRowOf('entries', (device, { id }) => deleteEntry(device, id)),
 
   deleteEntryAndUndo: editRowOf('entries', ({ database }, { id }) =>

@@ -21,6 +21,10 @@ export type SyncTables = {
   syncQueue: RowKeyColumns & { changeCount: number };
   /** How many batches of each log this journal contains. */
   syncCursors: { logId: string; batchCount: number };
+  /** The batches that are downloaded and not yet applied, as JSON. */
+  syncInbox: { logId: string; batchNumber: number; position: number; batch: string };
+  /** The hidden and blurred row states in the batches of an unfinished pull, as JSON. */
+  syncConcealedStates: RowKeyColumns & { state: string };
   /** The files in the directory. `isLocal` is set while this device is known to have the file too. */
   syncFiles: { fileId: string; isLocal: Flag };
   /** The entries and recipes in which a merge kept two versions of a text. */
@@ -60,4 +64,21 @@ export const SYNC_SCHEMA = [
     tableName text not null,
     primary key (rowId, tableName)
   ) strict, without rowid`,
+];
+
+export const SYNC_INBOX_SCHEMA = [
+  `create table syncInbox (
+    logId text not null,
+    batchNumber integer not null,
+    position integer not null,
+    batch text not null,
+    primary key (logId, batchNumber)
+  ) strict`,
+  `create index syncInboxByPosition on syncInbox (position, batchNumber)`,
+  `create table syncConcealedStates (
+    rowId text not null,
+    tableName text not null,
+    state text not null,
+    primary key (rowId, tableName)
+  ) strict`,
 ];
