@@ -27,13 +27,16 @@ export function isNotePath(path: string): boolean {
   return /\.(md|markdown)$/i.test(path) && !isResourcePath(path);
 }
 
+/** `position` is the offset of the link in the note. */
+export type LinkedFile = { source: SourceFile; position: number };
+
 /** Turns the links to files in a note into attachments. Links to other notes stay as they are. */
 export function extractLinkedFiles(
   { tree, problemLog }: ReaderContext,
   notePath: string,
   body: string,
-): { body: string; sources: SourceFile[] } {
-  const sources: SourceFile[] = [];
+): { body: string; links: LinkedFile[] } {
+  const links: LinkedFile[] = [];
   const changes: TextChange[] = [];
   for (const { from, to, target, label } of findLocalLinks(body)) {
     const path = decodePath(target.replace(/#.*/, ''));
@@ -41,13 +44,13 @@ export function extractLinkedFiles(
 
     const source = tree.findLinkedFile(notePath, path) ?? tree.findLinkedFile(notePath, target);
     if (source) {
-      sources.push(source);
+      links.push({ source, position: from });
       changes.push({ from, to, insert: label === getBaseName(source.path) ? '' : label });
     } else if (EXTENSION_PATTERN.test(path)) {
       problemLog.addProblem(path, MISSING_FILE_REASON);
     }
   }
-  return { body: removeLinks(body, changes), sources };
+  return { body: removeLinks(body, changes), links };
 }
 
 /** Applies `changes`. A removed link that was a paragraph of its own leaves no blank lines. */

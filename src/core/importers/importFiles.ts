@@ -48,10 +48,14 @@ export async function importFiles(
     fileIdsBySource: new Map(),
   };
   const queue = createSaveQueue(run);
+  const context = {
+    problemLog,
+    dateOrder,
+    now: services.clock.now(),
+    fileSizesByNoteId: new Map(),
+  };
   try {
-    for (const tree of trees) {
-      await importTree({ tree, problemLog, dateOrder, now: services.clock.now() }, queue, run);
-    }
+    for (const tree of trees) await importTree({ ...context, tree }, queue, run);
   } finally {
     await queue.flushEntries();
   }

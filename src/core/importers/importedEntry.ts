@@ -23,6 +23,8 @@ export type ImportedEntry = {
   /** Names the entry in the list of what was skipped. */
   sourceName: string;
   entry: EntryRow;
+  /** Another id under which an earlier import may have saved the entry. */
+  alternateId?: string;
   labels: string[];
   files: ImportedFile[];
   checklistItems?: ChecklistItemRow[];
@@ -37,6 +39,8 @@ export type ReaderContext = {
   now: number;
   /** The user's answer for dates such as `02-01-2024`. */
   dateOrder: DateOrder | undefined;
+  /** The sizes of the files of each Markdown note read so far that has any, by entry id. */
+  fileSizesByNoteId: Map<string, string>;
 };
 
 export const MISSING_FILE_REASON = 'An entry links to this file, but it was not included.';
@@ -85,13 +89,14 @@ export function toImportedFiles(
 ): ImportedFile[] {
   return sources
     .filter((source, index) => !source || sources.indexOf(source) === index)
-    .flatMap((source, index) => {
-      if (!source) return [];
-      const mimeType =
-        DOCUMENT_MIME_TYPES.find(([pattern]) => pattern.test(source.path))?.[1] ?? '';
-      const attachmentId = derivePartId(entryId, `attachment/${index}`);
-      return { attachmentId, name: getBaseName(source.path), mimeType, source };
-    });
+    .flatMap((source, index) =>
+      source ? toImportedFile(derivePartId(entryId, `attachment/${index}`), source) : [],
+    );
+}
+
+export function toImportedFile(attachmentId: string, source: SourceFile): ImportedFile {
+  const mimeType = DOCUMENT_MIME_TYPES.find(([pattern]) => pattern.test(source.path))?.[1] ?? '';
+  return { attachmentId, name: getBaseName(source.path), mimeType, source };
 }
 
 /**

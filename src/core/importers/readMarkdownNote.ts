@@ -10,14 +10,13 @@ import { extractLinkedFiles } from './fileLinks';
 import { splitFrontMatter, type FrontMatter } from './frontMatter';
 import {
   createItemIdGenerator,
-  deriveEntryId,
-  toImportedFiles,
   toTagLabel,
   trimBlankLines,
   type ImportedEntry,
   type ReaderContext,
 } from './importedEntry';
 import { parsePathDate } from './noteDates';
+import { deriveNoteIds } from './noteIds';
 import { createPropertyReader, type PropertyReader } from './propertyReader';
 import { readExportedEntry } from './readExportedEntry';
 import { getBaseName, type SourceFile } from './sourceFiles';
@@ -59,13 +58,15 @@ function readForeignNote(
   }
 
   const name = splitFileName(getBaseName(file.path)).stem;
-  const { body, sources } = extractLinkedFiles(context, file.path, text);
+  const { body, links } = extractLinkedFiles(context, file.path, text);
   const [headingLine = '', heading] = /^# +(.*\S)/.exec(body) ?? [];
   const title = properties.takeText('title') ?? ((pathDate?.isDailyNote && heading) || name);
 
-  const fileSizes = sources.map((source) => source.byteCount);
-  const sourceKey = JSON.stringify([name, pathDate?.text, frontMatter, text, fileSizes]);
-  const id = deriveEntryId(sourceKey, date?.sortTime ?? 0);
+  const { id, alternateId, files } = deriveNoteIds(context, {
+    keyParts: [name, pathDate?.text, frontMatter, text],
+    sortTime: date?.sortTime ?? 0,
+    links,
+  });
   const createdAt = date?.instant ?? file.modifiedAt ?? context.now;
   const updatedAt = properties.takeDate(UPDATED_KEYS)?.instant ?? createdAt;
   const checklistItems = readToDoItems({ id, title, createdAt, updatedAt }, properties);
@@ -81,13 +82,7 @@ function readForeignNote(
       properties.formatRemaining(),
     ),
   });
-  return {
-    sourceName: file.path,
-    entry,
-    labels,
-    files: toImportedFiles(id, sources),
-    checklistItems,
-  };
+  return { sourceName: file.path, entry, alternateId, labels, files, checklistItems };
 }
 
 /** A Joplin to-do becomes a checklist of one item. */

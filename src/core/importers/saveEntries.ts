@@ -56,13 +56,16 @@ export async function saveEntries(batch: readonly ImportedEntry[], run: ImportRu
 /** The new and the incomplete entries, so that no other entry's files are stored. */
 async function selectCandidates(batch: readonly ImportedEntry[], run: ImportRun) {
   if (batch.every(({ files }) => files.length === 0)) return [batch, []] as const;
-  return run.services.database.read(
-    async (reader) =>
-      [
-        await selectNewEntries(reader, batch, run),
-        await selectIncompleteEntries(reader, batch),
-      ] as const,
-  );
+  return run.services.database.read(async (reader) => {
+    const newEntries = await selectNewEntries(reader, batch, run);
+    const newEntriesById = new Map(newEntries.map((imported) => [imported.entry.id, imported]));
+    // A second copy of a new entry can have files that the first lacks.
+    const secondCopies = batch.filter(
+      (imported) => (newEntriesById.get(imported.entry.id) ?? imported) !== imported,
+    );
+    const incompleteEntries = await selectIncompleteEntries(reader, batch);
+    return [newEntries, [...incompleteEntries, ...secondCopies]] as const;
+  });
 }
 
 async function storeFile(

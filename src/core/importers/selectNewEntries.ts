@@ -5,16 +5,18 @@ import { toValueList } from '@/core/database/valueList';
 import type { ImportedEntry } from './importedEntry';
 import type { ImportRun } from './importRun';
 
+type RowStatuses = Map<string, 'live' | 'deleted'>;
+
 /** Returns the entries of `batch` that the journal lacks, and counts the others in `run`. */
 export async function selectNewEntries(
   reader: Reader,
   batch: readonly ImportedEntry[],
   { counts, problemLog, restoresDeleted }: ImportRun,
 ): Promise<ImportedEntry[]> {
-  const statuses = await getRowStatuses(reader, batch.flatMap(listRowIds));
+  const statuses = await getRowStatuses(reader, batch);
   const newEntries: ImportedEntry[] = [];
   for (const imported of batch) {
-    const status = statuses.get(imported.entry.id);
+    const status = statuses.get(imported.entry.id) ?? getAlternateStatus(statuses, imported);
     const partIds = listPartIds(imported);
     const unusedPartIds = new Set(partIds.filter((id) => statuses.get(id) !== 'live'));
     if (status === 'live') {
@@ -38,9 +40,10 @@ export async function selectIncompleteEntries(
 ): Promise<ImportedEntry[]> {
   const candidates = batch.filter(({ files }) => files.length > 0);
   if (candidates.length === 0) return [];
-  const statuses = await getRowStatuses(reader, candidates.flatMap(listRowIds));
+  const statuses = await getRowStatuses(reader, candidates);
   return candidates
     .filter(({ entry }) => statuses.get(entry.id) === 'live')
+    .filter((imported) => !getAlternateStatus(statuses, imported))
     .map((imported) => ({
       ...imported,
       files: imported.files.filter(({ attachmentId }) => !statuses.has(attachmentId)),
@@ -48,16 +51,26 @@ export async function selectIncompleteEntries(
     .filter(({ files }) => files.length > 0);
 }
 
-/** Maps those of `rowIds` that the journal has, or once had, to their status. */
-async function getRowStatuses({ db }: Reader, rowIds: readonly string[]) {
+/** Maps the ids in `batch` that the journal has, or once had, to their status. */
+async function getRowStatuses(
+  { db }: Reader,
+  batch: readonly ImportedEntry[],
+): Promise<RowStatuses> {
+  const rowIds = batch.flatMap((imported) =>
+    listRowIds(imported).concat(imported.alternateId ?? []),
+  );
   const versions = await db
     .selectFrom('rowVersions')
     .select(['rowId', 'deleteClock'])
     .where('rowId', 'in', toValueList(rowIds))
     .execute();
-  return new Map<string, 'live' | 'deleted'>(
+  return new Map(
     versions.map(({ rowId, deleteClock }) => [rowId, deleteClock === null ? 'live' : 'deleted']),
   );
+}
+
+function getAlternateStatus(statuses: RowStatuses, { alternateId }: ImportedEntry) {
+  return alternateId === undefined ? undefined : statuses.get(alternateId);
 }
 
 function listRowIds(imported: ImportedEntry): string[] {

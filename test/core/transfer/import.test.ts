@@ -8,6 +8,7 @@ import { listDocumentLabels } from '@/core/tags/documentTags';
 
 import { createMemoryFile } from '../../fakes/fakeFiles';
 import { createTestServices } from '../../fakes/testServices';
+import { addEntry } from '../../support/entries';
 import {
   cancelDuringPhase,
   createZipFile,
@@ -178,6 +179,44 @@ describe('Markdown', () => {
     expect(dumpTables(services).attachments).toMatchObject([
       { fileName: 'b.png', mimeType: 'image/png' },
     ]);
+  });
+
+  describe('a note that links to files', () => {
+    const NOTE = { 'Trip.md': 'Ferry ![](a.png) ![](a.png) ![](b.png)' };
+    const SOME_FILES = { ...NOTE, 'b.png': 'b' };
+    const ALL_FILES = { ...SOME_FILES, 'a.png': 'a' };
+    const FIRST_TWIN = { '1/Photo.md': '![](a.png)', '1/a.png': 'small' };
+    const SECOND_TWIN = { '2/Photo.md': '![](a.png)', '2/a.png': 'much larger' };
+
+    const listFileNames = ({ entries }) => entries.map(({ fileNames }) => fileNames.sort());
+
+    test.each([
+      ['without them, then with them', [NOTE, ALL_FILES]],
+      ['with them, then without them', [ALL_FILES, NOTE]],
+      ['with some, then with all', [SOME_FILES, ALL_FILES]],
+    ])('is one entry when imported %s', async (_, [first, second]) => {
+      await importZip(first);
+
+      expect(listFileNames(await importZip(second))).toEqual([['a.png', 'b.png']]);
+    });
+
+    test('gets its files from a second zip of the same import', async () => {
+      await importFiles(services, [createZipFile(NOTE), createZipFile(ALL_FILES)]);
+
+      expect(listFileNames(await importZip(NOTE))).toEqual([['a.png', 'b.png']]);
+    });
+
+    test('stays apart from a note of the same name and text with other files', async () => {
+      await importZip({ ...FIRST_TWIN, ...SECOND_TWIN });
+
+      expect(listFileNames(await importZip(SECOND_TWIN))).toEqual([['a.png'], ['a.png']]);
+    });
+
+    test('is not added again to a journal that 1.1.0 imported it into', async () => {
+      await addEntry(services, { id: '00000000-0000-7544-b63e-cdcdcf2de14c' });
+
+      expect(await importZip(ALL_FILES)).toMatchObject({ importedCount: 0, addedFileCount: 0 });
+    });
   });
 });
 
