@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
-
 import type { Reader } from '@/core/database/transaction';
+import type { RowScope } from '@/core/tables/rowFilter';
 import { countBlurredRows, selectTotals } from '@/core/tables/rowTotals';
 import type { Field, Table } from '@/core/tables/tables';
 import { countDaysBetween, type Day, type DaySpan, type Weekday } from '@/core/time/days';
@@ -35,9 +34,8 @@ export async function getReport(
 ): Promise<Report> {
   const tableId = table.id;
   const blurredCount = await countBlurredRows(reader, { tableId, ...range });
-  const { firstDay, lastDay } = await selectTotals(reader, { tableId, ...range })
-    .select([sql<Day | null>`min(day)`.as('firstDay'), sql<Day | null>`max(day)`.as('lastDay')])
-    .executeTakeFirstOrThrow();
+  const firstDay = await getOuterDay(reader, { tableId, ...range }, 'asc');
+  const lastDay = await getOuterDay(reader, { tableId, ...range }, 'desc');
   if (!firstDay || !lastDay) return { sections: [], blurredCount };
 
   const unit = selectPeriodUnit({ firstDay, lastDay });
@@ -49,10 +47,21 @@ export async function getReport(
         ? await getSeries(reader, scope, { unit, firstWeekday })
         : null;
     const breakdown = field ? await getBreakdown(reader, scope, field) : [];
-    const figure = series ? combineFigures(scope, series.figures) : await getFigure(reader, scope);
+    const parts = series?.figures ?? breakdown;
+    const figure = parts.length > 0 ? combineFigures(scope, parts) : await getFigure(reader, scope);
     sections.push({ field, figure, series, breakdown });
   }
   return { sections, blurredCount };
+}
+
+/** Seeks one end of the index, where `min(day)` over the union would scan every day. */
+async function getOuterDay(
+  reader: Reader,
+  scope: RowScope,
+  direction: 'asc' | 'desc',
+): Promise<Day | undefined> {
+  const query = selectTotals(reader, scope).select('day').orderBy('day', direction).limit(1);
+  return (await query.executeTakeFirst())?.day;
 }
 
 /** The smallest unit that splits `span` into at most about 30 periods. */
