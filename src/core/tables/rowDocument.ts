@@ -5,6 +5,7 @@ import { createEntryRow } from '@/core/entries/entry';
 import { createDocument, type EntryDocument } from '@/core/entries/entryDocument';
 import { UserError } from '@/core/errors/userError';
 import { deriveUuid } from '@/core/text/deriveUuid';
+import { parseNumber } from '@/core/text/parseNumber';
 
 import { formatPlainValue } from './formatCell';
 import { parseCell, type ParsedCell } from './parseCell';
@@ -94,10 +95,10 @@ export async function prepareRowDocument(
 
 function validateDraftValue(field: Field, value: CellValue): ParsedCell {
   if (field.type !== 'number') return parseCell(field, formatPlainValue(field, value));
-  // A draft holds the typed text of a number field only if that text is not a number.
-  return typeof value === 'number'
-    ? { status: 'valid', value }
-    : { status: 'invalid', message: 'Enter a number.' };
+  if (typeof value === 'number') return { status: 'valid', value };
+  // A draft holds typed text only if the form refused it, with the separator that it is invalid for.
+  const parsed = parseNumber(value, '.');
+  return parsed.status === 'invalid' ? parsed : parseNumber(value, ',');
 }
 
 function unwrapParsedCell(field: Field, parsed: ParsedCell): CellValue | null {

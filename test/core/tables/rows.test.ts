@@ -66,6 +66,12 @@ describe('saving a row', () => {
     );
   });
 
+  test.each(['1,000', '1.000'])('names the cause when the form found %s unclear', async (text) => {
+    await expect(prepareRow(setCellValue(createEmptyRow(), distance.id, text))).rejects.toThrow(
+      `Distance: ${text} is unclear.`,
+    );
+  });
+
   test('drops the cells of fields that the table lacks', async () => {
     expect((await prepareRow(setCellValue(createEmptyRow(), 'deleted field', 5))).cells).toEqual(
       [],
