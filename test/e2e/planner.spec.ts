@@ -216,6 +216,19 @@ test('quick add shows what it understood and the overlap before saving @both', a
   await expect(getTile(page, 'Lunch')).toHaveAccessibleName('Lunch, 14:00 – 14:45');
 });
 
+test('quick add scrolls to a block that is out of view @both', async ({
+  page,
+  openApp,
+  hasTouch,
+}) => {
+  await openApp({ path: DAY_PATH, seed: addAfternoon });
+  if (hasTouch) await pressButton(page, 'Add');
+  await getTextbox(page, 'Quick add').fill('Flight today 01:00');
+  await pressButton(page, 'Save');
+
+  await expect(getTile(page, 'Flight')).toBeInViewport({ ratio: 1 });
+});
+
 test('the month shows load and overlaps and leads to the day', async ({ page, openApp }) => {
   await openApp({ path: '/planner/month/2026-12-20', seed: addOverlappingBlocks });
   await pressButton(page, 'Next month');

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
+import type { TimeRange } from '@/core/time/clock';
 
 import { BlockFormDialog } from './newBlock/BlockFormDialog';
 import { QuickAddBar } from './newBlock/QuickAddBar';
@@ -13,10 +14,15 @@ import { useQuickAddForm } from './newBlock/useQuickAddForm';
 import { PeriodStepper } from './PeriodStepper';
 import { VIEW_OPTIONS, type PeriodNavigation } from './usePeriodNavigation';
 
-export function PlannerActions({ navigation }: { navigation: PeriodNavigation }) {
+type PlannerActionsProps = { navigation: PeriodNavigation; onAdd: (range: TimeRange) => void };
+
+export function PlannerActions({ navigation, onAdd }: PlannerActionsProps) {
   const { isWide, hasListPane: hasQuickAddBar } = useWindowLayout();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const form = useQuickAddForm(navigation.period.day, () => setIsDialogOpen(false));
+  const form = useQuickAddForm(navigation.period.day, {
+    onAdd,
+    onDone: () => setIsDialogOpen(false),
+  });
 
   function addBlock() {
     if (!hasQuickAddBar) setIsDialogOpen(true);

@@ -23,6 +23,7 @@ export function PlannerScreen({ route }: ScreenProps<PlannerParams | undefined>)
   const query = usePeriodPlan(navigation.period);
   const { size, onLayout } = useMeasuredSize();
   const [newRange, setNewRange] = useState<TimeRange | null>(null);
+  const [addedRange, setAddedRange] = useState<TimeRange>();
 
   return (
     <Screen
@@ -35,7 +36,7 @@ export function PlannerScreen({ route }: ScreenProps<PlannerParams | undefined>)
         />
       }
       footer={query.data && <PlannerFooter {...query.data} onSelectDay={navigation.setDay} />}
-      actions={<PlannerActions navigation={navigation} />}
+      actions={<PlannerActions navigation={navigation} onAdd={setAddedRange} />}
     >
       <SwipeArea onSwipe={navigation.stepPeriod} onLayout={onLayout}>
         <QueryView query={query}>
@@ -46,6 +47,7 @@ export function PlannerScreen({ route }: ScreenProps<PlannerParams | undefined>)
                 period={period}
                 plan={plan}
                 size={size}
+                addedRange={addedRange}
                 onCreate={setNewRange}
                 onShowDay={navigation.setDay}
                 onOpenDay={navigation.openDay}

@@ -17,23 +17,23 @@ import type { PeriodViewProps } from './viewProps';
 
 const AGENDA_PANEL_WIDTH = 280;
 
-export function WeekView({ plan, size, onCreate, onShowDay, onOpenDay }: PeriodViewProps) {
+export function WeekView({ plan, size, onOpenDay, ...timelineProps }: PeriodViewProps) {
   const Frame = useWindowLayout().isWide ? Panel : Column;
   return (
     <Frame isFlexible>
       <WeekHeader days={plan.days} onOpenDay={onOpenDay} />
-      <Timeline plan={plan} width={size.width} onCreate={onCreate} onShowDay={onShowDay} />
+      <Timeline {...timelineProps} plan={plan} width={size.width} />
     </Frame>
   );
 }
 
-export function DayView({ period, plan: weekPlan, size, onCreate, onShowDay }: PeriodViewProps) {
+export function DayView({ period, plan: weekPlan, size, ...timelineProps }: PeriodViewProps) {
   const { hasListPane } = useWindowLayout();
   const plan = selectDay(weekPlan, period.day);
   const [dayPlan] = plan.days;
   const agenda = dayPlan && countAgendaItems(dayPlan) > 0 && <DayAgenda dayPlan={dayPlan} />;
   const width = hasListPane ? size.width - AGENDA_PANEL_WIDTH : size.width;
-  const timeline = <Timeline plan={plan} width={width} onCreate={onCreate} onShowDay={onShowDay} />;
+  const timeline = <Timeline {...timelineProps} plan={plan} width={width} />;
 
   if (!hasListPane) {
     return (

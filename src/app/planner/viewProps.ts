@@ -9,6 +9,8 @@ export type PeriodViewProps = {
   period: Period;
   plan: Plan;
   size: Size;
+  /** The time of the block that quick add made last. */
+  addedRange: TimeRange | undefined;
   onCreate: (range: TimeRange) => void;
   /** Goes to `day` in the current view. */
   onShowDay: (day: Day) => void;

@@ -19,15 +19,25 @@ import { listGridTiles } from '../timeline/gridTiles';
 import { TileLayer } from '../timeline/TileLayer';
 import { TimeGrid } from '../timeline/TimeGrid';
 import { useInitialScroll } from '../timeline/useInitialScroll';
+import { useScrollToNewBlock } from '../timeline/useScrollToNewBlock';
 import type { PeriodViewProps } from '../viewProps';
 
-export type EditableTimelineProps = Pick<PeriodViewProps, 'onCreate' | 'onShowDay'> & {
+export type EditableTimelineProps = Pick<
+  PeriodViewProps,
+  'addedRange' | 'onCreate' | 'onShowDay'
+> & {
   plan: Plan;
   width: number;
 };
 
 /** A timeline in which blocks are made, moved and resized. */
-export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableTimelineProps) {
+export function EditableTimeline({
+  plan,
+  width,
+  addedRange,
+  onCreate,
+  onShowDay,
+}: EditableTimelineProps) {
   const { firstDay, days, overlapsByItemId } = plan;
   const { minuteHeight, gutterWidth } = useGridMetrics();
   const { adjustBlock, focusRequest } = useAdjustBlock(plan, onShowDay);
@@ -36,11 +46,10 @@ export function EditableTimeline({ plan, width, onCreate, onShowDay }: EditableT
   const tiles = listGridTiles(plan, width - gutterWidth);
 
   const contentHeight = MINUTES_PER_DAY * minuteHeight + 2 * GRID_PADDING;
-  const { scrollRef, onScroll, scrollOffset, viewportHeight, pointerY } = useTimelineScroll(
-    drag !== null,
-    contentHeight,
-  );
+  const scroll = useTimelineScroll(drag !== null, contentHeight);
+  const { scrollRef, onScroll, scrollOffset, viewportHeight, pointerY } = scroll;
   const handleFirstLayout = useInitialScroll(plan, scrollRef);
+  useScrollToNewBlock(addedRange, plan, scroll);
 
   const { gesture, gridWidth, pressedDrag, activeDrag, draggedSpan } = useGridGesture({
     areas: tiles.map((tile) => toHitArea(tile, firstDay)),

@@ -8,18 +8,19 @@ import type { TimeRange } from '@/core/time/clock';
 
 import { useCreateBlock } from '../queries';
 
-type BlockFormOptions = {
+export type BlockFormOptions = {
   field: { label: string; placeholder: string };
   parseText: (text: string) => QuickAddResult;
   /** The time with which the editor opens if the text names none. */
   defaultRange: TimeRange;
+  onAdd?: (range: TimeRange) => void;
   onDone: () => void;
 };
 
 export type BlockForm = ReturnType<typeof useBlockForm>;
 
 /** One line of text that becomes a new block. */
-export function useBlockForm({ field, parseText, defaultRange, onDone }: BlockFormOptions) {
+export function useBlockForm({ field, parseText, defaultRange, onAdd, onDone }: BlockFormOptions) {
   const { createEntry, editEntry } = useEntryNavigation();
   const createBlock = useCreateBlock();
   const [text, setText] = useState('');
@@ -41,6 +42,7 @@ export function useBlockForm({ field, parseText, defaultRange, onDone }: BlockFo
     createBlock.mutate(newBlock, {
       onSuccess(entryId) {
         resetForm();
+        onAdd?.(newBlock.range);
         onSaved?.(entryId);
       },
     });

@@ -10,6 +10,10 @@ type Schedule = { time?: ParsedResult; date?: ParsedResult; remainder: string };
 const BARE_TIME_PATTERN =
   /(^|\s)(\d{1,2}(?:\.\d\d)?\s*(?:[-–]|to)\s*\d{1,2}(?:\.\d\d)?|\d{1,2}\.\d\d)(?=\s|$)/;
 
+// In "Pay 12.50" and "Run 5.25 km" the number is an amount.
+const AMOUNT_PATTERN =
+  /\b(?:pay|owe|refund|transfer) \d+\.\d\d\b|\d\.\d\d (?:[€$£]|(?:eur|euros?|dollars?|pounds?|km|miles?|kg|lbs?)\b)/i;
+
 const NUMERIC_DATE_PATTERN = /\d\/\d|\d([.-])\d{1,2}\1\d/;
 const DAY_THEN_MONTH_PATTERN =
   /(^|[\s-])\d{1,2}(st|nd|rd|th)? (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/i;
@@ -58,7 +62,8 @@ export function extractSchedule(
   const parser = isDayBeforeMonth(text, languageTag) ? GB : casual;
 
   function listPhrases(source: string): ParsedResult[] {
-    const phrases = parser.parse(source, new Date(now), { forwardDate: true });
+    const textWithoutAmount = source.replace(AMOUNT_PATTERN, (amount) => amount.replace('.', '_'));
+    const phrases = parser.parse(textWithoutAmount, new Date(now), { forwardDate: true });
     const misread = phrases.find((phrase) => beginsWithTitleWord(phrase, source));
     if (!misread) return phrases;
     // Masking the word's first letter keeps every index valid for the unmasked text.
@@ -75,7 +80,7 @@ export function extractSchedule(
 
   const date = findDate(textWithoutTime);
   const remainder = removePhrase(textWithoutTime, date);
-  if (time) return { time, date, remainder };
+  if (time || AMOUNT_PATTERN.test(remainder)) return { time, date, remainder };
 
   const markedText = remainder.replace(BARE_TIME_PATTERN, '$1at $2');
   const bareTime = findTime(markedText);
