@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { createLazyScreen } from '@/app/routing/lazyScreen';
 import { TODAY_PANE_WIDTH } from '@/app/today/paneWidth';
-import { Icon } from '@/components/common/Icon';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Panel } from '@/components/common/Panel';
 import { DetailPaneContext } from '@/components/common/Screen';
 import { Row } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { WindowFrame } from '@/components/common/WindowFrame';
 import { SPACING } from '@/constants/layout';
@@ -63,11 +62,8 @@ export function PaneShell({ state, descriptors }: PaneShellProps) {
             </View>
           )}
           {!topRoute && section && isSplit && (
-            <Panel gap="medium" style={[styles.detailPane, styles.placeholder]}>
-              <Icon icon={section.icon} size={32} color="secondaryText" />
-              <Text color="secondaryText" isCentered>
-                {placeholder}
-              </Text>
+            <Panel isFlexible>
+              <EmptyState icon={section.icon} message={placeholder} isQuiet />
             </Panel>
           )}
         </Row>
@@ -87,6 +83,5 @@ const styles = StyleSheet.create({
   panes: { alignItems: 'stretch' },
   listPane: { width: '44%', maxWidth: 480 },
   detailPane: { flex: 1 },
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
   todayPane: { width: TODAY_PANE_WIDTH },
 });
