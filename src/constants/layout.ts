@@ -12,6 +12,9 @@ export const MAX_CONTENT_WIDTH = 720;
 /** Below this window width, divided by the font scale, controls leave out what they can. */
 export const NARROW_WIDTH = 380;
 
+/** Below this window width, divided by the font scale, text and buttons that share a row wrap. */
+export const CRAMPED_WIDTH = 290;
+
 /** Below this window height, divided by the font scale, screens leave out secondary bars. */
 export const SHORT_HEIGHT = 700;
 

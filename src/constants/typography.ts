@@ -24,3 +24,11 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** A title is large already, so it grows less than other text, which has no limit. */
+export function getMaxFontScale(variant: TextVariant): number | undefined {
+  return variant === 'title' ? 1.4 : undefined;
+}
+
+/** For the columns of the planner and the meal grid, which cannot grow with their text. */
+export const MAX_GRID_FONT_SCALE = 1.5;

@@ -109,6 +109,15 @@ test('a usual breakfast takes three taps', async ({ page, openApp }) => {
   await expect(getGroup(page, 'Breakfast')).toContainText(/Eggs \+ Toast\s*350 kcal/);
 });
 
+test('another day is one tap away on a short phone', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openApp({ path: '/meals' });
+
+  await page.getByRole('tab', { name: /Saturday/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sat 9 Jan' })).toBeVisible();
+});
+
 test('a mistyped amount is refused and kept until it is corrected', async ({ page, openApp }) => {
   await openApp({
     seed: (services) => storeFood(services, { name: 'Rice', per100g: buildNutrition(200) }),

@@ -57,7 +57,7 @@ export function ItemDetailsDialog({ outline }: { outline: Outline }) {
           <IconButton icon={X} label="Remove due date" onPress={() => setDueDay(null)} />
         )}
       </FormRow>
-      <Row>
+      <Row isWrapping>
         {DUE_DAY_PRESETS.map(({ label, dayOffset }) => (
           <Button
             key={label}

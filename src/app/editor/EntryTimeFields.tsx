@@ -1,16 +1,12 @@
-import X from 'lucide-react-native/icons/x';
-
-import { Button } from '@/components/common/Button';
-import { Caption } from '@/components/common/Caption';
+import { DurationRow } from '@/app/entries/DurationRow';
 import { DateField, TimeField } from '@/components/common/DateTimeField';
 import { FieldButton } from '@/components/common/FieldButton';
 import { FormRow } from '@/components/common/FormRow';
-import { Column, Row } from '@/components/common/Stack';
+import { Column } from '@/components/common/Stack';
 import type { EntryRow } from '@/core/database/schema/entries';
 import { DEFAULT_BLOCK_DURATION_MS, getDefaultBlockStart } from '@/core/entries/entry';
 import { END_BEFORE_START_MESSAGE } from '@/core/entries/validateEntry';
 import { toDay, toInstant, toLocalTime } from '@/core/time/days';
-import { formatDuration } from '@/core/time/formatter';
 import { useCurrentMinute } from '@/stores/locale';
 
 type EntryTimeFieldsProps = { entry: EntryRow; onChange: (values: Partial<EntryRow>) => void };
@@ -52,15 +48,10 @@ export function EntryTimeFields({
         error={durationMs > 0 ? undefined : END_BEFORE_START_MESSAGE}
         onChange={(endAt) => onChange({ durationMs: endAt - startAt })}
       />
-      <Row>
-        <Caption isFlexible>{durationMs > 0 ? `Lasts ${formatDuration(durationMs)}` : ''}</Caption>
-        <Button
-          label="Remove time range"
-          icon={X}
-          variant="plain"
-          onPress={() => onChange({ startAt: null, durationMs: DEFAULT_BLOCK_DURATION_MS })}
-        />
-      </Row>
+      <DurationRow
+        durationMs={durationMs}
+        onRemove={() => onChange({ startAt: null, durationMs: DEFAULT_BLOCK_DURATION_MS })}
+      />
     </Column>
   );
 }

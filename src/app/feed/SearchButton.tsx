@@ -8,11 +8,11 @@ import { useColors } from '@/stores/theme';
 export function SearchButton() {
   const colors = useColors();
   const openSection = useOpenSection();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, hasListPane } = useWindowLayout();
   return (
     <FieldButton
       label="Search everything"
-      placeholder={isNarrow ? 'Search' : undefined}
+      placeholder={isNarrow || hasListPane ? 'Search' : undefined}
       icon={Search}
       onPress={() => openSection({ screen: 'Search' })}
       style={{ backgroundColor: colors.field }}

@@ -1,5 +1,6 @@
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
 import type { OverlapReport, Placement } from '@/core/planner/itemOverlaps';
 import type { TimeRange } from '@/core/time/clock';
 import { toDay } from '@/core/time/days';
@@ -30,6 +31,7 @@ export function OverlapReportNotice({
   onMove,
 }: OverlapReportNoticeProps) {
   const { formatTime, formatInstant } = useLocale();
+  const { isCramped } = useWindowLayout();
   const { overlaps, freeRange } = report;
   const formatStart = ({ startAt }: TimeRange) =>
     toDay(startAt) === toDay(range.startAt) ? formatTime(startAt) : formatInstant(startAt);
@@ -38,6 +40,7 @@ export function OverlapReportNotice({
     <Notice
       tone="red"
       message={formatOverlaps(overlaps, subjectName)}
+      numberOfLines={isCramped && subjectName ? 2 : undefined}
       action={
         freeRange && (
           <Button label={`Move to ${formatStart(freeRange)}`} onPress={() => onMove(freeRange)} />

@@ -33,9 +33,11 @@ const CONTENT_COLORS: Record<ButtonVariant, TextColor> = {
 export function Button({ icon, ...props }: ButtonProps) {
   const styles = useStyles();
   const { variant = 'outline', label, isFlexible, style } = props;
-  const isCrowded = useWindowLayout().isNarrow && isFlexible;
+  const { isNarrow, isCramped } = useWindowLayout();
+  const isCrowded = isNarrow && isFlexible;
+  const crampedStyle = isFlexible ? styles.labelWide : variant === 'primary' && styles.unshrinking;
   return (
-    <ButtonFrame {...props} style={[styles.labelled, style]}>
+    <ButtonFrame {...props} style={[styles.labelled, isCramped && crampedStyle, style]}>
       {icon && !isCrowded && <Icon icon={icon} size={20} color={CONTENT_COLORS[variant]} />}
       <Text
         variant={variant === 'primary' ? 'labelStrong' : 'label'}
@@ -103,4 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   danger: { borderWidth: 1, borderColor: colors.red.mark, backgroundColor: colors.red.fill },
   active: { backgroundColor: colors.field },
   flexible: { flexGrow: 1, flexBasis: 0 },
+  // With large text, an equal or shrunken share of the row is narrower than a word.
+  labelWide: { flexBasis: 'auto' },
+  unshrinking: { flexShrink: 0, maxWidth: '70%' },
 }));

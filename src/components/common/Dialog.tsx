@@ -31,7 +31,7 @@ export type DialogProps = {
 export function Dialog({ title, onClose, actions, ignoresScrimPress, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useWindowLayout();
+  const { isWide, isCramped } = useWindowLayout();
   const isScreenFocused = use(ScreenFocusContext);
   const isLocked = useViewerStore((viewer) => viewer.isLocked);
   if (!isScreenFocused) return null;
@@ -67,7 +67,11 @@ export function Dialog({ title, onClose, actions, ignoresScrimPress, children }:
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {actions ? <Row style={styles.actions}>{actions}</Row> : null}
+          {actions ? (
+            <Row isWrapping={isCramped} style={styles.actions}>
+              {actions}
+            </Row>
+          ) : null}
         </FadeIn>
       </KeyboardAvoidingView>
       <ToastHost />

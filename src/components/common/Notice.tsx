@@ -9,6 +9,7 @@ import { useColors } from '@/stores/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useWindowLayout } from './useWindowLayout';
 
 type NoticeProps = {
   message: string;
@@ -16,14 +17,18 @@ type NoticeProps = {
   tone?: Tone;
   icon?: LucideIcon;
   action?: ReactNode;
+  /** Limits the message, where a long one would leave no room for the screen's content. */
+  numberOfLines?: number;
 };
 
-export function Notice({ message, detail, tone, icon, action }: NoticeProps) {
+export function Notice({ message, detail, tone, icon, action, numberOfLines }: NoticeProps) {
+  const { isCramped } = useWindowLayout();
   const colors = useColors();
   const color = tone ?? 'text';
   return (
     <Row
       gap="medium"
+      isWrapping={isCramped}
       style={[
         styles.notice,
         !action && styles.withoutAction,
@@ -31,8 +36,13 @@ export function Notice({ message, detail, tone, icon, action }: NoticeProps) {
       ]}
     >
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Column gap="none" isFlexible role={tone === 'red' ? 'alert' : 'status'} style={styles.text}>
-        <Text variant="caption" color={color}>
+      <Column
+        gap="none"
+        isFlexible
+        role={tone === 'red' ? 'alert' : 'status'}
+        style={[styles.text, isCramped && styles.fullText]}
+      >
+        <Text variant="caption" color={color} numberOfLines={numberOfLines}>
           {message}
         </Text>
         {detail ? (
@@ -49,10 +59,13 @@ export function Notice({ message, detail, tone, icon, action }: NoticeProps) {
 const styles = StyleSheet.create({
   notice: {
     minHeight: CONTROL_HEIGHT,
+    justifyContent: 'flex-end',
+    rowGap: SPACING.none,
     padding: SPACING.small,
     paddingLeft: SPACING.medium + 2,
     borderRadius: RADIUS,
   },
   withoutAction: { paddingRight: SPACING.medium },
   text: { paddingVertical: SPACING.small, minWidth: '40%' },
+  fullText: { minWidth: '80%' },
 });

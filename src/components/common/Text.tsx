@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors, Tone } from '@/constants/palettes';
-import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { createThemedStyles } from '@/stores/theme';
 
 export type TextColor = 'text' | 'secondaryText' | 'link' | 'onPrimary' | Tone;
@@ -30,6 +30,7 @@ export function Text({
   const styles = useStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         styles[variant],

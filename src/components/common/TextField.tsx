@@ -3,7 +3,7 @@ import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
-import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { createThemedStyles, useColors } from '@/stores/theme';
 
 import { Caption } from './Caption';
@@ -27,6 +27,7 @@ export function PlainInput({ label, variant = 'label', style, ...props }: PlainI
       aria-label={label}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.link}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[TEXT_VARIANTS[variant], styles.plainInput, style]}
     />

@@ -1,6 +1,12 @@
 import { Dimensions, Platform, useWindowDimensions } from 'react-native';
 
-import { BREAKPOINTS, MIN_TABLET_SIZE, NARROW_WIDTH, SHORT_HEIGHT } from '@/constants/layout';
+import {
+  BREAKPOINTS,
+  CRAMPED_WIDTH,
+  MIN_TABLET_SIZE,
+  NARROW_WIDTH,
+  SHORT_HEIGHT,
+} from '@/constants/layout';
 
 /** Depends on the device and not its window, since a change of container remounts every screen. */
 function canUsePanes(): boolean {
@@ -15,6 +21,7 @@ export function useWindowLayout() {
   return {
     usesPanes,
     isNarrow: width / fontScale < NARROW_WIDTH,
+    isCramped: width / fontScale < CRAMPED_WIDTH,
     isShort: height / fontScale < SHORT_HEIGHT,
     isWide: usesPanes && width >= BREAKPOINTS.sidebar,
     hasListPane: usesPanes && width >= BREAKPOINTS.listPane,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '@/components/common/Caption';
 import { Text } from '@/components/common/Text';
@@ -10,10 +10,13 @@ import { createThemedStyles } from '@/stores/theme';
 import { formatFigure, ROW_COUNT } from '../labels';
 import { FigureLink } from './FigureLink';
 
+const COUNT_WIDTH = 84;
+
 /** A bar for each choice, with its count and share. */
 export function Breakdown({ figures }: { figures: CategoryFigure[] }) {
   const styles = useStyles();
   const locale = useLocale();
+  const { fontScale } = useWindowDimensions();
   const totalCount = figures.reduce((sum, figure) => sum + figure.rowCount, 0);
   if (totalCount === 0) return null;
 
@@ -36,7 +39,7 @@ export function Breakdown({ figures }: { figures: CategoryFigure[] }) {
               <View style={styles.track}>
                 <View style={[styles.bar, { width: `${percentage}%` }]} />
               </View>
-              <Caption style={styles.count}>
+              <Caption style={[styles.count, { width: COUNT_WIDTH * fontScale }]}>
                 {locale.formatNumber(figure.rowCount)} | {percentage}%
               </Caption>
             </FigureLink>
@@ -56,5 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
   label: { width: '26%' },
   track: { flex: 1, borderRadius: 3, backgroundColor: colors.field },
   bar: { height: 12, minWidth: 3, borderRadius: 3, backgroundColor: colors.outline },
-  count: { width: 84, textAlign: 'right' },
+  count: { textAlign: 'right' },
 }));

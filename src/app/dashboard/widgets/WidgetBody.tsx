@@ -98,7 +98,7 @@ function Trend({ series, measure }: { series: Series; measure: Measure }) {
   const change = firstText === formatFigure(last, measure, locale) ? 'Unchanged' : direction;
   return (
     <>
-      <Row gap="medium">
+      <Row gap="medium" isWrapping>
         <FigureValue
           figure={last}
           measure={measure}

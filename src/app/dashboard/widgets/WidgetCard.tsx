@@ -11,6 +11,7 @@ import { Caption } from '@/components/common/Caption';
 import { Panel } from '@/components/common/Panel';
 import { Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { SPACING } from '@/constants/layout';
 import type { WidgetData } from '@/core/dashboard/widgetData';
 import { useLocale } from '@/stores/locale';
@@ -23,6 +24,7 @@ type WidgetCardProps = { currentData: WidgetData; onOpenMenu: () => void };
 
 export function WidgetCard({ currentData, onOpenMenu }: WidgetCardProps) {
   const locale = useLocale();
+  const { isCramped } = useWindowLayout();
   const { logRow } = useTableNavigation();
   const { widget, table } = currentData;
   const [offset, setOffset] = useState(0);
@@ -31,6 +33,9 @@ export function WidgetCard({ currentData, onOpenMenu }: WidgetCardProps) {
   const { content } = data;
   const title = formatWidgetTitle(data);
   const isTrend = content.type === 'trend';
+  const plotCaption = isTrend && (
+    <Caption>{`${OPERATION_LABELS[content.statistic]} by ${widget.period}`}</Caption>
+  );
   const stepName = isTrend ? `${widget.period}s` : widget.period;
 
   return (
@@ -45,9 +50,7 @@ export function WidgetCard({ currentData, onOpenMenu }: WidgetCardProps) {
         >
           {title}
         </Text>
-        {isTrend && (
-          <Caption>{`${OPERATION_LABELS[content.statistic]} by ${widget.period}`}</Caption>
-        )}
+        {!isCramped && plotCaption}
         <IconButton
           icon={Ellipsis}
           label={`Actions for ${title}`}
@@ -55,6 +58,7 @@ export function WidgetCard({ currentData, onOpenMenu }: WidgetCardProps) {
           onPress={onOpenMenu}
         />
       </Row>
+      {isCramped && plotCaption}
       <WidgetBody data={data} />
       <Row gap="none" style={styles.footer}>
         {data.span && (

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/common/Button';
 import { NumberField } from '@/components/common/NumberField';
@@ -25,9 +25,11 @@ type PortionFieldProps = {
 };
 
 const MAX_SUFFIX_LENGTH = 8;
+const STEPPER_WIDTH = 222;
 
 export function PortionField({ dish, personName, amount, onChange }: PortionFieldProps) {
   const { decimalSeparator, formatNumber } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const [typedText, setTypedText] = useState('');
 
   // The typed text is shown until something else, such as a step button, changes the amount.
@@ -52,7 +54,7 @@ export function PortionField({ dish, personName, amount, onChange }: PortionFiel
         </Text>
         <MacroLine nutrition={nutrition} isShort variant="small" />
       </Column>
-      <Row style={styles.stepper}>
+      <Row style={[styles.stepper, { flexBasis: STEPPER_WIDTH * fontScale }]}>
         <IconButton
           icon={Minus}
           label={`Less${labelSuffix}`}
@@ -81,5 +83,5 @@ export function PortionField({ dish, personName, amount, onChange }: PortionFiel
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   figures: { flexGrow: 3, flexBasis: 110, minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
-  stepper: { flexGrow: 1, flexBasis: 222, alignItems: 'flex-start' },
+  stepper: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });

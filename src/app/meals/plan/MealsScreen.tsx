@@ -59,15 +59,15 @@ function DayScreen({ view, plans }: PlanScreenProps) {
   if (!plan) return null;
   // While another week loads, this is still the same weekday of the previous plan.
   const personDay = plan.days[view.weekDays.indexOf(view.day)];
+  // In a short window, the strip scrolls away with the meals.
+  const strip = <PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />;
   return (
     <Screen
       header={<PlanHeader view={view} personCount={persons.length} person={plan.person} />}
-      footer={
-        !isShort && <PlanWeekStrip days={plan.days} selectedDay={view.day} onSelect={view.setDay} />
-      }
+      footer={!isShort && strip}
       actions={<PlanActions view={view} persons={persons} person={plan.person} />}
     >
-      {personDay && <PersonDayView personDay={personDay} />}
+      {personDay && <PersonDayView personDay={personDay} header={isShort && strip} />}
     </Screen>
   );
 }

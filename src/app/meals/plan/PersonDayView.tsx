@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEntryNavigation } from '@/app/entries/useEntryNavigation';
@@ -19,9 +20,10 @@ import { DayTotalsPanel } from './DayTotalsPanel';
 import { describeMeal, showPrivateMealToast } from './plannedMeals';
 import { useAddMeal } from './useAddMeal';
 
-export function PersonDayView({ personDay }: { personDay: PersonDay }) {
+export function PersonDayView({ personDay, header }: { personDay: PersonDay; header: ReactNode }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {header}
       <DayTotalsPanel personDay={personDay} />
       {MEAL_SLOTS.map((slot) => (
         <SlotPanel key={slot} personDay={personDay} slot={slot} />

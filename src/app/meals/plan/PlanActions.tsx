@@ -4,7 +4,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/components/common/Button';
 import { Select } from '@/components/common/Select';
@@ -24,13 +24,11 @@ import { WeekStepButton } from '../scheduling/WeekStepper';
 type PlanActionsProps = { view: PlanView; persons: readonly Person[]; person: Person | undefined };
 
 const EVERYONE_OPTION = { value: '', label: 'Everyone' };
-const SMALL_PHONE_WIDTH = 375;
 
 export function PlanActions({ view, persons, person }: PlanActionsProps) {
   const { today } = useLocale();
   const addMeal = useAddMeal();
-  const { hasListPane: isWideBar, hasTodayPane } = useWindowLayout();
-  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
+  const { hasListPane: isWideBar, hasTodayPane, isNarrow } = useWindowLayout();
   const [openDialog, setOpenDialog] = useState<'copyWeek' | 'shopping' | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
@@ -51,7 +49,7 @@ export function PlanActions({ view, persons, person }: PlanActionsProps) {
       <Row isFlexible={!isWideBar} style={isWideBar && styles.personSelect}>
         <Select
           label="Person"
-          icon={isSmallPhone ? undefined : personIcon}
+          icon={isNarrow ? undefined : personIcon}
           options={view.isWeek ? [EVERYONE_OPTION, ...personOptions] : personOptions}
           value={person?.id ?? EVERYONE_OPTION.value}
           onChange={(personId) => view.updateParams({ personId: personId || undefined })}
@@ -61,7 +59,7 @@ export function PlanActions({ view, persons, person }: PlanActionsProps) {
         <Button label="Day" onPress={() => view.updateParams({ view: 'day' })} />
       ) : (
         <Button
-          label={isSmallPhone ? 'Week' : 'Week grid'}
+          label={isNarrow ? 'Week' : 'Week grid'}
           onPress={() => view.updateParams({ view: 'week', personId: undefined })}
         />
       )}

@@ -2,9 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { Icon } from '@/components/common/Icon';
 import { Column } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
+import { Text, type TextProps } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/layout';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import type { MealSlot } from '@/core/database/schema/meals';
 import type { PersonDay } from '@/core/meals/mealPlan';
 import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
@@ -48,26 +49,30 @@ export function SlotCell({ personDay, slot, actions, isCompact }: SlotCellProps)
           onPress={() => actions.selectMeal(personDay, meal)}
           style={[styles.meal, isCompact && styles.compactMeal]}
         >
-          <Text
+          <CellText
             variant={isCompact ? 'smallStrong' : 'captionStrong'}
             numberOfLines={2}
             style={styles.name}
           >
             {meal.name}
-          </Text>
-          <Text variant="small" color={meal.nutrition.isIncomplete ? 'amber' : 'text'}>
+          </CellText>
+          <CellText color={meal.nutrition.isIncomplete ? 'amber' : 'text'}>
             {joinLabels(
               formatKcal(meal.nutrition, formatNumber),
               meal.nutrition.isIncomplete && 'Incomplete',
             )}
-          </Text>
-          <Text variant="small" color="secondaryText">
+          </CellText>
+          <CellText color="secondaryText">
             {formatShortMacros(meal.nutrition, formatNumber, isCompact)}
-          </Text>
+          </CellText>
         </Touchable>
       ))}
     </Column>
   );
+}
+
+function CellText(props: TextProps) {
+  return <Text variant="small" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { SPACING } from '@/constants/layout';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import { groupByKey } from '@/core/collections/arrays';
 import type { PersonDay } from '@/core/meals/mealPlan';
 import { MEAL_SLOT_LABELS, MEAL_SLOTS } from '@/core/meals/mealSlots';
@@ -25,7 +26,13 @@ export function WeekList({ plans, actions }: GridLayoutProps) {
     <Column isFlexible>
       <Row aria-hidden>
         {MEAL_SLOTS.map((slot) => (
-          <Caption key={slot} isFlexible isCentered numberOfLines={1}>
+          <Caption
+            key={slot}
+            isFlexible
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          >
             {MEAL_SLOT_LABELS[slot]}
           </Caption>
         ))}

@@ -7,6 +7,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { SPACING } from '@/constants/layout';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import { listDayLongItems, type DayPlan } from '@/core/planner/plan';
 import { isPrivateItem } from '@/core/planner/plannerItems';
 import { joinLabels } from '@/core/text/joinLabels';
@@ -15,7 +16,6 @@ import { createThemedStyles } from '@/stores/theme';
 
 import { DayAgenda } from './DayAgenda';
 import { getItemName } from '../itemLabels';
-import { MAX_GRID_FONT_SCALE } from '../timeline/gridMetrics';
 import { useItemOpener } from '../useItemOpener';
 
 type AgendaRow = { id: string; name: string; fullName?: string; onPress: () => void };

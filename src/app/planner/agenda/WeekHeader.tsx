@@ -3,6 +3,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import type { DayPlan } from '@/core/planner/plan';
 import type { Day } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
@@ -10,7 +11,7 @@ import { createThemedStyles } from '@/stores/theme';
 
 import { AgendaCell } from './AgendaCell';
 import { describeDayPlan } from '../planLabels';
-import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../timeline/gridMetrics';
+import { useGridMetrics } from '../timeline/gridMetrics';
 
 type WeekHeaderProps = { days: readonly DayPlan[]; onOpenDay: (day: Day) => void };
 

@@ -3,13 +3,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Caption } from '@/components/common/Caption';
 import { Column, Row } from '@/components/common/Stack';
 import { useWindowLayout } from '@/components/common/useWindowLayout';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import { chunkArray } from '@/core/collections/arrays';
 import { isInPeriod } from '@/core/planner/periods';
 import { DAYS_PER_WEEK } from '@/core/time/days';
 import { useLocale } from '@/stores/locale';
 
 import { countCellLines, MonthCell } from './MonthCell';
-import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../timeline/gridMetrics';
+import { useGridMetrics } from '../timeline/gridMetrics';
 import type { PeriodViewProps } from '../viewProps';
 
 const CELL_GAP = 3;

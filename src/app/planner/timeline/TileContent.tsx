@@ -3,8 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text, type TextProps } from '@/components/common/Text';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 
-import { MAX_GRID_FONT_SCALE, useGridMetrics } from './gridMetrics';
+import { useGridMetrics } from './gridMetrics';
 
 const LINE_HEIGHT = 16;
 const TOP_PADDING = 4;

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Hexagon } from '@/components/art/Hexagon';
 import { Text } from '@/components/common/Text';
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import type { Plan } from '@/core/planner/plan';
 import { getMinuteOfDay, HOURS_PER_DAY, MINUTES_PER_DAY } from '@/core/time/wallClock';
 import { useCurrentMinute, useLocale } from '@/stores/locale';
 import { createThemedStyles, useColors } from '@/stores/theme';
 
-import { GRID_PADDING, MAX_GRID_FONT_SCALE, toPercent, useGridMetrics } from './gridMetrics';
+import { GRID_PADDING, toPercent, useGridMetrics } from './gridMetrics';
 
 const HOURS = Array.from(
   { length: HOURS_PER_DAY },

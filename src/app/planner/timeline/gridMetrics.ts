@@ -1,14 +1,12 @@
 import { useWindowDimensions, type DimensionValue } from 'react-native';
 
+import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import { MINUTES_PER_HOUR } from '@/core/time/wallClock';
 import { useLocale } from '@/stores/locale';
 
 const HOUR_HEIGHT = 76;
 const GUTTER_WIDTH_24_HOUR = 44;
 const GUTTER_WIDTH_12_HOUR = 60;
-
-/** Text in the grid grows up to this factor, and the grid grows with it. */
-export const MAX_GRID_FONT_SCALE = 1.5;
 
 /** The room above 00:00 and below 24:00. */
 export const GRID_PADDING = 10;

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getTemplateName } from '@/app/templates/templateLabels';
 import { Caption } from '@/components/common/Caption';
@@ -14,6 +14,7 @@ import { CALENDAR_DAY_COUNT, RunCalendar } from './RunCalendar';
 import { useNextRuns } from '../queries';
 
 const LISTED_RUN_COUNT = 3;
+const TEXT_WIDTH = 135;
 
 type RunPreviewProps = { input: RoutineInput; template: Template | null; isRunning: boolean };
 
@@ -27,6 +28,7 @@ function describeEntry(input: RoutineInput, template: Template | null): string {
 /** Reads the routine back as a sentence, beside a calendar of its next runs. */
 export function RunPreview({ input, template, isRunning }: RunPreviewProps) {
   const locale = useLocale();
+  const { fontScale } = useWindowDimensions();
   const runCount = input.frequency === 'monthly' ? LISTED_RUN_COUNT : CALENDAR_DAY_COUNT;
   const { data: runs = [] } = useNextRuns(input, runCount);
   const hasDays = input.frequency !== 'weekly' || input.weekdays !== '';
@@ -34,7 +36,7 @@ export function RunPreview({ input, template, isRunning }: RunPreviewProps) {
   return (
     <Panel role="group" aria-label="Preview">
       <Row gap="large" isWrapping style={styles.columns}>
-        <Column gap="medium" style={styles.text}>
+        <Column gap="medium" style={[styles.text, { flexBasis: TEXT_WIDTH * fontScale }]}>
           <Text variant="heading" role="status">
             {hasDays
               ? `${describeSchedule(input, locale)}, add ${describeEntry(input, template)}.`
@@ -61,6 +63,6 @@ export function RunPreview({ input, template, isRunning }: RunPreviewProps) {
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 135 },
+  text: { flexGrow: 1, flexShrink: 1 },
   calendar: { flexGrow: 1, flexBasis: 185 },
 });

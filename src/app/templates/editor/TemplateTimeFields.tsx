@@ -1,14 +1,9 @@
-import X from 'lucide-react-native/icons/x';
-
-import { Button } from '@/components/common/Button';
-import { Caption } from '@/components/common/Caption';
+import { DurationRow } from '@/app/entries/DurationRow';
 import { TimeField } from '@/components/common/DateTimeField';
 import { FieldButton } from '@/components/common/FieldButton';
 import { FormRow } from '@/components/common/FormRow';
-import { Row } from '@/components/common/Stack';
 import type { EntryRow } from '@/core/database/schema/entries';
 import { toInstant, type LocalTime } from '@/core/time/days';
-import { formatDuration } from '@/core/time/formatter';
 import { addToLocalTime, getDurationUntil } from '@/core/time/localTimes';
 
 const DEFAULT_START_TIME = '09:00';
@@ -38,15 +33,7 @@ export function TemplateTimeFields({ entry, onChange }: TemplateTimeFieldsProps)
           onChange={(endTime) => onChange({ durationMs: getDurationUntil(time, endTime) })}
         />
       </FormRow>
-      <Row>
-        <Caption isFlexible>{`Lasts ${formatDuration(durationMs)}`}</Caption>
-        <Button
-          label="Remove time range"
-          icon={X}
-          variant="plain"
-          onPress={() => onChange({ startAt: null })}
-        />
-      </Row>
+      <DurationRow durationMs={durationMs} onRemove={() => onChange({ startAt: null })} />
     </>
   );
 }

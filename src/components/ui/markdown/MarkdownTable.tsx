@@ -16,8 +16,8 @@ export function MarkdownTable({ table, actions }: { table: TableBlock; actions: 
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const columnStyles = table.alignments.map((textAlign, columnIndex) => {
-    const textWidth = getColumnLength(table, columnIndex) * CHARACTER_WIDTH * fontScale;
-    const width = textWidth + 2 * SPACING.large;
+    const textWidth = getColumnLength(table, columnIndex) * CHARACTER_WIDTH;
+    const width = (textWidth + 2 * SPACING.large) * fontScale;
     return { textAlign, width, flexGrow: width };
   });
 
