@@ -62,11 +62,16 @@ export function createFileLease({ database, fileLocks }: CleanupServices) {
 }
 
 function listDueRemovals(reader: Reader, lockedFileIds: readonly string[]) {
+  const heldFileIds = reader.db
+    .selectFrom('syncHeldFiles')
+    .select('fileId')
+    .where('heldUntil', '>', reader.now);
   return reader.db
     .selectFrom('fileRemovals')
     .select(['fileId', buildIsReferencedExpression('fileRemovals.fileId').as('isReferenced')])
     .where('dueAt', '<=', reader.now)
     .where('fileId', 'not in', toValueList(lockedFileIds))
+    .where('fileId', 'not in', heldFileIds)
     .execute();
 }
 

@@ -1,9 +1,10 @@
 import { LOWEST_CLOCK } from '@/core/database/hybridClock';
 import type { Writer } from '@/core/database/transaction';
-import { PRIVACY_COLUMNS } from '@/core/entries/entry';
 import { getGroupStates, getStates } from '@/core/merge/readStates';
 import { formatRowKey, getColumnClock, type LiveState, type RowState } from '@/core/merge/rowState';
 import { advanceClockPast } from '@/core/merge/saveMerges';
+
+const PRIVACY_COLUMNS = ['isHidden', 'isBlurred'];
 
 /**
  * Imported rows have the lowest clock, so any backup would override them. Where an export was made

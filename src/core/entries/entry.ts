@@ -12,9 +12,6 @@ export type EntryAccess = 'open' | 'blurred' | 'private';
 /** An entry as one viewer may see it. */
 export type Entry = EntryRow & { access: EntryAccess };
 
-/** The flags that conceal an entry or a template. */
-export const PRIVACY_COLUMNS = ['isHidden', 'isBlurred'];
-
 export const DEFAULT_BLOCK_DURATION_MS = HOUR_MS;
 
 /** An empty note written at `now`, with `values` applied. */

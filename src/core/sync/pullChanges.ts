@@ -1,6 +1,7 @@
 import type { Writer } from '@/core/database/transaction';
 import { mergeRows } from '@/core/merge/mergeRows';
 
+import { deferRevealingGroups } from './concealments';
 import { recordConflicts } from './conflicts';
 import type { DirectoryIndex } from './directoryIndex';
 import { createLogReader } from './logReader';
@@ -23,7 +24,6 @@ export async function pullChanges(
   await applyBatches(run);
   await writeInRun(run, async (writer) => {
     await writer.db.updateTable('syncState').set({ partialPullAt: null }).execute();
-    await writer.db.deleteFrom('syncConcealedStates').execute();
     if (!isDamaged) await runQueuedRepairs(writer);
   });
   return { isDamaged };
@@ -55,10 +55,12 @@ async function applyBatches(run: SyncRun): Promise<void> {
 
 async function applyNextBatch(writer: Writer): Promise<void> {
   const batch = await takeFromInbox(writer);
-  const { changes, adoptedStates } = await mergeRows(writer, batch.states);
-  await dequeuePulledRows(writer, adoptedStates);
-  await recordConflicts(writer, changes);
-  await queueRepairs(writer, changes);
+  for (const states of await deferRevealingGroups(writer, batch)) {
+    const { changes, adoptedStates } = await mergeRows(writer, states);
+    await dequeuePulledRows(writer, adoptedStates);
+    await recordConflicts(writer, changes);
+    await queueRepairs(writer, changes);
+  }
   await saveSyncedFiles(writer, batch.fileIds, { isLocal: 0 });
   await saveCursor(writer, batch.logId, batch.batchNumber);
   await writer.db.updateTable('syncState').set({ partialPullAt: writer.now }).execute();

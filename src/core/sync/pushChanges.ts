@@ -3,6 +3,7 @@ import { FIRST_PAGE, type PageCursor } from '@/core/merge/statePages';
 
 import { getBatchPath, type Batch } from './batch';
 import { getHeadMarkerName, getLogDirectoryName } from './directoryIndex';
+import { holdUnsentFiles } from './heldFiles';
 import { countQueuedRows, dequeuePushedRows, getQueuePage, type QueuedGroup } from './syncQueue';
 import { writeInRun, type SyncRun } from './syncRun';
 import { getCursors, saveCursor, sumBatchCounts } from './syncState';
@@ -25,6 +26,7 @@ export async function pushChanges(run: SyncRun): Promise<void> {
       run.onProgress({ step: 'pushChanges', doneCount, totalCount });
       const states = groups.flatMap((group) => group.states);
       const queuedRows = groups.flatMap((group) => group.queuedRows);
+      await holdUnsentFiles(run, states);
       await appendBatch(run, { states, fileIds: [] });
       await writeInRun(run, (writer) => dequeuePushedRows(writer, queuedRows));
       doneCount = Math.min(doneCount + queuedRows.length, totalCount);

@@ -55,6 +55,7 @@ export async function saveSyncedFiles(
   await sql`insert or replace into syncFiles select value, ${isLocal} from ${toValueList(fileIds)}`.execute(
     db,
   );
+  await db.deleteFrom('syncHeldFiles').where('fileId', 'in', toValueList(fileIds)).execute();
 }
 
 /** `isLocal` is `null` for a file that the directory does not hold. */

@@ -2,14 +2,9 @@
  * Holds downloaded batches until they are applied. A pull downloads all of them first, so that it
  * knows which rows a later batch hides or blurs before an earlier one shows them.
  */
-import { getIds } from '@/core/collections/arrays';
-import type { RowKey } from '@/core/database/rowOwners';
 import type { Reader, Writer } from '@/core/database/transaction';
-import { toValueList } from '@/core/database/valueList';
-import { PRIVACY_COLUMNS } from '@/core/entries/entry';
-import { mergeStates } from '@/core/merge/mergeStates';
-import { formatRowKey, type RowState } from '@/core/merge/rowState';
 
+import { recordConcealments } from './concealments';
 import type { LogBatch } from './logReader';
 import { getCursors, type BatchCounts } from './syncState';
 
@@ -32,18 +27,7 @@ export async function addToInbox(writer: Writer, batch: LogBatch): Promise<void>
     .insertInto('syncInbox')
     .values({ logId, batchNumber, position, batch: JSON.stringify(batch) })
     .execute();
-
-  const states = batch.states.filter(({ row }) => PRIVACY_COLUMNS.some((column) => row?.[column]));
-  const storedStates = await getConcealedStates(writer, states);
-  for (const state of states) {
-    const stored = storedStates.get(formatRowKey(state));
-    const json = JSON.stringify(stored ? mergeStates(stored, state) : state);
-    await writer.db
-      .insertInto('syncConcealedStates')
-      .orReplace()
-      .values({ rowId: state.id, tableName: state.tableName, state: json })
-      .execute();
-  }
+  await recordConcealments(writer, batch);
 }
 
 export async function countInboxBatches({ db }: Reader): Promise<number> {
@@ -52,8 +36,7 @@ export async function countInboxBatches({ db }: Reader): Promise<number> {
 }
 
 /** Removes and returns the batch with the lowest `position`. The inbox must not be empty. */
-export async function takeFromInbox(writer: Writer): Promise<LogBatch> {
-  const { db } = writer;
+export async function takeFromInbox({ db }: Writer): Promise<LogBatch> {
   const next = await db
     .selectFrom('syncInbox')
     .selectAll()
@@ -66,28 +49,5 @@ export async function takeFromInbox(writer: Writer): Promise<LogBatch> {
     .where('logId', '=', next.logId)
     .where('batchNumber', '=', next.batchNumber)
     .execute();
-  const batch = JSON.parse(next.batch) as LogBatch;
-  return { ...batch, states: await concealStates(writer, batch.states) };
-}
-
-/** Merges each of `states` with a state of the same row, from any batch, that conceals more. */
-async function concealStates(reader: Reader, states: readonly RowState[]): Promise<RowState[]> {
-  const concealedStates = await getConcealedStates(reader, states);
-  return states.map((state) => {
-    const concealed = concealedStates.get(formatRowKey(state));
-    const concealsMore = PRIVACY_COLUMNS.some(
-      (column) => concealed?.row?.[column] === 1 && state.row?.[column] === 0,
-    );
-    return concealed && concealsMore ? mergeStates(state, concealed) : state;
-  });
-}
-
-async function getConcealedStates({ db }: Reader, keys: readonly RowKey[]) {
-  const rows = await db
-    .selectFrom('syncConcealedStates')
-    .select('state')
-    .where('rowId', 'in', toValueList(getIds(keys)))
-    .execute();
-  const states = rows.map((row) => JSON.parse(row.state) as RowState);
-  return new Map(states.map((state) => [formatRowKey(state), state]));
+  return JSON.parse(next.batch) as LogBatch;
 }

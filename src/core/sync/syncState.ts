@@ -11,13 +11,15 @@ const DIRECTORY_TABLE_NAMES = [
   'syncState',
   'syncCursors',
   'syncInbox',
-  'syncConcealedStates',
+  'syncConcealments',
+  'syncDeferredGroups',
   'syncFiles',
 ] as const;
 
 const SYNC_TABLE_NAMES = [
   ...DIRECTORY_TABLE_NAMES,
   'syncQueue',
+  'syncHeldFiles',
   'syncConflicts',
   'syncRepairs',
 ] as const;

@@ -223,6 +223,17 @@ describe('deletions', () => {
     expect(listRows(phone, 'entries')).toEqual([]);
   });
 
+  test('a deleted item stays deleted when a device joins after its list was deleted and hidden', async () => {
+    await deleteEntry(laptop, checklist.id);
+    await syncJournal(laptop);
+    await updateRow(phone, 'entries', checklist.id, { isHidden: 1 });
+    await phone.database.write((writer) => writer.deleteRows('checklistItems', [items[0].id]));
+    await syncDevices(phone, laptop);
+
+    await syncDevices(await createDevice(target), phone, laptop);
+    expect(listValues(phone, 'checklistItems', 'id')).not.toContain(items[0].id);
+  });
+
   testInBothOrders('crossing moves make no cycle', async (syncBoth) => {
     await updateRow(phone, 'checklistItems', items[0].id, { parentItemId: items[1].id });
     await updateRow(laptop, 'checklistItems', items[1].id, { parentItemId: items[0].id });

@@ -13,7 +13,7 @@ import { RECIPES_SCHEMA } from './recipes';
 import { REPLIES_SCHEMA, REPLY_DRAFT_BASE_SCHEMA } from './replies';
 import { ROUTINES_SCHEMA } from './routines';
 import { SEARCH_COMPACTION_SCHEMA, SEARCH_SCHEMA } from './search';
-import { SYNC_INBOX_SCHEMA, SYNC_SCHEMA } from './sync';
+import { HELD_FILES_SCHEMA, SYNC_INBOX_SCHEMA, SYNC_SCHEMA } from './sync';
 import { SYSTEM_SCHEMA } from './system';
 import { PINNED_TAGS_SCHEMA, TAGS_SCHEMA } from './tags';
 
@@ -48,7 +48,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...SEARCH_COMPACTION_SCHEMA,
     ...CELL_ORDER_SCHEMA,
   ],
-  SYNC_INBOX_SCHEMA,
+  [...SYNC_INBOX_SCHEMA, ...HELD_FILES_SCHEMA],
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 import type { Flag } from './columns';
 
 /** The one row exists only while sync is on. */
@@ -23,10 +25,14 @@ export type SyncTables = {
   syncCursors: { logId: string; batchCount: number };
   /** The batches that are downloaded and not yet applied, as JSON. */
   syncInbox: { logId: string; batchNumber: number; position: number; batch: string };
-  /** The hidden and blurred row states in the batches of an unfinished pull, as JSON. */
-  syncConcealedStates: RowKeyColumns & { state: string };
+  /** The entries and templates that a batch in the inbox blurs or hides. */
+  syncConcealments: { logId: string; batchNumber: number; ownerId: string; level: number };
+  /** The JSON of the row groups that wait for the batch that conceals them. */
+  syncDeferredGroups: { id: Generated<number>; ownerId: string; states: string };
   /** The files in the directory. `isLocal` is set while this device is known to have the file too. */
   syncFiles: { fileId: string; isLocal: Flag };
+  /** The files whose rows are in the directory while they are not. Cleanup spares them. */
+  syncHeldFiles: { fileId: string; heldUntil: number };
   /** The entries and recipes in which a merge kept two versions of a text. */
   syncConflicts: { rowId: string };
   /** The checklists, foods and recipes to check once a pull is complete. */
@@ -75,10 +81,22 @@ export const SYNC_INBOX_SCHEMA = [
     primary key (logId, batchNumber)
   ) strict`,
   `create index syncInboxByPosition on syncInbox (position, batchNumber)`,
-  `create table syncConcealedStates (
-    rowId text not null,
-    tableName text not null,
-    state text not null,
-    primary key (rowId, tableName)
+  `create table syncConcealments (
+    logId text not null,
+    batchNumber integer not null,
+    ownerId text not null,
+    level integer not null,
+    primary key (logId, batchNumber, ownerId)
+  ) strict, without rowid`,
+  `create index syncConcealmentsByOwner on syncConcealments (ownerId, level)`,
+  `create table syncDeferredGroups (
+    id integer primary key,
+    ownerId text not null,
+    states text not null
   ) strict`,
+  `create index syncDeferredGroupsByOwner on syncDeferredGroups (ownerId)`,
+];
+
+export const HELD_FILES_SCHEMA = [
+  `create table syncHeldFiles (fileId text primary key, heldUntil integer not null) strict, without rowid`,
 ];
