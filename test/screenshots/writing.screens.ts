@@ -14,6 +14,7 @@ test('rendered and live Markdown', async ({ page, openApp }) => {
   await page.keyboard.type('\n#');
   await page.getByRole('listbox').waitFor();
   await captureScreen(page, 'writing-completion');
+  await page.keyboard.press('Backspace');
   await pressButton(page, 'More formats');
   await captureScreen(page, 'writing-formats');
   await page.getByRole('button', { name: 'Tags:' }).click();

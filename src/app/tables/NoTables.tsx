@@ -51,5 +51,5 @@ export function NoTables({ afterSave, children }: { afterSave?: 'back'; children
 
 const styles = StyleSheet.create({
   actions: { width: '100%', maxWidth: 360 },
-  starter: { flexGrow: 1, minWidth: '45%' },
+  starter: { flexGrow: 1, minWidth: '49%' },
 });

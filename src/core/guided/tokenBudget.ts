@@ -3,11 +3,6 @@ const OMISSION_MARK = '\n[…]\n';
 /** The share of a truncated text that is taken from its start, which usually names the subject. */
 const OPENING_RATIO = 0.25;
 
-/** A high estimate, since neither platform's tokenizer is available before a request. */
-export function estimateTokenCount(text: string): number {
-  return [...text].reduce((sum, character) => sum + estimateCharacterTokens(character), 0);
-}
-
 /** Shortens `text` to about `maxTokenCount` by omitting its middle. */
 export function truncateToTokens(text: string, maxTokenCount: number): string {
   const characters = [...text];
@@ -31,7 +26,10 @@ function countFittingCharacters(characters: readonly string[], maxTokenCount: nu
   return characters.length;
 }
 
-/** English averages four characters a token. Other text can take a token for each UTF-8 byte. */
+/**
+ * A high estimate, since neither platform's tokenizer is available before a request. English averages
+ * four characters a token. Other text can take a token for each UTF-8 byte.
+ */
 function estimateCharacterTokens(character: string): number {
   return /[a-z ]/i.test(character) ? 1 / 3 : new TextEncoder().encode(character).length;
 }

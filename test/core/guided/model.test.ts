@@ -5,7 +5,7 @@ import { addQuestion, startSession, updateBodyParts } from '@/core/guided/guided
 import { buildQuestionPrompt, buildStepsPrompt } from '@/core/guided/prompts';
 import { MODEL_TIMEOUT_MS, requestResponse } from '@/core/guided/requestResponse';
 import { parseQuestion, parseSteps } from '@/core/guided/responses';
-import { estimateTokenCount } from '@/core/guided/tokenBudget';
+import { truncateToTokens } from '@/core/guided/tokenBudget';
 
 function startDecision(values) {
   return startSession(createDocument(createEntryRow('entry', 0, values)), 'decision');
@@ -40,9 +40,8 @@ describe('prompts', () => {
     const session = { flowName: 'decision', questions: Array(30).fill(pattern.repeat(80)) };
     const { instructions, input } = buildQuestionPrompt(document, session, 6);
 
-    expect(estimateTokenCount(instructions + input)).toBeLessThan(
-      CONTEXT_TOKEN_COUNT - MAX_RESPONSE_TOKEN_COUNT,
-    );
+    const prompt = instructions + input;
+    expect(truncateToTokens(prompt, CONTEXT_TOKEN_COUNT - MAX_RESPONSE_TOKEN_COUNT)).toBe(prompt);
   });
 });
 
