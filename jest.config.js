@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A zone with daylight saving. Set TEST_TIME_ZONE to run the tests in another.
 process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/London';
 
@@ -52,6 +54,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a run also transpiles React Native.
   testTimeout: 300_000,
+  // Jest leaves one core idle, which on two cores doubles the time.
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
   // Each screen test file loads the whole app, so workers are recycled.
   workerIdleMemoryLimit: '1500MB',
   projects: [
