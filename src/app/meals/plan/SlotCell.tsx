@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 
+import { GridText } from '@/components/common/GridText';
 import { Icon } from '@/components/common/Icon';
 import { Column } from '@/components/common/Stack';
-import { Text, type TextProps } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/layout';
-import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 import type { MealSlot } from '@/core/database/schema/meals';
 import type { PersonDay } from '@/core/meals/mealPlan';
 import { MEAL_SLOT_LABELS } from '@/core/meals/mealSlots';
@@ -49,30 +48,26 @@ export function SlotCell({ personDay, slot, actions, isCompact }: SlotCellProps)
           onPress={() => actions.selectMeal(personDay, meal)}
           style={[styles.meal, isCompact && styles.compactMeal]}
         >
-          <CellText
+          <GridText
             variant={isCompact ? 'smallStrong' : 'captionStrong'}
             numberOfLines={2}
             style={styles.name}
           >
             {meal.name}
-          </CellText>
-          <CellText color={meal.nutrition.isIncomplete ? 'amber' : 'text'}>
+          </GridText>
+          <GridText color={meal.nutrition.isIncomplete ? 'amber' : 'text'}>
             {joinLabels(
               formatKcal(meal.nutrition, formatNumber),
               meal.nutrition.isIncomplete && 'Incomplete',
             )}
-          </CellText>
-          <CellText color="secondaryText">
+          </GridText>
+          <GridText color="secondaryText">
             {formatShortMacros(meal.nutrition, formatNumber, isCompact)}
-          </CellText>
+          </GridText>
         </Touchable>
       ))}
     </Column>
   );
-}
-
-function CellText(props: TextProps) {
-  return <Text variant="small" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

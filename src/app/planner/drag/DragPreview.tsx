@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { GridText } from '@/components/common/GridText';
 import { SPACING } from '@/constants/layout';
 import { MIN_TILE_MINUTES } from '@/core/planner/dayLayout';
 import { filterOverlaps } from '@/core/planner/itemOverlaps';
@@ -21,7 +22,6 @@ import { DragLabel } from './DragLabel';
 import type { Drag } from './hitTest';
 import { getItemName } from '../itemLabels';
 import { toPercent, useGridMetrics } from '../timeline/gridMetrics';
-import { TileText } from '../timeline/TileContent';
 import { useTileStyles } from '../timeline/tileStyles';
 
 type DragPreviewProps = {
@@ -115,10 +115,10 @@ function PreviewSegment({
         position,
       ]}
     >
-      <TileText variant="smallStrong" numberOfLines={1} style={styles.line}>
+      <GridText variant="smallStrong" numberOfLines={1} style={styles.line}>
         {name}
-      </TileText>
-      <TileText style={styles.line}>{time}</TileText>
+      </GridText>
+      <GridText style={styles.line}>{time}</GridText>
     </Animated.View>
   );
 }

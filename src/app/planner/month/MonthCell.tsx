@@ -3,6 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
+import { GridText } from '@/components/common/GridText';
 import { Icon } from '@/components/common/Icon';
 import type { TextColor } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -19,7 +20,6 @@ import { createThemedStyles } from '@/stores/theme';
 import { getItemName } from '../itemLabels';
 import { countEvents, countOpenDueItems, describeDayPlan } from '../planLabels';
 import { toPercent } from '../timeline/gridMetrics';
-import { TileText } from '../timeline/TileContent';
 
 /** The planned time that fills a day's load bar. */
 const FULL_LOAD_MS = 10 * HOUR_MS;
@@ -97,17 +97,17 @@ export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCel
       style={[styles.cell, isInMonth && styles.inMonth, isCompact && styles.compactCell]}
     >
       <View style={isCompact ? styles.compactHeader : styles.header}>
-        <TileText
+        <GridText
           variant={isInMonth ? 'labelStrong' : 'label'}
           color={isToday ? 'onPrimary' : dateColor}
           style={[styles.date, isToday && styles.today, !isCompact && styles.leadingDate]}
         >
           {locale.formatDay(day, 'dayOfMonth')}
-        </TileText>
+        </GridText>
         {plannedMs > 0 && (
-          <TileText color="secondaryText" numberOfLines={1}>
+          <GridText color="secondaryText" numberOfLines={1}>
             {`${locale.formatNumber(plannedMs / HOUR_MS, 1)} h`}
-          </TileText>
+          </GridText>
         )}
         {isCompact && (
           <View style={styles.markers}>
@@ -123,9 +123,9 @@ export function MonthCell({ dayPlan, isInMonth, lineCount, onOpenDay }: MonthCel
       </View>
       {!isCompact &&
         listLines(dayPlan, lineCount, locale).map(({ id, text, color }) => (
-          <TileText key={id} color={color} numberOfLines={1}>
+          <GridText key={id} color={color} numberOfLines={1}>
             {text}
-          </TileText>
+          </GridText>
         ))}
       {plannedMs > 0 && (
         <View style={styles.loadTrack}>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { GridText } from '@/components/common/GridText';
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/layout';
 import { fromWallMinutes } from '@/core/time/wallClock';
@@ -7,7 +8,6 @@ import { useLocale } from '@/stores/locale';
 
 import { useGridMetrics } from './gridMetrics';
 import type { GridTile } from './gridTiles';
-import { TileText } from './TileContent';
 import { getTilePosition, useTileStyles } from './tileStyles';
 
 type GroupTileProps = { tile: GridTile; hasOverlap: boolean; onOpen: (tile: GridTile) => void };
@@ -29,9 +29,9 @@ export function GroupTile({ tile, hasOverlap, onOpen }: GroupTileProps) {
         getTilePosition(tile, minuteHeight),
       ]}
     >
-      <TileText variant="smallStrong" color={hasOverlap ? 'red' : 'text'} isCentered>
+      <GridText variant="smallStrong" color={hasOverlap ? 'red' : 'text'} isCentered>
         +{itemCount}
-      </TileText>
+      </GridText>
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { GridText } from '@/components/common/GridText';
 import { Icon } from '@/components/common/Icon';
-import { Text, type TextProps } from '@/components/common/Text';
-import { MAX_GRID_FONT_SCALE } from '@/constants/typography';
 
 import { useGridMetrics } from './gridMetrics';
 
@@ -94,7 +93,7 @@ function TileLines({
       ]}
     >
       {(canWrap ? [title] : splitTitle(title, titleLineCount)).map((text, index) => (
-        <TileText
+        <GridText
           key={index}
           variant={hasDetailWidth ? 'captionStrong' : 'smallStrong'}
           color={isMuted ? 'secondaryText' : 'text'}
@@ -103,27 +102,23 @@ function TileLines({
         >
           {text}
           {hasDetailWidth && lineCount === 1 && (
-            <TileText color="secondaryText">{`  ${detail}`}</TileText>
+            <GridText color="secondaryText">{`  ${detail}`}</GridText>
           )}
-        </TileText>
+        </GridText>
       ))}
       {detailLineCount > 0 && (
-        <TileText color="secondaryText" numberOfLines={detailLineCount}>
+        <GridText color="secondaryText" numberOfLines={detailLineCount}>
           {detail}
-        </TileText>
+        </GridText>
       )}
       {hasOverlapText && (
-        <TileText color="red" numberOfLines={overlapLineCount}>
+        <GridText color="red" numberOfLines={overlapLineCount}>
           {overlapText}
-        </TileText>
+        </GridText>
       )}
       {overlapText && !hasOverlapText ? <Icon icon={TriangleAlert} size={13} color="red" /> : null}
     </View>
   );
-}
-
-export function TileText(props: TextProps) {
-  return <Text variant="small" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...props} />;
 }
 
 const styles = StyleSheet.create({
