@@ -200,14 +200,19 @@ test('"Add details" keeps a title that was typed without a time', async ({ page,
   await expect(getTextbox(page, 'Title')).toHaveValue('Dentist');
 });
 
+/** On a phone, the field is behind the Add button. */
+async function fillQuickAdd(page, text, { hasTouch }) {
+  if (hasTouch) await pressButton(page, 'Add');
+  await getTextbox(page, 'Quick add').fill(text);
+}
+
 test('quick add shows what it understood and the overlap before saving @both', async ({
   page,
   openApp,
   hasTouch,
 }) => {
   await openApp({ path: DAY_PATH, seed: addAfternoon });
-  if (hasTouch) await pressButton(page, 'Add');
-  await getTextbox(page, 'Quick add').fill('Lunch today 13:30 for 45 min');
+  await fillQuickAdd(page, 'Lunch today 13:30 for 45 min', { hasTouch });
   await expect(page.getByText('Thu 7 Jan | 13:30 – 14:15 | 45 min')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveText('Overlaps with Walk');
 
@@ -222,8 +227,7 @@ test('quick add scrolls to a block that is out of view @both', async ({
   hasTouch,
 }) => {
   await openApp({ path: DAY_PATH, seed: addAfternoon });
-  if (hasTouch) await pressButton(page, 'Add');
-  await getTextbox(page, 'Quick add').fill('Flight today 01:00');
+  await fillQuickAdd(page, 'Flight today 01:00', { hasTouch });
   await pressButton(page, 'Save');
 
   await expect(getTile(page, 'Flight')).toBeInViewport({ ratio: 1 });
